@@ -1,0 +1,31 @@
+export interface NumberRange {
+  min: number;
+  max: number;
+  /** The amount is counted in whole units, so "1,200" is twelve hundred and not 1.2. */
+  whole?: boolean;
+}
+
+export type NumberProblem = 'empty' | 'notANumber' | 'ambiguous' | 'outOfRange';
+export type TypedNumber = { value: number; problem?: undefined } | { value?: undefined; problem: NumberProblem };
+
+const DECIMAL = /^-?(\d+[.,]?\d*|[.,]\d+)$/;
+const GROUPED = /^([1-9]\d{0,2}(?:([., '])\d{3})(?:\2\d{3})*)(?:(?!\2)[.,](\d+))?$/;
+
+function readings(text: string): number[] {
+  const grouped = GROUPED.exec(text);
+  return [
+    ...(grouped ? [Number(`${grouped[1].replace(/\D/g, '')}.${grouped[3] ?? 0}`)] : []),
+    ...(DECIMAL.test(text) ? [Number(text.replace(',', '.'))] : []),
+  ];
+}
+
+/** Reads a number as people type it in any locale. The range settles "1,200" where only one reading is possible. */
+export function readTypedNumber(typed: string, { min, max, whole }: NumberRange): TypedNumber {
+  const text = typed.normalize('NFKC').trim();
+  if (text === '') return { problem: 'empty' };
+  const all = readings(text);
+  if (all.length === 0) return { problem: 'notANumber' };
+  const possible = (whole ? all.slice(0, 1) : all).filter((value) => value >= min && value <= max);
+  if (possible.length === 0) return { problem: 'outOfRange' };
+  return possible.length === 1 ? { value: possible[0] } : { problem: 'ambiguous' };
+}
