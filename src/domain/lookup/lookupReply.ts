@@ -6,6 +6,8 @@ export const LOOKUP_TEXT_LIMIT = 4000;
 
 export const lookupRequestSchema = z.object({
   text: z.string().max(LOOKUP_TEXT_LIMIT, `The text is over ${LOOKUP_TEXT_LIMIT} characters. Send it in parts.`),
+  /** A recipe's rice, pasta and pulses are dry and its meat raw. Left out, the text itself decides. */
+  as: z.enum(['diary', 'recipe']).optional(),
 });
 
 /** A household measure of one food: `unit` is singular ("slice", "medium", "cup") and `grams` is for one of it. */
