@@ -11,6 +11,8 @@ export const planSlotSchema = z.object({
   servings: z.number().min(SERVINGS.min).max(SERVINGS.max).multipleOf(SERVINGS.step),
   /** "Keep this meal": planning again leaves it alone. */
   pinned: z.boolean().optional(),
+  /** Cooked the day before. It holds only while that day has the same recipe for this meal. */
+  leftover: z.boolean().optional(),
 });
 export type PlanSlot = z.infer<typeof planSlotSchema>;
 
@@ -18,6 +20,8 @@ export type PlanSlot = z.infer<typeof planSlotSchema>;
 export const planDaySchema = z.object({
   date: localDateSchema,
   slots: z.array(planSlotSchema).max(MEAL_TYPES.length),
+  /** Set by "Fit the rest of today": food logged off the plan counts toward this day's limits. */
+  counts_other_food: z.boolean().optional(),
 });
 export type PlanDay = z.infer<typeof planDaySchema>;
 
