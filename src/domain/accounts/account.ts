@@ -30,3 +30,13 @@ export const refusalSchema = z.object({
   problems: z.array(z.object({ path: z.string(), message: z.string() })).optional(),
 });
 export type Refusal = z.infer<typeof refusalSchema>;
+
+/** People type and paste codes with spaces and dashes. */
+export const codeSchema = z
+  .string()
+  .max(40)
+  .overwrite((typed) => typed.replace(/[\s-]/g, ''))
+  .regex(new RegExp(`^\\d{${CODE_LENGTH}}$`), `A code has ${CODE_LENGTH} digits`);
+
+export const signUpSchema = z.object({ email: emailSchema, password: newPasswordSchema });
+export const signInSchema = z.object({ email: emailSchema, password: z.string().min(1).max(PASSWORD_LENGTH.max) });

@@ -1,0 +1,2 @@
+/** A mistake that whoever runs a command can fix: the command prints its message, with no stack. */
+export class OperatorError extends Error {}
