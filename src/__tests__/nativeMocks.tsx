@@ -1,0 +1,35 @@
+import '@/i18n';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('expo-crypto', () => ({ randomUUID: () => jest.requireActual('node:crypto').randomUUID() }));
+jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
+
+// Screens are rendered alone. Tests assert on `router`, and set what `useLocalSearchParams` returns.
+jest.mock('expo-router', () => {
+  const router = {
+    push: jest.fn(),
+    navigate: jest.fn(),
+    replace: jest.fn(),
+    back: jest.fn(),
+    dismissTo: jest.fn(),
+    setParams: jest.fn(),
+    canGoBack: () => true,
+  };
+  return {
+    router,
+    useRouter: () => router,
+    useLocalSearchParams: jest.fn(() => ({})),
+    usePathname: () => '/',
+    useIsFocused: () => true,
+    useFocusEffect: (effect) => jest.requireActual('react').useEffect(effect, [effect]),
+    useNavigation: () => ({ dispatch: jest.fn() }),
+    Redirect: 'Redirect',
+  };
+});
+jest.mock('expo-router/react-navigation', () => ({ usePreventRemove: jest.fn() }));

@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useLook } from '@/theme/look';
+import { CORNER, type ColorName } from '@/theme/tokens';
+
+interface BarProps {
+  /** From 0 to 1; more fills the bar. */
+  share: number;
+  color?: ColorName;
+  height?: number;
+}
+
+/** Hidden from screen readers: the figures beside it say the same. */
+export function Bar({ share, color = 'olive', height = 12 }: BarProps): ReactNode {
+  const { colors } = useLook();
+  const percent = Math.min(100, Math.max(0, share * 100)) || 0;
+  return (
+    <View aria-hidden style={{ height, borderRadius: CORNER.round, backgroundColor: colors.soft, overflow: 'hidden' }}>
+      <View style={{ height, width: `${percent}%`, borderRadius: CORNER.round, backgroundColor: colors[color] }} />
+    </View>
+  );
+}

@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { View, type ViewProps } from 'react-native';
+
+import { stylesFrom } from '@/theme/look';
+import { CORNER, SPACE } from '@/theme/tokens';
+
+import { Text } from './Text';
+
+interface CardProps extends ViewProps {
+  /** A level 2 heading at the top. */
+  title?: string;
+  nested?: boolean;
+}
+
+export function Card({ title, nested, style, children, ...rest }: CardProps): ReactNode {
+  const styles = useCardStyles();
+  return (
+    <View style={[styles.card, nested && styles.nested, style]} {...rest}>
+      {title ? (
+        <Text variant="heading" level={2}>
+          {title}
+        </Text>
+      ) : null}
+      {children}
+    </View>
+  );
+}
+
+/** Also for a Tappable that looks like a card. */
+export const useCardStyles = stylesFrom(({ colors, cramped }) => ({
+  card: {
+    gap: SPACE.medium,
+    padding: cramped ? SPACE.medium : SPACE.large,
+    borderRadius: CORNER.card,
+    borderWidth: 1,
+    borderColor: colors.cardOutline,
+    backgroundColor: colors.card,
+  },
+  nested: { padding: SPACE.medium, borderRadius: CORNER.control, borderWidth: 0, backgroundColor: colors.nested },
+}));

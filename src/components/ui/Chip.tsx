@@ -1,0 +1,82 @@
+import type { ReactNode } from 'react';
+
+import { stylesFrom } from '@/theme/look';
+import { SPACE } from '@/theme/tokens';
+
+import { Icon } from './Icon';
+import { Row } from './Layout';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+
+interface ChipProps {
+  label: string;
+  selected: boolean;
+  onPress: () => void;
+  /** Shown until the chip is selected, when a tick takes its place. */
+  picture?: ReactNode;
+  role?: 'checkbox' | 'radio';
+}
+
+export function Chip({ label, selected, onPress, picture, role = 'checkbox' }: ChipProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Tappable
+      label={label}
+      role={role}
+      aria-checked={selected}
+      onPress={onPress}
+      style={[styles.chip, selected && styles.selected]}
+    >
+      {selected ? <Icon name="checkmark" color="onSpruce" /> : picture}
+      <Text variant="small" strong color={selected ? 'onSpruce' : 'text'}>
+        {label}
+      </Text>
+    </Tappable>
+  );
+}
+
+interface ChipChoiceProps<Value> {
+  /** Names the group for screen readers. */
+  label: string;
+  options: readonly { value: Value; label: string }[];
+  value: Value | undefined;
+  onChange: (value: Value) => void;
+}
+
+/** One of a few short options, side by side. */
+export function ChipChoice<Value extends string | number>({
+  label,
+  options,
+  value,
+  onChange,
+}: ChipChoiceProps<Value>): ReactNode {
+  return (
+    <Row wrap role="radiogroup" aria-label={label}>
+      {options.map((option) => (
+        <Chip
+          key={option.value}
+          role="radio"
+          label={option.label}
+          selected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </Row>
+  );
+}
+
+const useStyles = stylesFrom(({ colors }) => ({
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.tiny + 2,
+    paddingVertical: SPACE.tiny,
+    paddingHorizontal: 14,
+    borderRadius: 28,
+    borderWidth: 1.5,
+    borderColor: colors.controlOutline,
+    backgroundColor: colors.card,
+  },
+  selected: { backgroundColor: colors.spruce, borderColor: colors.spruce },
+}));

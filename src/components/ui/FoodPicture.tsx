@@ -1,0 +1,59 @@
+import { Image } from 'expo-image';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { parse, SvgAst, type JsxAST } from 'react-native-svg';
+
+import { serverUrl } from '@/services/api';
+import { foodDrawingFor } from '@/theme/foodDrawings';
+import { useLook } from '@/theme/look';
+import { CORNER } from '@/theme/tokens';
+
+const parsed = new Map<string, JsxAST | null>();
+
+function drawingOf(name: string): JsxAST | null {
+  if (!parsed.has(name)) parsed.set(name, parse(foodDrawingFor(name)));
+  return parsed.get(name) ?? null;
+}
+
+/** A drawing chosen from the words of a dish's or a food's name. */
+export function FoodDrawing({ name, size }: { name: string; size: number }): ReactNode {
+  return (
+    <View aria-hidden>
+      <SvgAst ast={drawingOf(name)} override={{ width: size, height: size }} />
+    </View>
+  );
+}
+
+interface FoodPictureProps {
+  name: string;
+  imageUrl: string | null;
+  /** Its height, and its width unless it is a banner. */
+  size?: number;
+  banner?: boolean;
+}
+
+/** A recipe's photo. The drawing shows while there is none, or none can be loaded. */
+export function FoodPicture({ name, imageUrl, size = 72, banner }: FoodPictureProps): ReactNode {
+  const { colors } = useLook();
+  const [loadedUrl, setLoadedUrl] = useState<string | null>(null);
+  const frame = {
+    height: size,
+    width: banner ? '100%' : size,
+    borderRadius: banner ? CORNER.card : CORNER.control,
+  } as const;
+  return (
+    <View aria-hidden style={[styles.frame, frame, { backgroundColor: colors.soft }]}>
+      {(!imageUrl || loadedUrl !== imageUrl) && <FoodDrawing name={name} size={Math.round(size * 0.7)} />}
+      {imageUrl ? (
+        <Image
+          alt=""
+          source={serverUrl(imageUrl)}
+          style={StyleSheet.absoluteFill}
+          onLoad={() => setLoadedUrl(imageUrl)}
+        />
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' } });

@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useLook } from '@/theme/look';
+import { CORNER } from '@/theme/tokens';
+
+import { Icon, type IconName } from './Icon';
+
+export function IconBadge({ name, size = 48 }: { name: IconName; size?: number }): ReactNode {
+  const { colors } = useLook();
+  return (
+    <View
+      style={{
+        width: size,
+        height: size,
+        borderRadius: CORNER.round,
+        backgroundColor: colors.soft,
+        alignItems: 'center',
+        justifyContent: 'center',
+      }}
+    >
+      <Icon name={name} size={size / 2} />
+    </View>
+  );
+}

@@ -1,0 +1,66 @@
+import type { ReactNode, Ref } from 'react';
+import { Text as PlainText, type TextProps as PlainTextProps, type TextStyle } from 'react-native';
+
+import { stylesFrom, useLook } from '@/theme/look';
+import { fontSizeOf } from '@/theme/textSize';
+import { TYPE_SIZE, TYPEFACE, type ColorName, type TypeVariant } from '@/theme/tokens';
+
+export interface TextProps extends Omit<PlainTextProps, 'numberOfLines'> {
+  variant?: TypeVariant;
+  color?: ColorName;
+  strong?: boolean;
+  centered?: boolean;
+  /** Makes it a heading for screen readers. The screen's title is level 1. */
+  level?: 1 | 2 | 3;
+  ref?: Ref<PlainText>;
+}
+
+export function typeStyle(variant: TypeVariant, scale: number): TextStyle {
+  const fontSize = fontSizeOf(variant, scale);
+  const display = TYPE_SIZE[variant] > TYPE_SIZE.body;
+  return {
+    fontSize,
+    lineHeight: Math.round(fontSize * (display ? 1.22 : 1.35)),
+    fontFamily: display ? TYPEFACE.display : TYPEFACE.text,
+  };
+}
+
+/** The only way text is drawn. It applies the phone's text size itself, together with the app's own. */
+export function Text({
+  variant = 'body',
+  color = 'text',
+  strong,
+  centered,
+  level,
+  style,
+  ...rest
+}: TextProps): ReactNode {
+  const { colors } = useLook();
+  const styles = useStyles();
+  return (
+    <PlainText
+      allowFontScaling={false}
+      {...(level && { role: 'heading', 'aria-level': level })}
+      style={[
+        styles.base,
+        styles[variant],
+        strong && styles.strong,
+        centered && styles.centered,
+        { color: colors[color] },
+        style,
+      ]}
+      {...rest}
+    />
+  );
+}
+
+const useStyles = stylesFrom(({ textScale }) => ({
+  base: { flexShrink: 1, maxWidth: '100%', minWidth: 0 },
+  figure: typeStyle('figure', textScale),
+  title: typeStyle('title', textScale),
+  heading: typeStyle('heading', textScale),
+  body: typeStyle('body', textScale),
+  small: typeStyle('small', textScale),
+  strong: { fontFamily: TYPEFACE.strong },
+  centered: { textAlign: 'center' },
+}));

@@ -1,0 +1,21 @@
+import { AccessibilityInfo, type HostInstance } from 'react-native';
+
+let lastPressed: HostInstance | null = null;
+
+export function announce(message: string): void {
+  AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
+}
+
+export function focusOn(view: HostInstance | null): void {
+  if (view?.isConnected) AccessibilityInfo.sendAccessibilityEvent(view, 'focus');
+}
+
+export function rememberPressed(view: HostInstance | null): void {
+  lastPressed = view;
+}
+
+/** Call as an overlay opens. The result moves the focus back to the control that opened it. */
+export function returnFocusLater(): () => void {
+  const opener = lastPressed;
+  return () => focusOn(opener);
+}

@@ -1,0 +1,148 @@
+// Fluent Emoji, by Microsoft, under the MIT license.
+import avocado from '@iconify-icons/fluent-emoji-flat/avocado';
+import bacon from '@iconify-icons/fluent-emoji-flat/bacon';
+import banana from '@iconify-icons/fluent-emoji-flat/banana';
+import beans from '@iconify-icons/fluent-emoji-flat/beans';
+import bellPepper from '@iconify-icons/fluent-emoji-flat/bell-pepper';
+import blueberries from '@iconify-icons/fluent-emoji-flat/blueberries';
+import bowlWithSpoon from '@iconify-icons/fluent-emoji-flat/bowl-with-spoon';
+import bread from '@iconify-icons/fluent-emoji-flat/bread';
+import broccoli from '@iconify-icons/fluent-emoji-flat/broccoli';
+import burrito from '@iconify-icons/fluent-emoji-flat/burrito';
+import carrot from '@iconify-icons/fluent-emoji-flat/carrot';
+import cheeseWedge from '@iconify-icons/fluent-emoji-flat/cheese-wedge';
+import chestnut from '@iconify-icons/fluent-emoji-flat/chestnut';
+import coconut from '@iconify-icons/fluent-emoji-flat/coconut';
+import cookedRice from '@iconify-icons/fluent-emoji-flat/cooked-rice';
+import cooking from '@iconify-icons/fluent-emoji-flat/cooking';
+import cucumber from '@iconify-icons/fluent-emoji-flat/cucumber';
+import cupWithStraw from '@iconify-icons/fluent-emoji-flat/cup-with-straw';
+import curryRice from '@iconify-icons/fluent-emoji-flat/curry-rice';
+import cutOfMeat from '@iconify-icons/fluent-emoji-flat/cut-of-meat';
+import egg from '@iconify-icons/fluent-emoji-flat/egg';
+import eggplant from '@iconify-icons/fluent-emoji-flat/eggplant';
+import falafel from '@iconify-icons/fluent-emoji-flat/falafel';
+import fish from '@iconify-icons/fluent-emoji-flat/fish';
+import forkAndKnifeWithPlate from '@iconify-icons/fluent-emoji-flat/fork-and-knife-with-plate';
+import garlic from '@iconify-icons/fluent-emoji-flat/garlic';
+import glassOfMilk from '@iconify-icons/fluent-emoji-flat/glass-of-milk';
+import grapes from '@iconify-icons/fluent-emoji-flat/grapes';
+import greenSalad from '@iconify-icons/fluent-emoji-flat/green-salad';
+import hamburger from '@iconify-icons/fluent-emoji-flat/hamburger';
+import herb from '@iconify-icons/fluent-emoji-flat/herb';
+import honeyPot from '@iconify-icons/fluent-emoji-flat/honey-pot';
+import hotPepper from '@iconify-icons/fluent-emoji-flat/hot-pepper';
+import leafyGreen from '@iconify-icons/fluent-emoji-flat/leafy-green';
+import meatOnBone from '@iconify-icons/fluent-emoji-flat/meat-on-bone';
+import mushroom from '@iconify-icons/fluent-emoji-flat/mushroom';
+import olive from '@iconify-icons/fluent-emoji-flat/olive';
+import onion from '@iconify-icons/fluent-emoji-flat/onion';
+import pancakes from '@iconify-icons/fluent-emoji-flat/pancakes';
+import peach from '@iconify-icons/fluent-emoji-flat/peach';
+import peanuts from '@iconify-icons/fluent-emoji-flat/peanuts';
+import pear from '@iconify-icons/fluent-emoji-flat/pear';
+import pizza from '@iconify-icons/fluent-emoji-flat/pizza';
+import popcorn from '@iconify-icons/fluent-emoji-flat/popcorn';
+import potOfFood from '@iconify-icons/fluent-emoji-flat/pot-of-food';
+import potato from '@iconify-icons/fluent-emoji-flat/potato';
+import poultryLeg from '@iconify-icons/fluent-emoji-flat/poultry-leg';
+import redApple from '@iconify-icons/fluent-emoji-flat/red-apple';
+import roastedSweetPotato from '@iconify-icons/fluent-emoji-flat/roasted-sweet-potato';
+import sandwich from '@iconify-icons/fluent-emoji-flat/sandwich';
+import seedling from '@iconify-icons/fluent-emoji-flat/seedling';
+import shallowPanOfFood from '@iconify-icons/fluent-emoji-flat/shallow-pan-of-food';
+import sheafOfRice from '@iconify-icons/fluent-emoji-flat/sheaf-of-rice';
+import shrimp from '@iconify-icons/fluent-emoji-flat/shrimp';
+import spaghetti from '@iconify-icons/fluent-emoji-flat/spaghetti';
+import steamingBowl from '@iconify-icons/fluent-emoji-flat/steaming-bowl';
+import strawberry from '@iconify-icons/fluent-emoji-flat/strawberry';
+import stuffedFlatbread from '@iconify-icons/fluent-emoji-flat/stuffed-flatbread';
+import taco from '@iconify-icons/fluent-emoji-flat/taco';
+import tangerine from '@iconify-icons/fluent-emoji-flat/tangerine';
+import tomato from '@iconify-icons/fluent-emoji-flat/tomato';
+import waffle from '@iconify-icons/fluent-emoji-flat/waffle';
+import pluralize from 'pluralize';
+
+type Drawing = typeof egg;
+
+const DISHES: [Drawing, string][] = [
+  [cupWithStraw, 'smoothie shake'],
+  [pancakes, 'pancake crepe'],
+  [waffle, 'waffle'],
+  [greenSalad, 'salad slaw tabbouleh'],
+  [potOfFood, 'soup stew chili chowder casserole dal'],
+  [curryRice, 'curry'],
+  [steamingBowl, 'noodle ramen'],
+  [spaghetti, 'pasta spaghetti penne lasagna bolognese'],
+  [taco, 'taco fajita'],
+  [burrito, 'wrap burrito quesadilla'],
+  [stuffedFlatbread, 'pita'],
+  [sandwich, 'sandwich melt'],
+  [hamburger, 'burger'],
+  [pizza, 'pizza'],
+  [cooking, 'omelet omelette frittata scramble scrambled shakshuka'],
+  [bowlWithSpoon, 'oat oatmeal porridge yogurt muesli granola pudding cereal parfait hummus dip'],
+  [shallowPanOfFood, 'stir skillet hash paella risotto'],
+  [bread, 'toast bread muffin'],
+  [popcorn, 'popcorn'],
+  [falafel, 'falafel meatball bite'],
+];
+
+const FOODS: [Drawing, string][] = [
+  [fish, 'fish salmon tuna cod tilapia sardine mackerel trout haddock'],
+  [shrimp, 'shrimp prawn shellfish'],
+  [poultryLeg, 'chicken turkey poultry'],
+  [cutOfMeat, 'beef steak'],
+  [meatOnBone, 'meat lamb'],
+  [bacon, 'pork bacon ham'],
+  [egg, 'egg'],
+  [cheeseWedge, 'cheese feta mozzarella ricotta cheddar'],
+  [glassOfMilk, 'dairy milk'],
+  [beans, 'bean lentil chickpea edamame'],
+  [seedling, 'soy tofu tempeh sesame seed'],
+  [peanuts, 'peanut'],
+  [chestnut, 'nut almond walnut cashew pistachio pecan'],
+  [avocado, 'avocado guacamole'],
+  [banana, 'banana'],
+  [redApple, 'apple'],
+  [pear, 'pear'],
+  [peach, 'peach'],
+  [tangerine, 'orange clementine'],
+  [strawberry, 'strawberry raspberry'],
+  [blueberries, 'blueberry berry'],
+  [grapes, 'grape raisin'],
+  [coconut, 'coconut'],
+  [mushroom, 'mushroom'],
+  [broccoli, 'broccoli cauliflower'],
+  [leafyGreen, 'spinach cabbage kale celery lettuce'],
+  [herb, 'cilantro'],
+  [hotPepper, 'spicy'],
+  [bellPepper, 'pepper'],
+  [eggplant, 'eggplant'],
+  [cucumber, 'cucumber zucchini squash'],
+  [carrot, 'carrot'],
+  [roastedSweetPotato, 'beet'],
+  [potato, 'potato'],
+  [tomato, 'tomato'],
+  [onion, 'onion'],
+  [garlic, 'garlic'],
+  [olive, 'olive'],
+  [honeyPot, 'honey'],
+  [sheafOfRice, 'gluten'],
+  [cookedRice, 'rice quinoa'],
+];
+
+const byWord = (table: [Drawing, string][]): Map<string, Drawing> =>
+  new Map(table.flatMap(([drawing, words]) => words.split(' ').map((word) => [word, drawing] as const)));
+
+const TABLES = [byWord(DISHES), byWord(FOODS)];
+
+/** The kind of dish if the name gives one, else the first food that it names, else a plate. As SVG, 32 by 32. */
+export function foodDrawingFor(name: string): string {
+  const words = name
+    .toLowerCase()
+    .split(/[^a-z]+/)
+    .map((word) => pluralize.singular(word));
+  const found = TABLES.flatMap((table) => words.map((word) => table.get(word))).find(Boolean);
+  return `<svg viewBox="0 0 32 32">${(found ?? forkAndKnifeWithPlate).body}</svg>`;
+}

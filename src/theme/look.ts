@@ -1,0 +1,42 @@
+import { createContext, useContext } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { DARK_PALETTE, LIGHT_PALETTE, READING_WIDTH, type Palette } from './tokens';
+
+export interface Look {
+  colors: Palette;
+  dark: boolean;
+  /** 1 at the default text size. */
+  textScale: number;
+  windowWidth: number;
+  /** Too little room, at this text size, for a picture or a figure beside a line of text. */
+  cramped: boolean;
+  reducedMotion: boolean;
+}
+
+const CRAMPED_UNDER = 300;
+
+export function lookFor({ dark, textScale, windowWidth, reducedMotion }: Omit<Look, 'colors' | 'cramped'>): Look {
+  const cramped = Math.min(windowWidth, READING_WIDTH) / textScale < CRAMPED_UNDER;
+  return { colors: dark ? DARK_PALETTE : LIGHT_PALETTE, dark, textScale, windowWidth, cramped, reducedMotion };
+}
+
+export const LookContext = createContext(
+  lookFor({ dark: false, textScale: 1, windowWidth: 390, reducedMotion: false }),
+);
+
+export function useLook(): Look {
+  return useContext(LookContext);
+}
+
+/** Makes a hook for styles that depend on the look. They are built once a look, not once a component. */
+export function stylesFrom<Styles extends StyleSheet.NamedStyles<Styles>>(build: (look: Look) => Styles): () => Styles {
+  const built = new WeakMap<Look, Styles>();
+  const stylesOf = (look: Look): Styles => {
+    if (!built.has(look)) built.set(look, StyleSheet.create(build(look)));
+    return built.get(look)!;
+  };
+  return function useStyles(): Styles {
+    return stylesOf(useLook());
+  };
+}

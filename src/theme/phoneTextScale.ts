@@ -1,0 +1,5 @@
+import { useWindowDimensions } from 'react-native';
+
+export function usePhoneTextScale(): number {
+  return useWindowDimensions().fontScale;
+}
