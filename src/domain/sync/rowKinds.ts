@@ -32,3 +32,10 @@ export type Saved<Kind extends RowKind> = RowData<Kind> & { id: string };
 
 /** Null data deletes the row. */
 export type RowChange = { [Kind in RowKind]: { kind: Kind; id: string; data: RowData<Kind> | null } }[RowKind];
+
+/** The kinds whose rows belong to a day. */
+export type DatedKind = { [Kind in RowKind]: RowData<Kind> extends { date: string } ? Kind : never }[RowKind];
+
+export function isRowKind(kind: string): kind is RowKind {
+  return Object.hasOwn(ROW_SCHEMAS, kind);
+}
