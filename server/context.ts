@@ -30,7 +30,10 @@ export interface ServerContext {
   limits: RateLimits;
 }
 
-export interface ContextParts extends Pick<ServerContext, 'config' | 'now' | 'log'> {
+/** The part that an operator's commands have too. */
+export type StoreContext = Pick<ServerContext, 'db' | 'now' | 'log'>;
+
+interface ContextParts extends Pick<ServerContext, 'config' | 'now' | 'log'> {
   connection: Connection;
   deliver: Deliver;
 }

@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 
-import type { ServerContext } from '../context';
+import type { StoreContext } from '../context';
 import { dropJobsWith } from '../jobs/jobs';
 import { DAY_MS, endAllSessions } from './sessions';
 import { deletedAccounts, deletedSessions, oneTimeCodes, users } from './tables';
@@ -10,10 +10,7 @@ export const BACKUP_DAYS = 30;
 const WIPE_NOTICE_DAYS = 365;
 
 /** Removes the account and, by cascade, all of its data. Gives whether it existed. */
-export async function deleteAccount(
-  { db, now, log }: Pick<ServerContext, 'db' | 'now' | 'log'>,
-  userId: string,
-): Promise<boolean> {
+export async function deleteAccount({ db, now, log }: StoreContext, userId: string): Promise<boolean> {
   const inDays = (days: number): Date => new Date(now() + days * DAY_MS);
   const existed = await db.transaction(async (tx) => {
     const [user] = await tx.select({ email: users.email }).from(users).where(eq(users.id, userId)).for('update');

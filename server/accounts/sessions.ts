@@ -4,7 +4,7 @@ import { eq, sql } from 'drizzle-orm';
 
 import type { Account, Role, Session } from '@/domain/accounts/account';
 
-import type { ServerContext } from '../context';
+import type { StoreContext } from '../context';
 import type { Database } from '../db/connection';
 import { Refused } from '../http/refusals';
 import { publishLive } from '../live/liveBus';
@@ -18,7 +18,6 @@ const IDLE_DAYS: Record<Role, number> = { member: 90, editor: 14, agent: 14 };
 /** A live topic, with `{ user_id }`: that account's open sockets must authenticate again. */
 export const SESSIONS_ENDED = 'sessions-ended';
 
-type SessionContext = Pick<ServerContext, 'db' | 'now'>;
 type SessionQuery = { execute: (values: { hash: string }) => Promise<{ account: Account; expires_at: Date }[]> };
 
 // Every call runs this query, and building it costs more than running it.
@@ -45,7 +44,7 @@ function expiryFor(role: Role, now: number): Date {
   return new Date(now + IDLE_DAYS[role] * DAY_MS);
 }
 
-export async function openSession({ db, now }: SessionContext, account: Account): Promise<Session> {
+export async function openSession({ db, now }: StoreContext, account: Account): Promise<Session> {
   const token = randomBytes(32).toString('base64url');
   await db
     .insert(sessions)
@@ -54,7 +53,7 @@ export async function openSession({ db, now }: SessionContext, account: Account)
 }
 
 /** Gives the token's account, or refuses with 401. */
-export async function authenticate({ db, now }: SessionContext, token: string): Promise<Account> {
+export async function authenticate({ db, now }: StoreContext, token: string): Promise<Account> {
   const hash = hashSecret(token);
   const [session] = await sessionQuery(db).execute({ hash });
   if (!session || session.expires_at.getTime() <= now()) {

@@ -8,7 +8,7 @@ const SHUTDOWN_MS = 20_000;
 export async function listenUntilStopped(
   context: ServerContext,
   { HOST, PORT }: { HOST: string; PORT: number },
-  onListening: (address: string) => void,
+  onListening?: (address: string) => void,
 ): Promise<void> {
   const app = await buildApp(context);
   try {
@@ -19,7 +19,7 @@ export async function listenUntilStopped(
     });
     const stopped = new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
     context.jobs.start();
-    onListening(address);
+    onListening?.(address);
     await stopped;
     context.log.info('Stopping');
     setTimeout(() => process.exit(1), SHUTDOWN_MS).unref();

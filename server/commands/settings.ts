@@ -65,6 +65,13 @@ export function readSettings<Settings>(schema: z.ZodType<Settings>, env = proces
   throw new OperatorError(parsed.error.issues.map(({ path, message }) => `${String(path[0])} ${message}.`).join('\n'));
 }
 
+export function listSettings(schema: z.ZodObject): string {
+  const lines = Object.entries(schema.shape).map(
+    ([name, setting]) => `  ${name}${z.safeParse(setting, undefined).success ? '' : ' (required)'}`,
+  );
+  return `\nEnvironment:\n${lines.join('\n')}`;
+}
+
 export function webAppIn(folder: string): string | null {
   return existsSync(path.join(folder, 'index.html')) ? path.resolve(folder) : null;
 }

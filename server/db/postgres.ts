@@ -12,8 +12,13 @@ const RECONNECT_MS = 500;
 export const DEFAULT_POOL_SIZE = 10;
 
 export function openPostgres(url: string, log: FastifyBaseLogger, poolSize = DEFAULT_POOL_SIZE): Connection {
-  const options = { connectionString: url, connectionTimeoutMillis: 5000, keepAlive: true };
-  const pool = new pg.Pool({ ...options, max: poolSize });
+  const options = {
+    connectionString: url,
+    connectionTimeoutMillis: 5000,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+  };
+  const pool = new pg.Pool({ ...options, max: poolSize, statement_timeout: 30_000 });
   const listening = new Set<pg.Client>();
   let closed = false;
 
@@ -51,12 +56,15 @@ export function openPostgres(url: string, log: FastifyBaseLogger, poolSize = DEF
     }
   }
 
-  const db = drizzle(pool);
   return {
-    db: db as unknown as Database,
+    db: drizzle(pool) as unknown as Database,
     query: (statement) => pool.query(statement),
     listen,
-    applyMigrations: () => migrate(db, MIGRATIONS),
+    async applyMigrations() {
+      // Outside the pool, whose statements have a time limit.
+      const client = await connectAlone();
+      await migrate(drizzle(client), MIGRATIONS).finally(() => client.end());
+    },
     async exclusively(work) {
       const holder = await connectAlone();
       try {

@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { getTableName, sql } from 'drizzle-orm';
 import { readMigrationFiles } from 'drizzle-orm/migrator';
 
 import { rateLimits } from '../limits/tables';
@@ -18,14 +18,22 @@ async function refuseUnknownFormat(db: Database): Promise<void> {
     throw new OperatorError('This database was written by a newer release of Meal Planner. Run that release.');
 }
 
+/** Every call writes a counter, and none is worth a disk flush. Drizzle's schema can't say so. */
+async function unlogRateLimits(db: Database): Promise<void> {
+  // Asking first matters: the ALTER would wait behind a running backup, and every call behind the ALTER.
+  const logged = await db.execute(
+    sql`select 1 from pg_class where oid = to_regclass(${getTableName(rateLimits)}) and relpersistence = 'p'`,
+  );
+  if (logged.rows.length > 0) await db.execute(sql`alter table ${rateLimits} set unlogged`);
+}
+
 /** Brings the database to this release's format. Copies that start together take turns. */
 export async function prepareDatabase(connection: Connection, demo: boolean): Promise<void> {
   const { db } = connection;
   await connection.exclusively(async () => {
     await refuseUnknownFormat(db);
     await connection.applyMigrations();
-    // Every call writes a counter, and none is worth a disk flush. Drizzle's schema can't say so.
-    await db.execute(sql`alter table ${rateLimits} set unlogged`);
+    await unlogRateLimits(db);
     await db.insert(serverState).values({ demo }).onConflictDoNothing();
   });
   const [state] = await db.select().from(serverState);
