@@ -60,9 +60,31 @@ CREATE TABLE "entitlements" (
 	CONSTRAINT "entitlements_user_id_subscription_pk" PRIMARY KEY("user_id","subscription")
 );
 --> statement-breakpoint
+CREATE TABLE "member_rows" (
+	"user_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"id" text NOT NULL,
+	"date" text,
+	"data" jsonb,
+	"updated_at" bigint NOT NULL,
+	"revision" integer NOT NULL,
+	"device_id" text NOT NULL,
+	"seq" bigint NOT NULL,
+	CONSTRAINT "member_rows_user_id_kind_id_pk" PRIMARY KEY("user_id","kind","id")
+);
+--> statement-breakpoint
+CREATE TABLE "row_counters" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"seq" bigint NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_member_id_users_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "entitlements" ADD CONSTRAINT "entitlements_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "member_rows" ADD CONSTRAINT "member_rows_user_id_row_counters_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."row_counters"("user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "row_counters" ADD CONSTRAINT "row_counters_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "one_time_codes_by_email" ON "one_time_codes" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
-CREATE INDEX "media_by_member" ON "media" USING btree ("member_id");
+CREATE INDEX "media_by_member" ON "media" USING btree ("member_id");--> statement-breakpoint
+CREATE INDEX "member_rows_by_seq" ON "member_rows" USING btree ("user_id","seq");--> statement-breakpoint
+CREATE INDEX "member_rows_by_date" ON "member_rows" USING btree ("user_id","kind","date");
