@@ -14,9 +14,10 @@ import type { Routes } from './http/routes';
 import { serverRoutes } from './http/serverRoutes';
 import { mediaRoutes } from './media/routes';
 import { subscriptionRoutes } from './subscriptions/routes';
+import { syncRoutes } from './sync/routes';
 import { serveWebApp } from './web/webApp';
 
-const SUBJECTS: Routes[] = [serverRoutes, signInRoutes, accountRoutes, subscriptionRoutes, mediaRoutes];
+const SUBJECTS: Routes[] = [serverRoutes, signInRoutes, accountRoutes, subscriptionRoutes, syncRoutes, mediaRoutes];
 
 export async function buildApp(context: ServerContext, onApiRoute?: onRouteHookHandler): Promise<FastifyInstance> {
   const { config } = context;

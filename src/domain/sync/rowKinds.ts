@@ -36,6 +36,10 @@ export type RowChange = { [Kind in RowKind]: { kind: Kind; id: string; data: Row
 /** The kinds whose rows belong to a day. */
 export type DatedKind = { [Kind in RowKind]: RowData<Kind> extends { date: string } ? Kind : never }[RowKind];
 
+export const DATED_KINDS = Object.entries(ROW_SCHEMAS).flatMap(([kind, { shape }]) =>
+  'date' in shape ? (kind as DatedKind) : [],
+);
+
 export function isRowKind(kind: string): kind is RowKind {
   return Object.hasOwn(ROW_SCHEMAS, kind);
 }
