@@ -1,3 +1,4 @@
+#!/usr/bin/env node
 import { Argument, Command, Option } from 'commander';
 
 import { ROLES } from '@/domain/accounts/account';

@@ -11,6 +11,18 @@ const SETUP_LOCK = 0x6d65616c;
 const RECONNECT_MS = 500;
 export const DEFAULT_POOL_SIZE = 10;
 
+function databaseOn(pool: pg.Pool): Database {
+  const db = drizzle(pool);
+  // Drizzle 0.45 never gives back a connection whose BEGIN failed, so a few outages would empty the pool.
+  db.transaction = async (work, config) => {
+    const client = await pool.connect();
+    return drizzle(client)
+      .transaction(work, config)
+      .finally(() => client.release());
+  };
+  return db as unknown as Database;
+}
+
 export function openPostgres(url: string, log: FastifyBaseLogger, poolSize = DEFAULT_POOL_SIZE): Connection {
   const options = {
     connectionString: url,
@@ -57,7 +69,7 @@ export function openPostgres(url: string, log: FastifyBaseLogger, poolSize = DEF
   }
 
   return {
-    db: drizzle(pool) as unknown as Database,
+    db: databaseOn(pool),
     query: (statement) => pool.query(statement),
     listen,
     async applyMigrations() {

@@ -12,6 +12,7 @@ function asksForPage({ method, url }: FastifyRequest): boolean {
 
 /** Serves the built web app, whose router takes every address that is neither a file nor the API. */
 export async function serveWebApp(app: FastifyInstance, folder: string | null): Promise<void> {
+  app.addHook('onRequest', async (_request, reply) => void reply.header('vary', 'origin, accept-encoding'));
   if (folder)
     await app.register(staticFiles, {
       root: folder,
@@ -22,7 +23,6 @@ export async function serveWebApp(app: FastifyInstance, folder: string | null): 
           'cache-control',
           HASHED_NAME.test(file) ? 'public, max-age=31536000, immutable' : 'no-cache',
         );
-        response.setHeader('vary', 'accept-encoding');
       },
     });
 
