@@ -35,6 +35,7 @@ export type Message = z.infer<typeof messageSchema>;
 
 export const threadSummarySchema = z.object({
   id: z.uuid(),
+  member_id: z.uuid(),
   /** Rises with every change, so that a late copy never replaces a newer one. */
   version: z.int(),
   status: z.enum(THREAD_STATUSES),

@@ -4,7 +4,7 @@ import type { ThreadStatus } from './thread';
 export interface Standing {
   status: ThreadStatus;
   urgent: boolean;
-  waitingSince: number | null;
+  waiting_since: number | null;
 }
 
 /** Writing reopens a thread. Writing again while waiting keeps the member's place in the queue. */
@@ -13,17 +13,18 @@ export function afterMemberWrites(thread: Standing, urgent: boolean, now: number
     status: 'open',
     // Closing settles an emergency, so a later question about recipes does not inherit the mark.
     urgent: urgent || (thread.urgent && thread.status !== 'closed'),
-    waitingSince: thread.status === 'open' ? (thread.waitingSince ?? now) : now,
+    waiting_since: thread.status === 'open' ? (thread.waiting_since ?? now) : now,
   };
 }
 
 export function afterAgentReplies(thread: Standing): Standing {
-  return { status: 'answered', urgent: thread.urgent, waitingSince: null };
+  return { status: 'answered', urgent: thread.urgent, waiting_since: null };
 }
 
 /** Undoes a close: an unanswered thread returns to its old place in the queue. */
 export function afterReopening(thread: Standing): Standing {
-  return { ...thread, status: thread.waitingSince === null ? 'answered' : 'open' };
+  const { urgent, waiting_since } = thread;
+  return { status: waiting_since === null ? 'answered' : 'open', urgent, waiting_since };
 }
 
 interface AnswerSetting {

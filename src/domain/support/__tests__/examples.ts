@@ -18,6 +18,7 @@ export function exampleThread(senders: Sender[], fields: Partial<Thread> = {}): 
   }));
   return {
     id: exampleId(1),
+    member_id: exampleId(2),
     version: senders.length,
     status: 'open',
     urgent: false,

@@ -37,19 +37,19 @@ describe('message text', () => {
 });
 
 describe('who is waited for', () => {
-  const open = { status: 'open', urgent: true, waitingSince: 100 } as const;
+  const open = { status: 'open', urgent: true, waiting_since: 100 } as const;
 
   it('keeps the place and the urgent mark of a member who writes again', () => {
     expect(afterMemberWrites(open, false, 500)).toEqual(open);
   });
 
   it('starts a new wait after a reply', () => {
-    expect(afterMemberWrites(afterAgentReplies(open), false, 500)).toEqual({ ...open, waitingSince: 500 });
+    expect(afterMemberWrites(afterAgentReplies(open), false, 500)).toEqual({ ...open, waiting_since: 500 });
   });
 
   it('reopens a closed thread without its old urgency', () => {
     const closed = { ...open, status: 'closed' } as const;
-    expect(afterMemberWrites(closed, false, 500)).toEqual({ status: 'open', urgent: false, waitingSince: 500 });
+    expect(afterMemberWrites(closed, false, 500)).toEqual({ status: 'open', urgent: false, waiting_since: 500 });
   });
 
   it('undoes a close', () => {
