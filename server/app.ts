@@ -4,6 +4,7 @@ import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod
 
 import { accountRoutes } from './accounts/routes';
 import { signInRoutes } from './accounts/signInRoutes';
+import { catalogRoutes } from './catalog/routes';
 import type { ServerContext } from './context';
 import { forgetExpiredRows } from './housekeeping';
 import { enforceAccess } from './http/access';
@@ -14,10 +15,20 @@ import type { Routes } from './http/routes';
 import { serverRoutes } from './http/serverRoutes';
 import { mediaRoutes } from './media/routes';
 import { subscriptionRoutes } from './subscriptions/routes';
+import { supportRoutes } from './support/routes';
 import { syncRoutes } from './sync/routes';
 import { serveWebApp } from './web/webApp';
 
-const SUBJECTS: Routes[] = [serverRoutes, signInRoutes, accountRoutes, subscriptionRoutes, syncRoutes, mediaRoutes];
+const SUBJECTS: Routes[] = [
+  serverRoutes,
+  signInRoutes,
+  accountRoutes,
+  subscriptionRoutes,
+  syncRoutes,
+  mediaRoutes,
+  supportRoutes,
+  catalogRoutes,
+];
 
 export async function buildApp(context: ServerContext, onApiRoute?: onRouteHookHandler): Promise<FastifyInstance> {
   const { config } = context;
