@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { plainWords } from '@/domain/catalog/dietWords';
+import { idFromTitle } from '@/domain/catalog/catalogFile';
 import { roundToPlaces } from '@/domain/numbers/rounding';
 import { type Nutrients, nutrientsFrom, totalNutrients } from '@/domain/nutrition/nutrients';
 import { type Ingredient, MEAL_TYPES, type MealType, type Recipe, foodCategorySchema } from '@/domain/recipes/recipe';
@@ -64,7 +64,7 @@ function recipesFor(meal: MealType, pantry: Pantry): Recipe[] {
     const weighed = ingredients.map((line) => weigh(line, pantry));
     const total = totalNutrients(weighed.map(({ nutrients }) => nutrients));
     return {
-      id: `sample-${plainWords(title).replaceAll(' ', '-')}`,
+      id: idFromTitle(`sample ${title}`),
       title,
       meal_type: meal,
       servings,

@@ -31,7 +31,7 @@ const DIET_WORDS = {
     foods:
       '\\w*fish|salmon|tuna|cod|tilapia|trout|sardine|anchovy|anchovie|halibut|haddock|mackerel|herring|pollock|bass|' +
       'snapper|sole|flounder|mahi|lox|bonito|worcestershire',
-    lookalikes: 'shellfish|crayfish|crawfish',
+    lookalikes: 'shellfish|crayfish|crawfish|goldfish',
   },
   shellfish: {
     foods:
@@ -52,7 +52,7 @@ const DIET_WORDS = {
     foods:
       'wheat|gluten|flour|bread|breadcrumb|panko|pasta|spaghetti|macaroni|penne|linguine|fettuccine|lasagna|orzo|noodle|' +
       'couscous|bulgur|barley|rye|spelt|farro|semolina|seitan|tortilla|pita|bagel|bun|muffin|cracker|crouton|soy sauce',
-    lookalikes: `${NOT_WHEAT} (?:flour|pasta|noodle|tortilla|cracker)|spaghetti squash|(?:zucchini|glass|shirataki) noodle|tortilla chip`,
+    lookalikes: `${NOT_WHEAT} (?:flour|pasta|noodle|tortilla|cracker)|spaghetti squash|(?:spaghetti|pasta) sauce|(?:zucchini|glass|shirataki) noodle|tortilla chip`,
   },
   nuts: {
     foods: 'nut|almond|walnut|pecan|cashew|pistachio|hazelnut|macadamia|chestnut|marzipan|praline',

@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 
 import { recipeSchema } from '@/domain/recipes/recipe';
 import { challengeSchema, exerciseSchema } from '@/domain/workouts/exercise';
@@ -32,4 +32,14 @@ export function entryTitle(entry: CatalogEntry): string {
 export interface FieldProblem {
   field: string;
   message: string;
+}
+
+/** An entry as staff get it. They send the version back with a change. */
+export interface Versioned<Entry extends CatalogEntry> {
+  entry: Entry;
+  version: number;
+}
+
+export function versionedSchema<Kind extends CatalogKind>(kind: Kind): z.ZodType<Versioned<CatalogEntry<Kind>>> {
+  return z.object({ entry: entrySchemas[kind] as z.ZodType as z.ZodType<CatalogEntry<Kind>>, version: z.int() });
 }

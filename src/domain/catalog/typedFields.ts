@@ -1,0 +1,106 @@
+// Schemas for values as staff type them, in a form or in a file. Each takes its limits from the stored field's schema.
+import { z } from 'zod';
+
+import { roundToPlaces } from '@/domain/numbers/rounding';
+import { type NumberProblem, type NumberRange, readTypedNumber } from '@/domain/numbers/typedNumber';
+
+import { plainWords } from './dietWords';
+
+const MISSING = 'Fill this in.';
+const FRACTION = /^(?:(\d+) )?(\d+) ?[/\u2044] ?([1-9]\d*)$/;
+const FRACTION_SIGN = /[\u00bc-\u00be\u2150-\u215e]/;
+const FRACTION_PLACES = 4;
+const COOKS_DENOMINATORS = [2, 3, 4, 8];
+
+function expecting(what: string): { error: (issue: { input?: unknown }) => string } {
+  return { error: ({ input }) => (input === undefined || input === null ? MISSING : `This must be ${what}.`) };
+}
+
+function tidy(text: string): string {
+  return text
+    .normalize('NFC')
+    .replace(/[\u200b\ufeff]/g, '')
+    .replace(/[\s\0-\x1f\x7f]+/g, ' ')
+    .trim();
+}
+
+export function typedText({ minLength, maxLength }: z.ZodString): z.ZodString {
+  return z
+    .string(expecting('text'))
+    .overwrite(tidy)
+    .min(minLength ?? 0, MISSING)
+    .max(maxLength ?? Infinity, `Keep this to ${maxLength} characters.`);
+}
+
+/** "Bell pepper" is `bell_pepper`. */
+export function asKeyword(text: string): string {
+  return plainWords(text).replaceAll(' ', '_');
+}
+
+export function typedChoice<const Option extends string>(options: readonly Option[]): z.ZodType<Option, string> {
+  const choose = `Choose one of: ${options.join(', ')}.`;
+  return z.string(choose).overwrite(asKeyword).pipe(z.enum(options, choose)).describe(choose);
+}
+
+function readFraction(text: string): number | undefined {
+  const [, whole = 0, numerator, denominator] =
+    FRACTION.exec(tidy(text.replace(FRACTION_SIGN, ' $&').normalize('NFKC'))) ?? [];
+  return numerator
+    ? roundToPlaces(Number(whole) + Number(numerator) / Number(denominator), FRACTION_PLACES)
+    : undefined;
+}
+
+function numberMessage(problem: NumberProblem, typed: string | number, { min, max, whole }: NumberRange): string {
+  if (problem === 'empty') return MISSING;
+  if (problem === 'notANumber') return 'Use a number without a unit, like 12, 12.5 or 1/2.';
+  if (problem === 'ambiguous') return `"${typed}" could be read two ways. Leave out the mark for thousands.`;
+  return `Use a ${whole ? 'whole ' : ''}number from ${min} to ${max}.`;
+}
+
+/** `blank` is what an empty box stands for, where it may be left empty. */
+export function typedNumber(stored: z.ZodNumber, blank?: number): z.ZodType<number, string | number> {
+  const range = { min: stored.minValue ?? 0, max: stored.maxValue ?? Infinity, whole: stored.isInt };
+  return z.union([z.number(), z.string()], expecting('a number')).transform((typed, context) => {
+    const exact = typeof typed === 'number' ? typed : readFraction(typed);
+    const { value, problem = 'outOfRange' } =
+      exact === undefined ? readTypedNumber(String(typed), range) : { value: exact, problem: undefined };
+    if (problem === 'empty' && blank !== undefined) return blank;
+    if (value !== undefined && value >= range.min && value <= range.max && (!range.whole || Number.isInteger(value)))
+      return value;
+    context.addIssue({ code: 'custom', message: numberMessage(problem, typed, range) });
+    return z.NEVER;
+  });
+}
+
+/** Text that `typedNumber` reads back as the same number. */
+export function numberAsTyped(value: number): string {
+  // Three decimals could be taken for a group of thousands.
+  return String(value).replace(/^[1-9]\d{0,2}\.\d{3}$/, '$&0');
+}
+
+/** As `numberAsTyped`, with the fractions that cooks use. */
+export function amountAsTyped(value: number): string {
+  if (Number.isInteger(value)) return String(value);
+  const whole = Math.floor(value);
+  const fractions = COOKS_DENOMINATORS.map((denominator) =>
+    `${whole || ''} ${Math.round((value - whole) * denominator)}/${denominator}`.trim(),
+  );
+  return fractions.find((fraction) => readFraction(fraction) === value) ?? numberAsTyped(value);
+}
+
+export function typedList<Item extends z.ZodType>(item: Item, stored: z.ZodArray): z.ZodArray<Item> {
+  const most = z.toJSONSchema(stored).maxItems ?? Infinity;
+  return z.array(item, expecting('a list in square brackets')).max(most, `Keep this list to ${most} items.`);
+}
+
+export const typedSwitch = z.boolean('This must be true or false, without quotation marks.');
+
+/** Refuses unknown fields, since a misspelled "published" would otherwise be dropped without a word. */
+export function typedRecord<Shape extends z.ZodRawShape>(shape: Shape): z.ZodObject<Shape, z.core.$strict> {
+  return z.strictObject(shape, {
+    error: (issue) =>
+      issue.code === 'unrecognized_keys'
+        ? `There is no field "${issue.keys[0].slice(0, 60)}". The fields are: ${Object.keys(shape).join(', ')}.`
+        : 'This must be a set of fields in curly brackets.',
+  });
+}
