@@ -17,6 +17,7 @@ program
   .command('demo')
   .description('run the app on an embedded database, with a sample catalog and demo accounts')
   .option('--in-memory', 'keep nothing on disk')
+  .option('--empty-catalog', 'load no sample recipes, exercises or challenges')
   .addHelpText('after', listSettings(demoSettings))
   .action(async (options) => (await import('./commands/demo')).runDemo(options));
 
