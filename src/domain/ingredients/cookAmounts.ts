@@ -4,7 +4,7 @@ import type { Ingredient } from '@/domain/recipes/recipe';
 
 import { foodWords, tidyName } from './foodNames';
 import { densityOf } from './knownFoods';
-import { GRAMS_IN, isVolumeUnit, isWeightUnit, type Measure, measureOf, ML_IN, type VolumeUnit } from './units';
+import { GRAMS_IN, isVolumeUnit, isWeightUnit, type Measure, measureOf, ML_IN, SPOONS_AND_CUPS } from './units';
 
 export interface CookIngredient {
   name: string;
@@ -15,7 +15,6 @@ export interface CookIngredient {
 }
 
 const CUP_FRACTIONS = [0, 1 / 4, 1 / 3, 1 / 2, 2 / 3, 3 / 4, 1];
-const SPOONS_AND_CUPS: readonly VolumeUnit[] = ['tsp', 'dsp', 'tbsp', 'cup'];
 
 /** How far a rounder measure may be from the true amount. */
 const TOLERANCE = 0.07;
@@ -68,8 +67,9 @@ function cupEquivalent(ml: number, name: string): Measure {
  * member's units; spoons and cups stay spoons and cups.
  */
 export function scaleIngredient(ingredient: Ingredient, factor: number, units: Units): CookIngredient {
-  const name = tidyName(ingredient.name);
   const { amount, unit } = measureOf(ingredient.qty * factor, ingredient.unit);
+  const written = tidyName(ingredient.name);
+  const name = unit === 'can' && amount > 0 ? written.replace(/^(canned|tinned) /i, '') : written;
   const measured = (measure?: Measure, equivalent?: Measure): CookIngredient => ({ name, measure, equivalent });
 
   if (amount === 0) return measured();

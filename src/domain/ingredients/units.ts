@@ -38,6 +38,8 @@ export function isVolumeUnit(unit: string): unit is VolumeUnit {
   return Object.hasOwn(ML_IN, unit);
 }
 
+export const SPOONS_AND_CUPS: readonly string[] = ['tsp', 'dsp', 'tbsp', 'cup'] satisfies VolumeUnit[];
+
 /** Written where a unit goes, though they describe the food: "2 large eggs". */
 export const SIZES: readonly string[] = ['small', 'medium', 'large'];
 
@@ -97,4 +99,21 @@ export function knownUnit(typed: string): string | undefined {
 export function measureOf(amount: number, typedUnit: string): Measure {
   const unit = knownUnit(typedUnit) ?? nameForCount(tidyName(typedUnit).toLowerCase(), 1);
   return unit === 'dozen' ? { amount: amount * 12, unit: '' } : { amount, unit };
+}
+
+/** Weights in grams and volumes in milliliters. */
+export function inBaseUnit({ amount, unit }: Measure): Measure {
+  if (isWeightUnit(unit)) return { amount: amount * GRAMS_IN[unit], unit: 'g' };
+  return isVolumeUnit(unit) ? { amount: amount * ML_IN[unit], unit: 'ml' } : { amount, unit };
+}
+
+/** One measure for each unit that has an amount, in the order in which they first appear. */
+export function sumMeasures(measures: readonly Measure[]): Measure[] {
+  const sums: Measure[] = [];
+  for (const { amount, unit } of measures) {
+    const sum = sums.find((measure) => measure.unit === unit);
+    if (sum) sum.amount += amount;
+    else if (amount > 0) sums.push({ amount, unit });
+  }
+  return sums;
 }
