@@ -14,6 +14,7 @@ import { answerError } from './http/refusals';
 import type { Routes } from './http/routes';
 import { serverRoutes } from './http/serverRoutes';
 import { mediaRoutes } from './media/routes';
+import { nutritionRoutes } from './nutrition/routes';
 import { subscriptionRoutes } from './subscriptions/routes';
 import { supportRoutes } from './support/routes';
 import { syncRoutes } from './sync/routes';
@@ -28,6 +29,7 @@ const SUBJECTS: Routes[] = [
   mediaRoutes,
   supportRoutes,
   catalogRoutes,
+  nutritionRoutes,
 ];
 
 export async function buildApp(context: ServerContext, onApiRoute?: onRouteHookHandler): Promise<FastifyInstance> {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { nutrientsSchema } from '@/domain/nutrition/nutrients';
+import { NUTRIENT_KEYS, type NutrientKey, nutrientsSchema } from '@/domain/nutrition/nutrients';
 
 export const LOOKUP_TEXT_LIMIT = 4000;
 
@@ -14,8 +14,12 @@ export const lookupRequestSchema = z.object({
 export const portionSchema = z.object({ unit: z.string().max(80), grams: z.number().positive() });
 export type Portion = z.infer<typeof portionSchema>;
 
+// Without a log's upper bounds: "900 eggs" is answered, as doubtful.
+const figures = Object.fromEntries(NUTRIENT_KEYS.map((key) => [key, z.number().min(0)]));
+
 /** A food and an amount of it. The nutrients are for that amount. */
-export const foodAmountSchema = nutrientsSchema.extend({
+export const foodAmountSchema = z.object({
+  ...(figures as Record<NutrientKey, z.ZodNumber>),
   name: z.string(),
   grams: z.number(),
   /** How many of `portion`; equal to `grams` when that is null. */

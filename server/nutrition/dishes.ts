@@ -1,0 +1,186 @@
+import { type Food, mixOf, type Part, portionOf, weightOf } from '../foods/food';
+import { amountIn, isStated } from './amounts';
+import type { Entry } from './entries';
+import type { Mention } from './foodNames';
+import { lexicon } from './lexicon';
+import { isPlural } from './tokens';
+
+type Group = Food['group'];
+
+const SAVORY: Group[] = ['meat', 'fish', 'cheese', 'eggs', 'vegetables', 'pulses', 'condiments', 'seasonings'];
+const SWEET: Group[] = ['fruit', 'nuts', 'sweets', 'condiments', 'seasonings'];
+const SEASONING: Group[] = ['fruit', 'nuts', 'condiments', 'seasonings', 'alcohol'];
+
+/** What may stand before a food of each group as its flavor or kind, and is no food of its own. */
+const FLAVORS: Partial<Record<Group, Group[]>> = {
+  soups: [...SAVORY, 'grains', 'fruit', 'baking'],
+  dishes: [...SAVORY, 'fruit', 'nuts', 'grains', 'baking'],
+  sandwiches: [...SAVORY, 'fruit', 'breads', 'dishes'],
+  salads: [...SAVORY, 'fruit', 'nuts', 'grains'],
+  snacks: [...SAVORY, ...SWEET, 'grains', 'cereals', 'dairy'],
+  desserts: [...SWEET, 'drinks', 'alcohol', 'cookies', 'cereals', 'dairy', 'desserts', 'vegetables', 'cheese'],
+  cookies: [...SWEET, 'cereals', 'cheese'],
+  sweets: [...SWEET, 'dairy'],
+  dairy: SWEET,
+  drinks: [...SWEET, 'vegetables', 'cereals'],
+  alcohol: [...SWEET, 'alcohol'],
+  cereals: SWEET,
+  breads: [...SWEET, 'cheese', 'vegetables', 'cereals', 'grains', 'breads'],
+  condiments: [...SAVORY, ...SEASONING, 'dairy'],
+  seasonings: [...SEASONING, 'vegetables', 'meat'],
+  baking: [...SAVORY, ...SWEET, 'grains'],
+  cheese: [...SEASONING, 'cheese'],
+  meat: SEASONING,
+  fish: SEASONING,
+  grains: [...SEASONING, 'grains'],
+  vegetables: ['condiments', 'seasonings'],
+  nuts: ['condiments', 'seasonings', 'sweets'],
+};
+/** Groups whose names may hold an "and": "apple and blackberry crumble". */
+const MADE_OF_SEVERAL: Group[] = ['soups', 'dishes', 'sandwiches', 'desserts', 'cookies', 'snacks'];
+/** Grams of fat that a way of cooking adds to 100 g. */
+const ADDED_FATS = [
+  { words: ['fried', 'sauteed'], fat: 'oil', grams: 5, groups: ['vegetables', 'meat', 'fish', 'fruit', 'grains'] },
+  { words: ['roasted', 'roast'], fat: 'oil', grams: 3, groups: ['vegetables'] },
+  { words: ['buttered'], fat: 'butter', grams: 18, groups: ['breads', 'snacks'] },
+  { words: ['buttered'], fat: 'butter', grams: 4, groups: ['vegetables', 'grains'] },
+];
+
+export function canFill(holder: Food, filling: Food): boolean {
+  if (!holder.filling) return false;
+  if (holder.group === 'breads' && holder.filling.grams < 50 && SWEET.includes(filling.group)) {
+    return filling.group === 'condiments' || filling.group === 'fruit';
+  }
+  return (
+    [...SAVORY, 'fruit', 'salads', 'dishes', 'snacks', 'nuts'].includes(filling.group) && filling.group !== 'seasonings'
+  );
+}
+
+export function canFlavor(dish: Food, flavor: Food): boolean {
+  const isKindOfSausage = dish.group === 'meat' && flavor.group === 'meat' && portionOf(dish, 'link') !== undefined;
+  return isKindOfSausage || (FLAVORS[dish.group]?.includes(flavor.group) ?? false);
+}
+
+function hasAmount({ rest, head }: Entry): boolean {
+  return isStated(amountIn(rest, head.tokens[0].start));
+}
+
+/** Reads "egg sandwich" as a sandwich and its egg, so that bacon can join it. */
+function opened(entry: Entry): Entry {
+  const { names } = lexicon();
+  const { food, tokens } = entry.head;
+  if (tokens.length < 2 || (food.group !== 'sandwiches' && food.group !== 'eggs')) return entry;
+  const [inside, outside] = [tokens.slice(0, -1), tokens.slice(-1)];
+  const [filling, holder] = [names.exactly(inside), names.exactly(outside)];
+  if (!filling || !holder?.filling) return entry;
+  return {
+    ...entry,
+    head: { food: holder, tokens: outside },
+    parts: [...entry.parts, { food: filling, tokens: inside }],
+  };
+}
+
+/** "Ham" and "cheese sandwich" are one dish; "coffee" and "cheese sandwich" are two. */
+function joinedToDish(first: Entry, second: Entry): Entry | undefined {
+  const { food, tokens } = first.head;
+  if ((second.link !== 'and' && second.link !== 'comma') || hasAmount(second)) return undefined;
+  if (isPlural(tokens[tokens.length - 1]) || first.link === 'with') return undefined;
+  const dish = opened(second);
+  const holder = dish.head.food;
+  const isFilled = dish.parts.length > 0 && canFill(holder, food) && SAVORY.includes(food.group);
+  const isNamedForParts =
+    dish.parts.length > 0 || (dish.head.tokens.length > 1 && /^(soups|desserts)$/.test(holder.group));
+  const isOfItsKind = (
+    /^(desserts|cookies)$/.test(holder.group) ? SWEET : holder.group === 'snacks' ? [...SWEET, 'cheese'] : SAVORY
+  ).includes(food.group);
+  const isFlavored = isNamedForParts && second.link === 'and' && MADE_OF_SEVERAL.includes(holder.group) && isOfItsKind;
+  if (!isFilled && !isFlavored) return undefined;
+  return {
+    ...dish,
+    link: first.link,
+    parts: [...first.parts, first.head, ...dish.parts],
+    rest: [...first.rest, ...dish.rest],
+  };
+}
+
+/** What follows a dish and is already in it: "sandwich with ham", "BLT on rye", "latte with oat milk". */
+function absorbed(dish: Entry, next: Entry, isListingFillings: boolean): Entry | undefined {
+  if (hasAmount(next)) return undefined;
+  const [food, other] = [dish.head.food, next.head.food];
+  const rest = [...dish.rest, ...next.head.tokens.slice(-1).map((token) => ({ ...token, word: 'of', key: 'of' }))];
+  if (next.link === 'on' && other.group === 'breads') {
+    if (food.group === 'sandwiches') return { ...dish, rest };
+    const isSliced = next.head.tokens.every(({ key }) => key !== 'toast') && other.portions[0].unit === 'slice';
+    if (isSliced && /^(meat|fish|cheese)$/.test(food.group)) {
+      const head = { food: lexicon().names.named('sandwich'), tokens: next.head.tokens };
+      return { ...dish, head, parts: [...dish.parts, dish.head] };
+    }
+  }
+  if (next.link === 'with' && other.name === 'Water') return { ...dish, rest };
+  if (next.link === 'with' && food.group === 'drinks' && food.per100g.protein_g > 1 && /milk/i.test(other.name)) {
+    return { ...dish, head: lexicon().names.narrowed(dish.head, next.head.tokens), rest };
+  }
+  const startsFillings =
+    /^(with|bracket)$/.test(next.link) && dish.parts.length === 0 && food.filling?.usual !== undefined;
+  const goesOn = isListingFillings && (next.link === 'and' || next.link === 'comma');
+  if ((startsFillings || goesOn) && SAVORY.includes(other.group) && !/fries/.test(other.name))
+    return { ...dish, parts: [...dish.parts, next.head] };
+  return undefined;
+}
+
+/** Joins the entries that commas and linking words cut out of one dish. */
+export function withDishesJoined(entries: readonly Entry[]): Entry[] {
+  const result: Entry[] = [];
+  let isListingFillings = false;
+  for (let entry of entries) {
+    const last = result.at(-1);
+    const grown: Entry | undefined = last && absorbed(last, entry, isListingFillings);
+    isListingFillings = grown !== undefined && grown.parts.at(-1) === entry.head;
+    if (grown) {
+      result[result.length - 1] = grown;
+      continue;
+    }
+    while (result.length > 0) {
+      const joined = joinedToDish(result[result.length - 1], entry);
+      if (!joined) break;
+      result.pop();
+      entry = joined;
+    }
+    result.push(entry);
+  }
+  return result;
+}
+
+function withParts(food: Food, name: string, additions: Part[]): Food {
+  const [usual] = food.portions;
+  const parts = [{ food, grams: usual.grams }, ...additions];
+  const growth = weightOf(parts) / usual.grams;
+  const portions = food.portions.map(({ unit, grams }) => ({ unit, grams: unit === 'cup' ? grams : grams * growth }));
+  return { ...food, ...mixOf(parts), name, portions, uncooked: undefined };
+}
+
+const listed = new Intl.ListFormat('en-US');
+
+/** A sandwich, wrap or omelet with what it holds. Any other food is returned as it is. */
+export function filled(holder: Food, parts: readonly Mention[]): Food {
+  if (!holder.filling) return holder;
+  const { grams: most, usual } = holder.filling;
+  const named = parts.map(({ food }) => food).filter((food) => canFill(holder, food));
+  const fillings = named.length === 0 && usual ? [lexicon().names.named(usual)] : [...new Set(named)];
+  if (fillings.length === 0) return holder;
+  const plainName = ({ name }: Food): string => name.replace(/, cooked$/, '');
+  const name = `${plainName(holder)} with ${listed.format(fillings.map((food) => plainName(food).toLowerCase()))}`;
+  const weighed = fillings.map((food) => ({
+    food,
+    grams: Math.min(most, (portionOf(food, food.added) ?? food.portions[0]).grams),
+  }));
+  return withParts(holder, name, weighed);
+}
+
+/** Adds the fat of "fried mushrooms" and "buttered toast". */
+export function withCookingFat(food: Food, words: ReadonlySet<string>): Food {
+  const method = ADDED_FATS.find((fat) => fat.groups.includes(food.group) && fat.words.some((word) => words.has(word)));
+  if (!method || words.has('air') || (food.per100g.fat_g > 9 && method.fat === 'oil')) return food;
+  const grams = (food.portions[0].grams * method.grams) / 100;
+  return withParts(food, `${food.name}, with ${method.fat}`, [{ food: lexicon().names.named(method.fat), grams }]);
+}

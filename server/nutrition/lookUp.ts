@@ -1,0 +1,67 @@
+import type { LookupItem, LookupReply } from '@/domain/lookup/lookupReply';
+
+import { type Clause, clausesOf, tokensIn } from './clauses';
+import { withDishesJoined } from './dishes';
+import { entriesOf, type Entry } from './entries';
+import { type Host, itemFor } from './items';
+import { linesOf, type Token } from './tokens';
+import { FILLERS } from './words';
+
+const FEWEST_RECIPE_LINES = 3;
+const KITCHEN_WORDS = /^(chopped|diced|minced|peeled|drained|rinsed|divided|optional|uncooked|melted|softened|thawed)$/;
+
+/** Several lines are a recipe when one holds what only a cook writes: flour, a spice, "chopped". */
+function looksLikeRecipe(lines: Clause[][]): boolean {
+  const isForCooks = (clause: Clause): boolean =>
+    clause.rest.some(({ word }) => KITCHEN_WORDS.test(word)) ||
+    (clause.link === 'start' &&
+      clause.mentions.length === 1 &&
+      /^(baking|seasonings)$/.test(clause.mentions[0].food.group));
+  return lines.length >= FEWEST_RECIPE_LINES && lines.some((clauses) => clauses.some(isForCooks));
+}
+
+function textOf(line: string, tokens: readonly Token[]): string {
+  const first = tokens.filter(({ word }) => !FILLERS.has(word));
+  const start = Math.min(...(first.length > 0 ? first : tokens).map((token) => token.start));
+  const text = line.slice(start, Math.max(...tokens.map(({ end }) => end)));
+  return text.lastIndexOf('(') > text.lastIndexOf(')') ? `${text})` : text;
+}
+
+function itemsOf(line: string, entries: readonly Entry[], isRecipe: boolean): LookupItem[] {
+  const itemOf = (entry: Entry, host?: Host): LookupItem => {
+    const tokens = tokensIn({ link: entry.link, mentions: [entry.head, ...entry.parts], rest: entry.rest });
+    return itemFor(entry, isRecipe && entries.length === 1 ? line : textOf(line, tokens), isRecipe, host);
+  };
+  let host: Host | undefined;
+  let isListingToppings = false;
+  return entries.map((entry, at) => {
+    const { link, head } = entry;
+    const next = entries[at + 1];
+    const isOnNext = next?.link === 'on' || next?.link === 'aside';
+    const goesWithoutSaying = link === 'and' && (head.food.group === 'condiments' || head.food.added === 'splash');
+    isListingToppings = link === 'with' || (isListingToppings && (link === 'and' || link === 'comma'));
+    if (isOnNext) return itemOf(entry, { food: next.head.food, quantity: itemOf(next).quantity });
+    if (host && (isListingToppings || goesWithoutSaying)) return itemOf(entry, host);
+    const item = itemOf(entry);
+    host = { food: head.food, quantity: item.quantity };
+    return item;
+  });
+}
+
+/** Reads free text as foods and amounts. Every line gives an item, or comes back in `unmatched`. */
+export function lookUp(text: string, as?: 'diary' | 'recipe'): LookupReply {
+  const lines = linesOf(text);
+  const clausesByLine = lines.map(clausesOf);
+  const isRecipe = as ? as === 'recipe' : looksLikeRecipe(clausesByLine);
+  const reply: LookupReply = { items: [], unmatched: [] };
+  lines.forEach((line, at) => {
+    const isHeading = line.endsWith(':') && isRecipe;
+    const { entries, unmatched } = entriesOf(isHeading ? [] : clausesByLine[at], isRecipe);
+    const items = itemsOf(line, isRecipe ? entries : withDishesJoined(entries), isRecipe).filter(
+      ({ grams }) => grams > 0,
+    );
+    reply.items.push(...items);
+    reply.unmatched.push(...(items.length > 0 ? unmatched.map((tokens) => textOf(line, tokens)) : [line]));
+  });
+  return reply;
+}
