@@ -32,11 +32,8 @@ export const photoFiles: PhotoFiles = {
     if (file.exists) file.delete();
   },
 
-  async ids() {
-    return folder().exists
-      ? folder()
-          .list()
-          .map(({ name }) => name.slice(0, -EXTENSION.length))
-      : [];
+  async removeAllOf(userId) {
+    if (!folder().exists) return;
+    for (const file of folder().list()) if (file.name.startsWith(userId)) file.delete();
   },
 };

@@ -1,4 +1,4 @@
-import { createStore, del, get, keys, set } from 'idb-keyval';
+import { createStore, del, delMany, get, keys, set } from 'idb-keyval';
 
 import type { PhotoFiles } from './photoFiles.types';
 
@@ -25,5 +25,10 @@ export const photoFiles: PhotoFiles = {
     await del(id, store);
   },
 
-  ids: () => keys<string>(store),
+  async removeAllOf(userId) {
+    await delMany(
+      (await keys<string>(store)).filter((id) => id.startsWith(userId)),
+      store,
+    );
+  },
 };

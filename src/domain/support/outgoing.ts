@@ -18,6 +18,7 @@ export type OutgoingMessage = z.infer<typeof outgoingMessageSchema>;
 export const outgoingSchema = z.discriminatedUnion('kind', [
   outgoingMessageSchema,
   queued.extend({ kind: z.literal('solved') }),
+  queued.extend({ kind: z.literal('seen'), seq: z.int() }),
 ]);
 export type Outgoing = z.infer<typeof outgoingSchema>;
 

@@ -1,0 +1,2 @@
+export { useSupportLifecycle } from './lifecycle';
+export { useUnreadReplies } from './unread';
