@@ -32,6 +32,9 @@ const SUBJECTS: Routes[] = [
   nutritionRoutes,
 ];
 
+// A phone that lost its signal never answers a close, and must not hold up a shutdown.
+const SOCKET_OPTIONS = { maxPayload: 16 * 1024, closeTimeout: 3000 };
+
 export async function buildApp(context: ServerContext, onApiRoute?: onRouteHookHandler): Promise<FastifyInstance> {
   const { config } = context;
   const app = fastify({
@@ -47,7 +50,7 @@ export async function buildApp(context: ServerContext, onApiRoute?: onRouteHookH
   app.setErrorHandler(answerError);
 
   await setBrowserRules(app, config);
-  await app.register(websocket, { options: { maxPayload: 16 * 1024 } });
+  await app.register(websocket, { options: SOCKET_OPTIONS });
   await describeRoutes(app);
   app.register(
     async (api) => {

@@ -9,11 +9,11 @@ import { refusalSchema } from '@/domain/accounts/account';
 
 import { exportAccount } from '../accounts/exportData';
 import { openSession } from '../accounts/sessions';
-import { entitlements } from '../subscriptions/tables';
 import { rateLimits } from '../limits/tables';
 import { grantSubscription, revokeSubscription } from '../subscriptions/entitlements';
+import { entitlements } from '../subscriptions/tables';
 import { awkwardText, BROKEN_BODIES, damaged } from './malformed';
-import { CALLERS, exampleBody, ROUTE_EXAMPLES } from './routeExamples';
+import { CALLERS, overreachingBody, ROUTE_EXAMPLES } from './routeExamples';
 import { fillCatalog, MARKS, type Scene, setScene } from './scene';
 import { type CallOptions, type Method, startTestServer, type TestServer } from './testServer';
 import { upload } from './uploads';
@@ -63,7 +63,7 @@ describe('access', () => {
 
     for (const caller of CALLERS) {
       const token = caller === 'nobody' ? undefined : scene[caller].token;
-      const reply = await call(route, example.parameter?.(scene), { token, body: exampleBody(example, scene) });
+      const reply = await call(route, example.parameter?.(scene), { token, body: overreachingBody(route, scene) });
       const seen = `${caller} got ${reply.statusCode} ${reply.body.slice(0, 200)}`;
       if (!example.allowed.includes(caller)) expect([401, 403, 404], seen).toContain(reply.statusCode);
       else if (reply.statusCode >= 400) expect(reply.json().code, seen).toBe(example.mayGive);
@@ -182,7 +182,7 @@ describe('malformed calls', () => {
     const [method, path] = route.split(' ');
     const scene = await setScene(server);
     const { token } = scene[example.allowed.findLast((caller) => caller !== 'nobody') ?? 'owner'];
-    const [parameter, body] = [example.parameter?.(scene), exampleBody(example, scene)];
+    const [parameter, body] = [example.parameter?.(scene), example.body?.(scene)];
     const paths = server.app.swagger().paths as Record<
       string,
       Record<string, { parameters?: { name: string; in: string }[] }>

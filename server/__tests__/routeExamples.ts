@@ -20,7 +20,6 @@ const ANYONE = CALLERS;
 const SIGNED_IN = ['other', 'editor', 'agent', 'owner'] as const;
 const OWNER_AND_AGENT = ['owner', 'agent'] as const;
 
-// Every body also tries for a role, a subscription and the owner's rows.
 const overreach = ({ owner }: Scene): object => ({
   role: 'agent',
   general: 4e12,
@@ -116,8 +115,9 @@ export const ROUTE_EXAMPLES: Record<string, RouteExample> = {
   'GET /catalog/export': { allowed: ['editor'] },
 };
 
-export function exampleBody({ body }: RouteExample, scene: Scene): object | undefined {
-  const fields = body?.(scene);
-  // A catalog file may hold nothing but its lists.
-  return fields && ('recipes' in fields ? fields : { ...overreach(scene), ...fields });
+/** The example's body, also trying for a role, a subscription and the owner's rows. */
+export function overreachingBody(route: string, scene: Scene): object | undefined {
+  const fields = ROUTE_EXAMPLES[route].body?.(scene);
+  // The catalog's routes refuse any field that they don't know.
+  return fields && (route.includes(' /catalog/') ? fields : { ...overreach(scene), ...fields });
 }

@@ -25,9 +25,13 @@ async function mustCall(server: TestServer, { token }: Session, method: Method, 
 
 /** One published entry and one draft of each kind. */
 export async function fillCatalog(server: TestServer): Promise<void> {
-  const draft = { id: 'draft', title: MARKS.draft, name: MARKS.draft, published: false };
-  const file = Object.entries(ENTRIES).map(([kind, entryOf]) => [kind, [entryOf(), { ...entryOf(), ...draft }]]);
-  await mustCall(server, await server.signUp('editor'), 'POST', '/catalog/import', Object.fromEntries(file));
+  const draft = { id: 'draft', published: false };
+  const file = {
+    recipes: [recipeOf(), recipeOf({ ...draft, title: MARKS.draft })],
+    exercises: [exerciseOf(), exerciseOf({ ...draft, name: MARKS.draft })],
+    challenges: [challengeOf(), challengeOf({ ...draft, title: MARKS.draft })],
+  };
+  await mustCall(server, await server.signUp('editor'), 'POST', '/catalog/import', file);
 }
 
 /** Four new accounts. The owner has some of everything that a member can store. */

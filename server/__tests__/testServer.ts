@@ -29,6 +29,8 @@ export interface TestServerOptions extends Partial<ServerSettings> {
   /** An existing PostgreSQL database, in place of a new one. */
   databaseUrl?: string;
   deliver?: Deliver;
+  /** Fills the database before the server first sees it. */
+  preload?: (connection: Connection) => Promise<void>;
 }
 
 export interface TestServer {
@@ -61,7 +63,7 @@ interface Shared {
 
 async function startCopy(shared: Shared): Promise<TestServer> {
   const { clock, sentMail, embedded } = shared;
-  const { databaseUrl = '', deliver = async (mail) => void sentMail.push(mail), ...settings } = shared.options;
+  const { databaseUrl = '', preload, deliver = async (mail) => void sentMail.push(mail), ...settings } = shared.options;
   const logLines: string[] = [];
   const log = createLog('info', {
     write(line) {
@@ -71,6 +73,7 @@ async function startCopy(shared: Shared): Promise<TestServer> {
   });
   const connection = embedded ?? openPostgres(databaseUrl, log);
   const config = { demo: false, webDir: null, corsOrigins: [], trustedProxies: [], termsUrl: null, privacyUrl: null };
+  await preload?.(connection);
   await prepareDatabase(connection, false);
   const context = await createContext({
     connection,
@@ -116,7 +119,7 @@ async function startCopy(shared: Shared): Promise<TestServer> {
     },
     listen: () => app.listen({ host: '127.0.0.1', port: 0 }),
     async startCopy() {
-      const copy = await startCopy(shared);
+      const copy = await startCopy({ ...shared, options: { ...shared.options, preload: undefined } });
       copies.push(copy);
       return copy;
     },

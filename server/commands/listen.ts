@@ -22,6 +22,8 @@ export async function listenUntilStopped(
     onListening?.(address);
     await stopped;
     context.log.info('Stopping');
+    // A kept-alive connection would otherwise stay open after its last call ends.
+    setInterval(() => app.server.closeIdleConnections(), 100).unref();
     setTimeout(() => process.exit(1), SHUTDOWN_MS).unref();
   } finally {
     await app.close();

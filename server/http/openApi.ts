@@ -27,6 +27,8 @@ export async function describeRoutes(api: FastifyInstance): Promise<void> {
       const needs = subscription && `Needs the ${subscription} subscription.`;
       const schema = {
         ...input.schema,
+        // The WebSocket plugin hides its routes.
+        hide: false,
         tags: [input.url.split('/')[2]],
         description: [input.schema?.description, WHO_MAY_CALL[access], needs].filter(Boolean).join(' '),
         security: access === 'anyone' ? [] : [{ token: [] }],
