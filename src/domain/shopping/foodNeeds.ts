@@ -47,7 +47,7 @@ const COUNTED_PARTS = new Map([
 function foodOf({ name: written, category }: Ingredient): Food | undefined {
   const name = nameAsBought(written);
   const words = foodWords(name);
-  if (TAP_WATER.test(words.join(' '))) return undefined;
+  if (name === '' || TAP_WATER.test(words.join(' '))) return undefined;
   const key = words.join('').slice(0, LONGEST_FOOD_KEY) || '?';
   const part = COUNTED_PARTS.get(key);
   if (part) return { ...part, key: part.name, category, density: undefined };

@@ -1,6 +1,6 @@
 import { shiftDate, type LocalDate } from '@/domain/dates/localDate';
 import { foodKey } from '@/domain/ingredients/foodNames';
-import type { Measure } from '@/domain/ingredients/units';
+import { DABS, type Measure } from '@/domain/ingredients/units';
 import type { DayView } from '@/domain/plans/planViews';
 import type { Units } from '@/domain/profile/profile';
 import { FOOD_CATEGORIES, type FoodCategory } from '@/domain/recipes/recipe';
@@ -73,6 +73,7 @@ export function mealsToShopFor(days: readonly DayView[]): MealToShopFor[] {
   return days.flatMap(({ date, meals }, index) =>
     meals
       .filter((view) => view.kind === 'planned')
+      .filter(({ ateInstead }) => !ateInstead)
       .map(({ meal, recipe, servings, leftover }) => ({
         date,
         meal,
@@ -106,7 +107,7 @@ function inShopOrder<Kind extends Line>(lines: readonly Kind[]): Kind[] {
     .map(({ line }) => line);
 }
 
-function itemLine(item: ShoppingItem): ItemLine {
+export function itemLine(item: ShoppingItem): ItemLine {
   const { id, name, category, qty, unit } = item;
   return { kind: 'item', id: `item ${id}`, name, category, buy: qty > 0 ? [{ amount: qty, unit }] : [], item };
 }
@@ -135,4 +136,19 @@ export function byCategory(lines: readonly Line[]): { category: FoodCategory; li
     category,
     lines: lines.filter((line) => line.category === category),
   })).filter((group) => group.lines.length > 0);
+}
+
+const SEASONING = /\b(salt|oil|vinegar)$/i;
+const BY_THE_PINCH = ['tsp', ...DABS];
+
+/** Pantry lines that most kitchens keep in stock: salt, oils, vinegars and whatever is needed by the teaspoon. */
+export function likelyStaples({ lines }: ShoppingList): FoodLine[] {
+  return lines
+    .filter((line) => line.kind === 'food')
+    .filter(
+      ({ category, name, uses }) =>
+        category === 'pantry' &&
+        (SEASONING.test(name) ||
+          uses.every(({ measure }) => measure.amount === 0 || BY_THE_PINCH.includes(measure.unit))),
+    );
 }

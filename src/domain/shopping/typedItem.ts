@@ -4,7 +4,7 @@ import { isVolumeUnit, isWeightUnit, knownUnit, measureOf, SIZES } from '@/domai
 import { readTypedNumber } from '@/domain/numbers/typedNumber';
 import type { FoodCategory, Recipe } from '@/domain/recipes/recipe';
 
-import type { ShoppingItem } from './shoppingRows';
+import { LONGEST_ITEM, type ShoppingItem } from './shoppingRows';
 
 export type TypedItem = Pick<ShoppingItem, 'text' | 'name' | 'qty' | 'unit'>;
 type Reading = Omit<TypedItem, 'text'>;
@@ -71,9 +71,16 @@ function readTrailing(text: string): Reading | undefined {
   return unit === undefined ? undefined : reading(name, amountOf(figure, unit), unit);
 }
 
+const tidyTyped = (typed: string): string => tidyName(typed.replace(/[\0-\x1f]/g, ' '));
+
+export function problemOfTyped(typed: string): 'empty' | 'tooLong' | undefined {
+  const { length } = tidyTyped(typed);
+  return length === 0 ? 'empty' : length > LONGEST_ITEM ? 'tooLong' : undefined;
+}
+
 /** Reads "2 lb carrots", "milk x2" or "toilet paper". Whatever is not surely an amount stays in the name. */
 export function readTypedItem(typed: string): TypedItem {
-  const text = tidyName(typed.replace(/[\0-\x1f]/g, ' '));
+  const text = tidyTyped(typed).slice(0, LONGEST_ITEM);
   const plain = text
     .replace(/(\d?) ?([¼-¾⅐-⅞])/g, (found: string, whole: string, sign: string) => {
       const before = whole ? `${whole} ` : found.slice(0, -1);

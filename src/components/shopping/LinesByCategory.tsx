@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { Column } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { byCategory } from '@/domain/shopping/shoppingList';
+import { showTicked, useHiddenIds } from '@/hooks/shopping/hiddenLines';
+
+import { LineRow, type LinesProps } from './LineRow';
+
+export function LinesByCategory({ list, onOpen }: LinesProps): ReactNode {
+  const { t } = useTranslation();
+  const hiddenIds = useHiddenIds(list);
+  const groups = byCategory(list.lines.filter(({ id }) => !hiddenIds.includes(id)));
+  return (
+    <>
+      {groups.map(({ category, lines }) => (
+        <Column key={category} gap="small" role="group" aria-label={t(`common.category.${category}`)}>
+          <Text variant="heading" level={2}>
+            {t(`common.category.${category}`)}
+          </Text>
+          {lines.map((line) => (
+            <LineRow key={`${list.week.first} ${line.id}`} list={list} line={line} onOpen={onOpen} />
+          ))}
+        </Column>
+      ))}
+      {hiddenIds.length > 0 && (
+        <Button kind="quiet" label={t('shopping.count.showHidden', { count: hiddenIds.length })} onPress={showTicked} />
+      )}
+    </>
+  );
+}

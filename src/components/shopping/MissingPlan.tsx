@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { RecipesUnavailable } from '@/components/meals/PlanStates';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/States';
+import { useMealEdits } from '@/hooks/meals/mealEdits';
+import type { WeekShopping } from '@/hooks/shopping/listOfWeek';
+
+/** Says why the list is empty or incomplete, and what to do about it. */
+export function MissingPlan({ list: { week, lines }, unplannedDays, status, reload }: WeekShopping): ReactNode {
+  const { t } = useTranslation();
+  const { planWeek } = useMealEdits();
+  if (status !== 'ready') return <RecipesUnavailable status={status} reload={reload} />;
+
+  const planButton = <Button label={t('shopping.empty.plan')} onPress={() => planWeek(week.last)} />;
+  if (lines.length > 0) {
+    return (
+      unplannedDays > 0 && (
+        <Banner message={t('shopping.empty.someDays', { count: unplannedDays })}>{planButton}</Banner>
+      )
+    );
+  }
+  return unplannedDays > 0 ? (
+    <EmptyState
+      icon="calendar-outline"
+      title={t('shopping.empty.unplannedTitle')}
+      message={t('shopping.empty.unplanned')}
+    >
+      {planButton}
+    </EmptyState>
+  ) : (
+    <EmptyState icon="cart-outline" title={t('shopping.empty.nothingTitle')} message={t('shopping.empty.nothing')} />
+  );
+}

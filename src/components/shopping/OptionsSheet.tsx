@@ -1,0 +1,17 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Sheet } from '@/components/ui/Sheet';
+import { TextSizeChoice } from '@/components/ui/TextSizeChoice';
+
+import { FirstWeekdayChoice } from './FirstWeekdayChoice';
+
+export function OptionsSheet({ onClose }: { onClose: () => void }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Sheet title={t('shopping.options.title')} onClose={onClose}>
+      <FirstWeekdayChoice />
+      <TextSizeChoice />
+    </Sheet>
+  );
+}

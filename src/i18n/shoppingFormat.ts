@@ -1,0 +1,86 @@
+import type { LocalDate } from '@/domain/dates/localDate';
+import { nameForCount } from '@/domain/ingredients/foodNames';
+import type { Measure } from '@/domain/ingredients/units';
+import { roundToPlaces } from '@/domain/numbers/rounding';
+import type { PrintedPage, PrintedSection } from '@/domain/printing/printedPage';
+import type { Units } from '@/domain/profile/profile';
+import { inMembersUnit } from '@/domain/shopping/buyAmounts';
+import { exactAmount, type FoodNeed, type FoodUse } from '@/domain/shopping/foodNeeds';
+import { byCategory, type Line, type ShoppingList } from '@/domain/shopping/shoppingList';
+import { shortfallOf, statusOf, type Ticks } from '@/domain/shopping/ticks';
+
+import { t } from '.';
+import { formatDate } from './format';
+import { formatMeasure } from './ingredientFormat';
+
+/** "400 g", or "300 g plus 2 whole" where the amounts can't be added up. */
+export function formatAmounts(measures: readonly Measure[]): string {
+  if (measures.length === 0) return t('shopping.line.aLittle');
+  if (measures.length === 1) return formatMeasure(measures[0]);
+  return measures
+    .map((measure) =>
+      measure.unit ? formatMeasure(measure) : t('shopping.line.whole', { amount: formatMeasure(measure) }),
+    )
+    .reduce((first, second) => t('shopping.line.both', { first, second }));
+}
+
+export function formatExactAmount(need: FoodNeed, uses: readonly FoodUse[], units: Units): string {
+  const exact = exactAmount(uses).map((sum) => {
+    const { amount, unit } = inMembersUnit(sum, need, units);
+    return { amount: roundToPlaces(amount, unit === 'g' || unit === 'ml' ? 1 : 3), unit };
+  });
+  return exact.length > 0 ? formatAmounts(exact) : t('shopping.ingredient.toTaste');
+}
+
+export interface LineWords {
+  /** "oats", or "18 eggs" for what is counted. */
+  title: string;
+  amount: string | undefined;
+  /** "oats 400 g". */
+  text: string;
+}
+
+export function formatLine({ kind, name, buy }: Line): LineWords {
+  if (kind === 'item' && buy.length === 0) return { title: name, amount: undefined, text: name };
+  const amount = formatAmounts(buy);
+  if (buy.length === 1 && buy[0].unit === '') {
+    // A member's own words stay as typed: "2 milk" is not "2 milks".
+    const counted = kind === 'food' ? nameForCount(name, buy[0].amount) : name;
+    const title = t('shopping.line.counted', { amount, name: counted });
+    return { title, amount: undefined, text: title };
+  }
+  const text = t(buy.length > 0 ? 'shopping.line.measured' : 'shopping.ingredient.unmeasured', { name, amount });
+  return { title: name, amount, text };
+}
+
+export function formatDays(first: LocalDate, last: LocalDate): string {
+  const [from, to] = [formatDate(first, 'dayOfMonth'), formatDate(last, 'dayOfMonth')];
+  return first === last ? from : t('shopping.days.span', { first: from, last: to });
+}
+
+/** What is still to buy, to print or share. */
+export function pageOfList(list: ShoppingList, ticks: Ticks): PrintedPage {
+  const section = (heading: string, lines: readonly Line[]): PrintedSection => ({
+    heading,
+    list: 'boxes',
+    lines: lines.flatMap((line) => {
+      if (statusOf(line, ticks, list) === 'open') return formatLine(line).text;
+      const more = shortfallOf(line, ticks, list);
+      return more.length > 0 ? t('shopping.line.moreOf', { name: line.name, amount: formatAmounts(more) }) : [];
+    }),
+  });
+  const sections = [
+    ...byCategory(list.lines).map(({ category, lines }) => section(t(`common.category.${category}`), lines)),
+    section(t('shopping.cupboard.title'), list.cupboard),
+  ];
+  return {
+    title: t('shopping.title'),
+    note: formatDays(list.from, list.week.last),
+    sections: sections.filter(({ lines }) => lines.length > 0),
+  };
+}
+
+export function pageAsText({ title, note, sections }: PrintedPage): string {
+  const blocks = sections.map(({ heading, lines }) => [heading, ...lines.map((line) => `- ${line}`)].join('\n'));
+  return [`${title}\n${note}`, ...blocks].join('\n\n');
+}
