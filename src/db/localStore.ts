@@ -41,7 +41,8 @@ export class LocalStore {
   private readonly prefix: string;
   private readonly values = new Map<string, string>();
   private readonly unsavedShelves = new Set<Shelf>();
-  private readonly unsavedTexts = new Map<string, string>();
+  /** Null removes the entry. */
+  private readonly unsavedTexts = new Map<string, string | null>();
   private readonly listeners = new Set<() => void>();
   private savedProgress = NO_PROGRESS;
   private queue = Promise.resolve();
@@ -106,11 +107,10 @@ export class LocalStore {
     this.announce();
   }
 
-  /** Keeps a copy of an entry that can't be read, before anything is written over it. */
-  setAside(name: string, text: string): void {
-    this.unsavedTexts.set(`${SET_ASIDE_PREFIX}${name}:${text.length}`, text);
-    this.foundUnreadable = true;
-    this.saveSoon();
+  setValueAside(name: string, text: string): void {
+    this.setAside(name, text);
+    this.values.delete(name);
+    this.unsavedTexts.set(name, null);
   }
 
   /** Takes in an entry that another tab changed. */
@@ -198,7 +198,11 @@ export class LocalStore {
     try {
       if (this.unsavedTexts.size > 0) await this.saveTexts();
       const changed = writes.filter(({ shelf, text }) => text !== shelf.text);
-      await this.write(changed.map(({ shelf, text }) => [shelfName(shelf), text]));
+      // Emptied shelves go first, which makes room on a full phone.
+      for (const emptied of [true, false]) {
+        const batch = changed.filter(({ text }) => (text === null) === emptied);
+        await this.write(batch.map(({ shelf, text }) => [shelfName(shelf), text]));
+      }
     } catch (error) {
       for (const { shelf } of writes) this.unsavedShelves.add(shelf);
       throw error;
@@ -226,6 +230,13 @@ export class LocalStore {
     return lacksOurRows || !readable;
   }
 
+  /** Keeps a copy of an entry that can't be read, before anything is written over it. */
+  private setAside(name: string, text: string): void {
+    this.unsavedTexts.set(`${SET_ASIDE_PREFIX}${name}:${text.length}`, text);
+    this.foundUnreadable = true;
+    this.saveSoon();
+  }
+
   private setShelfAside(shelf: Shelf, text: string): void {
     this.setAside(shelfName(shelf), text);
     this.unsavedShelves.add(shelf);
@@ -244,8 +255,7 @@ export class LocalStore {
     const set = entries.flatMap<[string, string]>(([name, text]) =>
       text === null ? [] : [[this.prefix + name, text]],
     );
-    // Removing first makes room.
-    if (removed.length > 0) await this.storage.multiRemove(removed);
     if (set.length > 0) await this.storage.multiSet(set);
+    if (removed.length > 0) await this.storage.multiRemove(removed);
   }
 }

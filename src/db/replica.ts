@@ -16,10 +16,11 @@ export type WriteOptions = {
 // Past this many rows, parsing their kinds' shelves once is cheaper than searching the texts for each id.
 const MANY_ROWS = 50;
 
-function checked(change: RowChange): RowChange {
-  const parsed = z.object({ id: rowIdSchema, data: ROW_SCHEMAS[change.kind].nullable() }).safeParse(change);
-  if (!parsed.success) throw new Error(`Invalid ${change.kind} row: ${z.prettifyError(parsed.error)}`);
-  return { kind: change.kind, ...parsed.data } as RowChange;
+function checked({ kind, id, data }: RowChange): RowChange {
+  const parsed = data === null ? undefined : ROW_SCHEMAS[kind].safeParse(data);
+  const error = rowIdSchema.safeParse(id).error ?? parsed?.error;
+  if (error) throw new Error(`Invalid ${kind} row: ${z.prettifyError(error)}`);
+  return { kind, id, data: parsed?.data ?? null } as RowChange;
 }
 
 function changeBackTo({ kind, id }: RowChange, held: LocalRow | undefined): RowChange {

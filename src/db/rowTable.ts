@@ -69,14 +69,18 @@ export class RowTable {
   /** Replaces the row whatever its version, moving it if its month changed. */
   put(row: LocalRow): void {
     const shelf = this.shelfAt(placeOfRow(row));
-    this.open(shelf);
+    const rows = this.open(shelf);
     const replaced = this.find(row.kind, row.id);
-    const oldShelf = this.indexOf(row.kind).shelfOfId.get(row.id);
+    const { shelfOfId } = this.indexOf(row.kind);
+    const oldShelf = shelfOfId.get(row.id);
     if (replaced && oldShelf && oldShelf !== shelf) {
       oldShelf.movedOut.push(replaced);
       this.remove(replaced);
     }
-    this.index(shelf, row);
+    rows.set(row.id, row);
+    shelfOfId.set(row.id, shelf);
+    if (row.unsent) this.unsentRows.set(keyOf(row), row);
+    else this.unsentRows.delete(keyOf(row));
     this.changed(shelf);
   }
 
@@ -105,16 +109,11 @@ export class RowTable {
         continue;
       }
       if (twin) this.remove(twin);
-      this.index(shelf, row);
+      shelf.rows.set(row.id, row);
+      shelfOfId.set(row.id, shelf);
+      if (row.unsent) this.unsentRows.set(keyOf(row), row);
     }
     return shelf.rows;
-  }
-
-  private index(shelf: Shelf, row: LocalRow): void {
-    shelf.rows?.set(row.id, row);
-    this.indexOf(shelf.kind).shelfOfId.set(row.id, shelf);
-    if (row.unsent) this.unsentRows.set(keyOf(row), row);
-    else this.unsentRows.delete(keyOf(row));
   }
 
   private changed(shelf: Shelf): void {

@@ -46,16 +46,14 @@ export class RowViews {
   }
 
   between<Kind extends DatedKind>(kind: Kind, first: LocalDate, last: LocalDate): Saved<Kind>[] {
+    const inRange = ({ data }: LocalRow): boolean =>
+      typeof data?.date === 'string' && data.date >= first && data.date <= last;
     return this.remembered(kind, `${first} to ${last}`, () =>
       inOrder<Kind>(
         this.table
           .shelves(kind)
           .filter(({ month }) => month >= monthOf(first) && month <= monthOf(last))
-          .flatMap((shelf) => this.table.rowsOn(shelf))
-          .filter((row) => {
-            const date = dateOfRow(row);
-            return date !== undefined && date >= first && date <= last;
-          }),
+          .flatMap((shelf) => this.table.rowsOn(shelf).filter(inRange)),
       ),
     );
   }

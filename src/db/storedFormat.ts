@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { localDateSchema } from '@/domain/dates/localDate';
 import { monthOf, type Month } from '@/domain/sync/retention';
-import { dateOfRow, syncRowSchema, type SyncRow } from '@/domain/sync/syncProtocol';
+import { dateOfRow, type SyncRow } from '@/domain/sync/syncProtocol';
 
 /** The part of AsyncStorage that we use. */
 export type KeyValueStorage = {
@@ -15,15 +15,29 @@ export type KeyValueStorage = {
 const FORMAT = 1;
 export const UNDATED = 'undated';
 
-const localRowSchema = syncRowSchema.extend({
+export type LocalRow = SyncRow & {
   /** The queue: a row carries this mark until the server has it. */
-  unsent: z.literal(true).optional(),
+  unsent?: true;
   /** Set on an unsent row that the server refused. `current` is what discarding it brings back. */
-  rejected: z.object({ reason: z.string(), current: syncRowSchema.optional() }).optional(),
-});
-export type LocalRow = z.infer<typeof localRowSchema>;
+  rejected?: { reason: string; current?: SyncRow };
+};
 
-const shelfSchema = z.object({ format: z.literal(FORMAT), rows: z.array(z.unknown()) });
+// Checked by hand, since a month holds thousands of rows and Today needs one day's. Each row's data goes through its
+// kind's schema when it is first shown.
+function isLocalRow(stored: unknown): stored is LocalRow {
+  const { kind, id, updated_at, revision, device_id, data, rejected } = (stored ?? {}) as Partial<LocalRow>;
+  return (
+    typeof kind === 'string' &&
+    typeof id === 'string' &&
+    typeof updated_at === 'number' &&
+    typeof revision === 'number' &&
+    typeof device_id === 'string' &&
+    typeof data === 'object' &&
+    (rejected?.current === undefined || isLocalRow(rejected.current))
+  );
+}
+
+const shelfSchema = z.object({ format: z.literal(FORMAT), rows: z.custom<unknown[]>(Array.isArray) });
 
 const progressSchema = z.object({
   cursor: z.string().nullable(),
@@ -84,17 +98,18 @@ export function encodeShelf(rows: readonly LocalRow[]): string | null {
 export function decodeShelf(text: string | null): { rows: LocalRow[]; whole: boolean } {
   if (text === null) return { rows: [], whole: true };
   const stored = shelfSchema.safeParse(parseJson(text)).data?.rows;
-  const rows = (stored ?? []).flatMap((row) => localRowSchema.safeParse(row).data ?? []);
+  const rows = (stored ?? []).filter(isLocalRow);
   return { rows, whole: rows.length === stored?.length };
 }
 
 // These two look into a shelf without parsing it. They may say yes wrongly, which costs a parse, but never no.
+// They leave out the opening quote: a search for so common a character is slow.
 export function mayHoldUnsent(text: string): boolean {
-  return text.includes('"unsent"');
+  return text.includes('unsent"');
 }
 
 export function mayHoldId(text: string, id: string): boolean {
-  return text.includes(`"id":${JSON.stringify(id)}`);
+  return text.includes(`id":${JSON.stringify(id)}`);
 }
 
 export function encodeValue(value: unknown): string {

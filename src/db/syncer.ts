@@ -103,7 +103,13 @@ export class Syncer {
       if (reply.restarted || cursor === null) this.fetchedMonths.clear();
       replica.acceptReply(rows, reply);
 
-      restamps = reply.results.every(({ reason }) => reason === 'clock_ahead') ? restamps + 1 : 0;
+      const restamped = reply.results.filter(({ reason }) => reason === 'clock_ahead').length;
+      if (restamped > 0) {
+        // Stored before it is sent: after a crash, an old stamp would be put right again, over later edits.
+        await replica.store.save();
+        if (replica.store.saveFailed) return;
+      }
+      restamps = restamped > 0 && restamped === rows.length ? restamps + 1 : 0;
       if (reply.more || (replica.waiting().length > 0 && restamps < MOST_RESTAMPS)) this.askedAgain = true;
     }
   }

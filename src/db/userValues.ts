@@ -30,7 +30,7 @@ export function userValue<Value>(
       if (text === undefined) return fallback;
       if (last?.text !== text) {
         const stored = decodeValue(text, schema);
-        if (!stored) store?.setAside(storedName, text);
+        if (!stored) store?.setValueAside(storedName, text);
         last = { text, value: stored ? stored.value : fallback };
       }
       return last.value;

@@ -8,6 +8,7 @@ import { openAccount, setOpenAccount } from '@/db/openAccount';
 import { accountSchema, type Account, type Session } from '@/domain/accounts/account';
 import { api, attachToken, bearer, currentToken, detachToken } from '@/services/api';
 import { clearCached } from '@/services/largeCache';
+import { photoFiles } from '@/services/photoFiles';
 import { loadToken, saveToken } from '@/services/tokenStore';
 
 import { openCatalogsFor } from './catalog';
@@ -57,7 +58,8 @@ async function forgetSession(): Promise<void> {
 async function erase(account: Account, ended?: SessionState['ended']): Promise<void> {
   await leave(ended);
   await forgetSession();
-  await Promise.all([eraseUser(AsyncStorage, account.id), clearCached().catch(() => {})]);
+  await Promise.allSettled([clearCached(), photoFiles.removeAllOf(account.id)]);
+  await eraseUser(AsyncStorage, account.id);
 }
 
 function endRefusedSession(token: string, code: string | undefined): Promise<void> {
@@ -78,7 +80,7 @@ export function restoreSession(): Promise<void> {
       loadDeviceValue(ACCOUNT_KEY, accountSchema),
       loadToken().catch(() => null),
     ]);
-    if (token !== null && token === currentToken()) return;
+    if (account && token === currentToken()) return;
     if (openAccount()) {
       // The other tab is clearing this user's rows away; saving ours would put them back.
       openAccount()?.store.abandon();

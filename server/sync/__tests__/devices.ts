@@ -1,3 +1,5 @@
+import { eq } from 'drizzle-orm';
+
 import { MemoryStorage } from '@/db/__tests__/memoryStorage';
 import { LocalStore } from '@/db/localStore';
 import { Replica } from '@/db/replica';
@@ -5,6 +7,7 @@ import { Syncer, type SyncServer } from '@/db/syncer';
 import type { Session } from '@/domain/accounts/account';
 
 import type { TestServer } from '../../__tests__/testServer';
+import { memberRows, rowCounters } from '../tables';
 
 type Fault = {
   lose?: 'request' | 'reply';
@@ -78,4 +81,15 @@ export class Device {
     if (fault?.lose === 'reply') throw new Error('The reply was lost.');
     return reply.json();
   }
+}
+
+/** Copies a member's rows on the server, and gives the function that puts the copy back. */
+export async function backUp({ context: { db } }: TestServer, { account }: Session): Promise<() => Promise<void>> {
+  const counters = await db.select().from(rowCounters).where(eq(rowCounters.user_id, account.id));
+  const rows = await db.select().from(memberRows).where(eq(memberRows.user_id, account.id));
+  return async () => {
+    await db.delete(rowCounters).where(eq(rowCounters.user_id, account.id));
+    if (counters.length > 0) await db.insert(rowCounters).values(counters);
+    if (rows.length > 0) await db.insert(memberRows).values(rows);
+  };
 }
