@@ -1,8 +1,9 @@
 import { z } from 'zod';
 
 import { idFromTitle } from '@/domain/catalog/catalogFile';
+import { nutritionOfOneServing } from '@/domain/catalog/recipeNutrition';
 import { roundToPlaces } from '@/domain/numbers/rounding';
-import { type Nutrients, nutrientsFrom, totalNutrients } from '@/domain/nutrition/nutrients';
+import { type Nutrients, nutrientsFrom } from '@/domain/nutrition/nutrients';
 import { type Ingredient, MEAL_TYPES, type MealType, type Recipe, foodCategorySchema } from '@/domain/recipes/recipe';
 import { FOOD_TAGS } from '@/domain/recipes/tags';
 
@@ -62,13 +63,15 @@ function weigh(line: string, pantry: Pantry): WeighedIngredient {
 function recipesFor(meal: MealType, pantry: Pantry): Recipe[] {
   return WRITTEN_RECIPES[meal].map(({ title, servings, ingredients, steps }) => {
     const weighed = ingredients.map((line) => weigh(line, pantry));
-    const total = totalNutrients(weighed.map(({ nutrients }) => nutrients));
     return {
       id: idFromTitle(`sample ${title}`),
       title,
       meal_type: meal,
       servings,
-      ...nutrientsFrom((key) => roundToPlaces(total[key] / servings, key.endsWith('_g') ? 1 : 0)),
+      ...nutritionOfOneServing(
+        weighed.map(({ nutrients }) => nutrients),
+        servings,
+      ),
       tags: [...new Set(weighed.flatMap(({ tags }) => tags))].sort(),
       ingredients: weighed.map(({ ingredient }) => ingredient),
       steps,

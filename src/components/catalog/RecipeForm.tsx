@@ -1,0 +1,76 @@
+import type { ReactNode } from 'react';
+import { useFormContext } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/ui/Card';
+import { Column, Row } from '@/components/ui/Layout';
+import { BLANK_INGREDIENT, type RecipeValues } from '@/domain/catalog/entryForms';
+import { FOOD_CATEGORIES, MEAL_TYPES } from '@/domain/recipes/recipe';
+import { FOOD_TAGS } from '@/domain/recipes/tags';
+
+import { ChipsPart, PartError, PickerPart, TextPart, TickPart } from './formParts';
+import { NutritionCard } from './NutritionCard';
+import { PhotoCard } from './PhotoCard';
+import { RowsCard } from './RowsCard';
+import { TagsCard } from './TagsCard';
+import { Tiles } from './Tiles';
+
+function IngredientFields({ path }: { path: string }): ReactNode {
+  const { t } = useTranslation();
+  const categories = FOOD_CATEGORIES.map((value) => ({ value, label: t(`common.category.${value}`) }));
+  const tags = FOOD_TAGS.map((value) => ({ value, label: t(`common.tag.${value}`) }));
+  return (
+    <>
+      <Row wrap>
+        <TextPart name={`${path}.name`} basis={240} autoCapitalize="none" />
+        {/* A number pad has no slash for "1/2". */}
+        <TextPart name={`${path}.qty`} basis={100} keyboardType="numbers-and-punctuation" />
+        <TextPart name={`${path}.unit`} basis={100} autoCapitalize="none" autoCorrect={false} />
+      </Row>
+      <Row wrap>
+        <PickerPart name={`${path}.category`} options={categories} />
+        <PickerPart name={`${path}.tag`} options={[{ value: '', label: t('catalog.recipe.noTag') }, ...tags]} />
+      </Row>
+      <PartError name={`${path}.category`} />
+      <PartError name={`${path}.tag`} />
+    </>
+  );
+}
+
+export function RecipeForm(): ReactNode {
+  const { t } = useTranslation();
+  const { defaultValues } = useFormContext<RecipeValues>().formState;
+  return (
+    <Tiles>
+      <Column>
+        <Card title={t('catalog.recipe.about')}>
+          <TextPart name="title" />
+          <TextPart name="author" hint={t('catalog.recipe.authorHint')} autoCapitalize="words" />
+          <ChipsPart
+            name="meal_type"
+            options={MEAL_TYPES.map((value) => ({ value, label: t(`common.meal.${value}`) }))}
+          />
+          <TextPart name="servings" inputMode="numeric" />
+          {defaultValues?.sample && (
+            <TickPart name="sample" label={t('catalog.recipe.sample')} detail={t('catalog.recipe.sampleDetail')} />
+          )}
+        </Card>
+        <RowsCard
+          name="ingredients"
+          hint={t('catalog.recipe.ingredientsHint')}
+          addLabel={t('catalog.recipe.addIngredient')}
+          newRow={() => BLANK_INGREDIENT}
+          Fields={IngredientFields}
+        />
+      </Column>
+      <Column>
+        <TagsCard />
+        <Card title={t('catalog.recipe.method')}>
+          <TextPart name="steps" multiline numberOfLines={12} hint={t('catalog.recipe.stepsHint')} />
+        </Card>
+        <NutritionCard />
+        <PhotoCard />
+      </Column>
+    </Tiles>
+  );
+}

@@ -1,0 +1,127 @@
+// Controls bound to the entry form that surrounds them.
+import { useState, type ReactNode } from 'react';
+import { type FieldError as HeldError, get, useController, useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { ChipChoice } from '@/components/ui/Chip';
+import { Field, type FieldProps } from '@/components/ui/Field';
+import { FieldError } from '@/components/ui/FieldError';
+import { FormField } from '@/components/ui/FormField';
+import { Column } from '@/components/ui/Layout';
+import { OptionRow } from '@/components/ui/OptionRow';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { plainWords } from '@/domain/catalog/dietWords';
+import { fieldLabel, spokenFieldLabel } from '@/i18n/catalogFormat';
+import { useLook } from '@/theme/look';
+
+const MOST_OPTIONS_SHOWN = 40;
+
+interface Option {
+  value: string;
+  label: string;
+}
+
+interface TextPartProps extends Omit<FieldProps, 'label' | 'ref'> {
+  name: string;
+  label?: string;
+  /** Stands beside others in a wrapping row, and asks for this width at the default text size. */
+  basis?: number;
+}
+
+export function TextPart({ name, label = fieldLabel(name), basis, ...rest }: TextPartProps): ReactNode {
+  const { textScale } = useLook();
+  const style = basis
+    ? { flexBasis: basis * textScale, flexGrow: basis, flexShrink: 1, alignSelf: 'flex-start' as const }
+    : undefined;
+  return <FormField name={name} label={label} aria-label={spokenFieldLabel(name, label)} style={style} {...rest} />;
+}
+
+/** The problem with a field that has no box of its own to show it. */
+export function PartError({ name }: { name: string }): ReactNode {
+  const error = get(useFormState({ name }).errors, name) as HeldError | undefined;
+  const message = error?.message ?? error?.root?.message;
+  return message ? <FieldError message={message} /> : null;
+}
+
+export function ChipsPart({ name, options }: { name: string; options: Option[] }): ReactNode {
+  const { value, onChange } = useController({ name }).field;
+  return (
+    <Column gap="tiny">
+      <Text strong aria-hidden>
+        {fieldLabel(name)}
+      </Text>
+      <ChipChoice label={fieldLabel(name)} options={options} value={value} onChange={onChange} />
+      <PartError name={name} />
+    </Column>
+  );
+}
+
+export function TickPart({ name, label, detail }: { name: string; label: string; detail: string }): ReactNode {
+  const { value, onChange } = useController({ name }).field;
+  return <OptionRow label={label} detail={detail} checked={value} onPress={() => onChange(!value)} />;
+}
+
+interface OptionSheetProps {
+  title: string;
+  options: Option[];
+  value: string;
+  onChoose: (value: string) => void;
+  onClose: () => void;
+}
+
+function OptionSheet({ title, options, value, onChoose, onClose }: OptionSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const [typed, setTyped] = useState('');
+  const found = options.filter(({ label }) => plainWords(label).includes(plainWords(typed)));
+  return (
+    <Sheet title={title} onClose={onClose}>
+      {options.length > MOST_OPTIONS_SHOWN && (
+        <Field label={t('common.search')} value={typed} onChangeText={setTyped} />
+      )}
+      <ChipChoice label={title} options={found.slice(0, MOST_OPTIONS_SHOWN)} value={value} onChange={onChoose} />
+    </Sheet>
+  );
+}
+
+/** A choice among many, made in a sheet. Its problem goes in a `PartError` under the row. */
+export function PickerPart({
+  name,
+  options,
+  onChosen,
+}: {
+  name: string;
+  options: Option[];
+  onChosen?: (value: string) => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { value, onChange } = useController({ name }).field;
+  const [open, setOpen] = useState(false);
+  const chosen = options.find((option) => option.value === value)?.label ?? (value || t('catalog.choose'));
+  const label = t('catalog.chosen', { field: fieldLabel(name), value: chosen });
+  return (
+    <>
+      <Button
+        pill
+        kind="secondary"
+        label={label}
+        spokenLabel={spokenFieldLabel(name, label)}
+        onPress={() => setOpen(true)}
+      />
+      {open && (
+        <OptionSheet
+          title={spokenFieldLabel(name)}
+          options={options}
+          value={value}
+          onClose={() => setOpen(false)}
+          onChoose={(choice) => {
+            onChange(choice);
+            onChosen?.(choice);
+            setOpen(false);
+          }}
+        />
+      )}
+    </>
+  );
+}

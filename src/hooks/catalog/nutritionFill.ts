@@ -1,0 +1,55 @@
+import { useState } from 'react';
+import { useFormContext } from 'react-hook-form';
+import { z } from 'zod';
+
+import { type RecipeValues, filledIngredients, nutrientsAsTyped } from '@/domain/catalog/entryForms';
+import { entryInputSchemas, ingredientInputSchema } from '@/domain/catalog/entryInput';
+import { lookupTextFor, nutritionOfOneServing } from '@/domain/catalog/recipeNutrition';
+import { type LookupReply, lookupReplySchema } from '@/domain/lookup/lookupReply';
+import { NUTRIENT_KEYS, type NutrientKey } from '@/domain/nutrition/nutrients';
+import { t } from '@/i18n';
+import { api } from '@/services/api';
+
+import { failureMessage } from '../serverAction';
+import { showNotice } from '../undo';
+
+export type NutritionFill =
+  | { state: 'idle' | 'busy' | 'incomplete' }
+  | { state: 'failed'; message: string }
+  | { state: 'answered'; reply: LookupReply };
+
+const amountsSchema = z.object({
+  servings: entryInputSchemas.recipes.shape.servings,
+  ingredients: z.array(ingredientInputSchema.pick({ name: true, qty: true, unit: true }).strip()),
+});
+
+export function useNutritionFill(): [NutritionFill, () => Promise<void>] {
+  const { getValues, setValue } = useFormContext<RecipeValues>();
+  const [fill, setFill] = useState<NutritionFill>({ state: 'idle' });
+
+  function enter(figures: Record<NutrientKey, string>): void {
+    for (const key of NUTRIENT_KEYS) setValue(key, figures[key]);
+  }
+
+  function take(reply: LookupReply, servings: number): void {
+    setFill({ state: 'answered', reply });
+    if (reply.items.length === 0) return;
+    const before = { ...getValues() };
+    enter(nutrientsAsTyped(nutritionOfOneServing(reply.items, servings)));
+    if (NUTRIENT_KEYS.some((key) => before[key] !== '')) showNotice(t('catalog.fill.replaced'), () => enter(before));
+  }
+
+  async function fillIn(): Promise<void> {
+    const { servings, ingredients } = getValues();
+    const amounts = amountsSchema.safeParse({ servings, ingredients: filledIngredients(ingredients) }).data;
+    const text = lookupTextFor(amounts?.ingredients ?? []);
+    if (!amounts || text === '') return setFill({ state: 'incomplete' });
+    setFill({ state: 'busy' });
+    await api
+      .post('/nutrition/lookup', { text, as: 'recipe' })
+      .then(({ data }) => take(lookupReplySchema.parse(data), amounts.servings))
+      .catch((error: unknown) => setFill({ state: 'failed', message: failureMessage(error) }));
+  }
+
+  return [fill, fillIn];
+}
