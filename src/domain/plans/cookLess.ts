@@ -1,0 +1,120 @@
+import { shiftDate, type LocalDate } from '@/domain/dates/localDate';
+import type { MealType, Recipe } from '@/domain/recipes/recipe';
+
+import { distanceOf } from './dayLimits';
+import type { Menu } from './menu';
+import type { PlanDay } from './planRows';
+import { withDays, type PlanState } from './planState';
+import { isPlanned, mealOf, readDay, readWeek } from './readDay';
+import type { OpenMeal } from './search/searchRequest';
+import { settleWeek, type OpenDays } from './settleWeek';
+import { dayWith } from './writeDay';
+
+const COOKED_AHEAD: readonly MealType[] = ['lunch', 'dinner'];
+/** With fewer to choose from, breakfasts and snacks would have to come on two days running. */
+const FEWEST_TO_REUSE = 3;
+
+function isLeftover(state: PlanState, date: LocalDate, meal: MealType): boolean {
+  const view = mealOf(readDay(state, date), meal);
+  return isPlanned(view) && view.leftover;
+}
+
+/** For each day that will eat leftovers, which of its meals. The day before it is a cooking day. */
+function leftoverMeals(state: PlanState, openDays: OpenDays): Map<LocalDate, MealType[]> {
+  const leftovers = new Map<LocalDate, MealType[]>();
+  for (const date of [...openDays.keys()].sort()) {
+    const cookingDay = shiftDate(date, -1);
+    const cooking = openDays.get(cookingDay);
+    if (!cooking || leftovers.has(cookingDay)) continue;
+    const isFresh = (meal: MealType): boolean =>
+      cooking.some((open) => open.meal === meal && open.current?.stance !== 'keep') ||
+      !isLeftover(state, cookingDay, meal);
+    const meals = (openDays.get(date) ?? [])
+      .filter(({ meal, current }) => current?.stance !== 'keep' || isLeftover(state, date, meal))
+      .map(({ meal }) => meal)
+      .filter((meal) => COOKED_AHEAD.includes(meal) && isFresh(meal));
+    if (meals.length > 0) leftovers.set(date, meals);
+  }
+  return leftovers;
+}
+
+/** Breakfasts and snacks come from those already in the week, so that they add nothing to the shopping. */
+function menuOfTheWeek(state: PlanState, date: LocalDate): Menu {
+  const served = new Set(
+    readWeek(state, date).flatMap((day) => day.meals.filter(isPlanned).map(({ recipe }) => recipe)),
+  );
+  const narrowed = (recipes: Recipe[]): Recipe[] => {
+    const again = recipes.filter((recipe) => served.has(recipe));
+    return again.length >= FEWEST_TO_REUSE ? again : recipes;
+  };
+  const { allowed } = state.menu;
+  return {
+    ...state.menu,
+    allowed: { ...allowed, breakfast: narrowed(allowed.breakfast), snack: narrowed(allowed.snack) },
+  };
+}
+
+function holdingLeftovers(
+  state: PlanState,
+  date: LocalDate,
+  open: readonly OpenMeal[],
+  meals: readonly MealType[],
+): OpenMeal[] {
+  const cookingDay = readDay(state, shiftDate(date, -1));
+  return open.map((openMeal) => {
+    const cooked = mealOf(cookingDay, openMeal.meal);
+    if (!meals.includes(openMeal.meal) || !isPlanned(cooked) || state.menu.excludes(cooked.recipe)) return openMeal;
+    return { meal: openMeal.meal, current: { recipe: cooked.recipe, servings: 1, stance: 'hold' } };
+  });
+}
+
+function markLeftovers(day: PlanDay, open: readonly OpenMeal[] = []): PlanDay {
+  const held = open.filter(({ current }) => current?.stance === 'hold').map(({ meal }) => meal);
+  return {
+    ...day,
+    slots: day.slots.map((slot) => (held.includes(slot.meal_type) ? { ...slot, leftover: true } : slot)),
+  };
+}
+
+/**
+ * Plans the cooking days first, each with recipes of its own, then the days after them around their lunch and dinner.
+ * Fitting comes before cooking less: a day that leftovers would keep from fitting is planned without them.
+ */
+export function settleCookingLess(state: PlanState, openDays: OpenDays, seed: string): PlanDay[] {
+  const leftovers = leftoverMeals(state, openDays);
+  const [anyDate] = leftovers.keys();
+  if (anyDate === undefined) return settleWeek(state, openDays, seed);
+  const cookingDays = [...openDays].filter(([date]) => !leftovers.has(date));
+  const leftoverDays = [...openDays].filter(([date]) => leftovers.has(date));
+
+  const cleared = leftoverDays.map(([date, open]) =>
+    dayWith(
+      state,
+      date,
+      [],
+      open.map(({ meal }) => meal),
+    ),
+  );
+  const cooking = settleWeek(withDays(state, cleared), new Map(cookingDays), seed, 1);
+  const cooked = withDays(state, [...cleared, ...cooking]);
+
+  const holding = new Map(
+    leftoverDays.map(([date, open]) => [date, holdingLeftovers(cooked, date, open, leftovers.get(date) ?? [])]),
+  );
+  const eating = settleWeek({ ...cooked, menu: menuOfTheWeek(cooked, anyDate) }, holding, seed).map((day) =>
+    markLeftovers(day, holding.get(day.date)),
+  );
+
+  const planned = withDays(cooked, eating);
+  const distanceOn = (date: LocalDate): number => distanceOf(readDay(planned, date).verdict.misses);
+  const spoiled = leftoverDays.filter(([date]) => distanceOn(date) > distanceOn(shiftDate(date, -1)) + 1e-9);
+  const afresh = settleWeek(
+    withDays(
+      planned,
+      cleared.filter((day) => spoiled.some(([date]) => date === day.date)),
+    ),
+    new Map(spoiled),
+    seed,
+  );
+  return [...cooking, ...eating.filter((day) => !afresh.some(({ date }) => date === day.date)), ...afresh];
+}

@@ -1,0 +1,84 @@
+import pluralize from 'pluralize';
+
+import type { Profile } from '@/domain/profile/profile';
+import type { MealType, Recipe } from '@/domain/recipes/recipe';
+import { TAGS_RULED_OUT } from '@/domain/recipes/tags';
+
+export interface Tastes extends Pick<Profile, 'disliked_tags' | 'disliked_foods' | 'diet_flags'> {
+  disliked_recipes: readonly string[];
+  favorite_recipes: readonly string[];
+}
+
+export const NO_TASTES: Tastes = {
+  disliked_tags: [],
+  disliked_foods: [],
+  diet_flags: [],
+  disliked_recipes: [],
+  favorite_recipes: [],
+};
+
+/** The part of the catalog that one member may be served. */
+export interface Menu {
+  allowed: Record<MealType, Recipe[]>;
+  favorites: ReadonlySet<string>;
+  excludes: (recipe: Recipe) => boolean;
+}
+
+export function isOnOffer(recipe: Recipe): boolean {
+  return recipe.published && !recipe.archived;
+}
+
+function wordsOf(text: string): string[] {
+  return text
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f'’]/g, '')
+    .toLowerCase()
+    .split(/[^a-z0-9\u00df-\u1fff\u3040-\ud7ff]+/)
+    .filter(Boolean);
+}
+
+/** Both ways, since no rule knows every word: "chilies" is the plural of "chili" and of "chily". */
+function formsOf(word: string): Set<string> {
+  const singular = pluralize.singular(word);
+  const regular = [`${word}s`, `${word}es`, `${singular}s`, word.replace(/([^s])s$/, '$1')];
+  return new Set([word, singular, pluralize.plural(word), pluralize.plural(singular), ...regular]);
+}
+
+/** Whole words in a row, so "egg" leaves eggplant alone and "green beans" leaves black beans. */
+function mentionOf(foods: readonly string[]): (text: string) => boolean {
+  const phrases = foods
+    .flatMap((food) => food.split(/[,;\n]/))
+    .map((food) => wordsOf(food).map(formsOf))
+    .filter((phrase) => phrase.length > 0);
+  const firstWords = new Set(phrases.flatMap(([first]) => [...first]));
+  const answers = new Map<string, boolean>();
+  const startsPhrase = (word: string, at: number, words: string[]): boolean =>
+    firstWords.has(word) && phrases.some((phrase) => phrase.every((forms, offset) => forms.has(words[at + offset])));
+  return (text) => {
+    const answer = answers.get(text) ?? wordsOf(text).some(startsPhrase);
+    answers.set(text, answer);
+    return answer;
+  };
+}
+
+function exclusionOf(tastes: Tastes): Menu['excludes'] {
+  const tags = new Set([...tastes.disliked_tags, ...tastes.diet_flags.flatMap((flag) => TAGS_RULED_OUT[flag])]);
+  // Beef and pork are meat, whether or not the recipe says so as well.
+  if (tags.has('meat')) tags.add('beef').add('pork');
+  const marked = new Set(tastes.disliked_recipes);
+  const mentions = tastes.disliked_foods.length > 0 ? mentionOf(tastes.disliked_foods) : undefined;
+  return (recipe) =>
+    marked.has(recipe.id) ||
+    recipe.tags.some((tag) => tags.has(tag)) ||
+    recipe.ingredients.some(({ tag }) => tags.has(tag)) ||
+    (mentions !== undefined && (recipe.ingredients.some(({ name }) => mentions(name)) || mentions(recipe.title)));
+}
+
+export function menuFor(recipes: readonly Recipe[], tastes: Tastes): Menu {
+  const excludes = exclusionOf(tastes);
+  const allowed: Menu['allowed'] = { breakfast: [], lunch: [], dinner: [], snack: [] };
+  for (const recipe of recipes) {
+    if (isOnOffer(recipe) && !excludes(recipe)) allowed[recipe.meal_type].push(recipe);
+  }
+  return { allowed, favorites: new Set(tastes.favorite_recipes), excludes };
+}

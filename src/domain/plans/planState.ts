@@ -1,0 +1,29 @@
+import type { LocalDate, Weekday } from '@/domain/dates/localDate';
+import type { FoodLog } from '@/domain/diary/logRows';
+import type { Recipe } from '@/domain/recipes/recipe';
+import type { Targets } from '@/domain/targets/dailyTargets';
+
+import type { Menu } from './menu';
+import type { PlanDay } from './planRows';
+
+/** All that the planner knows of one member. `days` and `logs` must cover the weeks asked about, and a day each side. */
+export interface PlanState {
+  today: LocalDate;
+  firstWeekday: Weekday;
+  targets: Targets;
+  /** The whole catalog by id, withdrawn recipes included. */
+  recipes: ReadonlyMap<string, Recipe>;
+  menu: Menu;
+  cookLess: boolean;
+  days: readonly PlanDay[];
+  logs: readonly (FoodLog & { id: string })[];
+}
+
+export function planOn(state: PlanState, date: LocalDate): PlanDay | undefined {
+  return state.days.find((day) => day.date === date);
+}
+
+export function withDays(state: PlanState, days: readonly PlanDay[]): PlanState {
+  const others = state.days.filter((old) => !days.some(({ date }) => date === old.date));
+  return { ...state, days: [...others, ...days] };
+}

@@ -1,0 +1,222 @@
+import { MEAL_TYPES, type MealType, type Recipe } from '@/domain/recipes/recipe';
+
+import { boundsFor, GOOD_DAY, goodShareOf } from '../dayLimits';
+import { SERVINGS } from '../planRows';
+import {
+  dishOf,
+  easiestFirst,
+  FEWEST_QUARTERS,
+  MOST_QUARTERS,
+  shareOf,
+  sharesOf,
+  urnOf,
+  USUAL_SHARE,
+  WHOLE,
+  type Dish,
+  type Shares,
+} from './dishes';
+import type { OpenMeal, Portions, SearchRequest } from './searchRequest';
+import { randomBitsFrom, type RandomBits } from './seededRandom';
+
+/** Holds a dish that the seat on the next or previous day should not repeat. */
+interface Neighbor {
+  dish: Dish | undefined;
+}
+
+/** One open meal of one day. */
+export interface Seat {
+  meal: MealType;
+  day: Day;
+  dish: Dish;
+  quarters: number;
+  /** Undefined where the recipe is held and only the servings move. */
+  urn: Dish[] | undefined;
+  /** This meal's seats on the other days, where their recipe may change. */
+  peers: Seat[];
+  /** The day's seats, this one included, repeated to make four. */
+  partners: Seat[];
+  before: Neighbor;
+  after: Neighbor;
+  /** What the member has now and would rather keep, or would rather not see again. */
+  kept: Dish | undefined;
+  keptQuarters: number;
+  spurned: Dish | undefined;
+  leastKcal: number;
+  goodKcalMin: number;
+  goodKcalMax: number;
+}
+
+/** Its shares are the day's running totals. */
+export interface Day extends Shares {
+  /** Its place among the request's days. */
+  index: number;
+  seats: Seat[];
+  /** How far its meals are outside a good day's share for a meal. */
+  lopsided: number;
+  /** The sum of its relative misses: 0 when it fits. */
+  miss: number;
+  /** How far it is from a good day, apart from `miss`. */
+  shortfall: number;
+}
+
+export interface Band {
+  low: number;
+  high: number;
+}
+
+/** The days being searched, as they stand. */
+export interface Board {
+  /** Only those with an open meal. */
+  days: Day[];
+  seats: Seat[];
+  fitting: Band;
+  good: Band;
+  mostUses: number;
+  random: RandomBits;
+  dishFor: (recipe: Recipe) => Dish;
+  /** Each open meal's allowed recipes, the easiest first. */
+  ranked: (meal: MealType) => Recipe[];
+}
+
+// Rounding moves a day's totals by half a millionth for each quarter serving. Staying this far inside every limit
+// means that what fits here fits by dayLimits too.
+const ROUNDING = 40;
+export const CEILING = WHOLE - ROUNDING;
+export const GOOD_PROTEIN = Math.round(GOOD_DAY.protein * WHOLE) + ROUNDING;
+
+function remembered<Key, Value>(compute: (key: Key) => Value): (key: Key) => Value {
+  const known = new Map<Key, Value>();
+  return (key) => {
+    const value = known.get(key) ?? compute(key);
+    known.set(key, value);
+    return value;
+  };
+}
+
+export function lopsidedness(seat: Seat, kcal: number): number {
+  if (kcal < seat.goodKcalMin) return seat.goodKcalMin - kcal;
+  return kcal > seat.goodKcalMax ? kcal - seat.goodKcalMax : 0;
+}
+
+function count(seat: Seat, times: 1 | -1): void {
+  const { day, dish } = seat;
+  const quarters = seat.quarters * times;
+  day.kcal += (dish.kcal * quarters) | 0;
+  day.carbs += (dish.carbs * quarters) | 0;
+  day.sugar += (dish.sugar * quarters) | 0;
+  day.cholesterol += (dish.cholesterol * quarters) | 0;
+  day.protein += (dish.protein * quarters) | 0;
+  day.fat += (dish.fat * quarters) | 0;
+  day.lopsided += (lopsidedness(seat, dish.kcal * seat.quarters) * times) | 0;
+  dish.uses += times;
+}
+
+export function serve(seat: Seat, dish: Dish, quarters: number): void {
+  count(seat, -1);
+  seat.dish = dish;
+  seat.quarters = quarters;
+  count(seat, 1);
+}
+
+function startingQuarters(dish: Dish, meal: MealType, leastKcal: number): number {
+  const kcal = dish.kcal || 1;
+  const wanted = Math.max(Math.round((USUAL_SHARE[meal] * WHOLE) / kcal), Math.ceil(leastKcal / kcal));
+  return Math.min(MOST_QUARTERS, Math.max(FEWEST_QUARTERS, wanted)) | 0;
+}
+
+function leastUsedDraw(urn: Dish[], random: RandomBits): Dish {
+  const start = random() % urn.length;
+  let least = urn[start];
+  for (let tried = 1; tried < urn.length && least.uses > 0; tried++) {
+    // An odd stride visits the whole urn, whose size is a power of two.
+    const dish = urn[(start + tried * 37) % urn.length];
+    if (dish.uses < least.uses) least = dish;
+  }
+  return least;
+}
+
+function bandsFor({ targets }: SearchRequest): Pick<Board, 'fitting' | 'good'> {
+  const bounds = boundsFor(targets);
+  const low = shareOf(bounds.kcal_low, targets.kcal) + ROUNDING;
+  const high = shareOf(bounds.kcal_high, targets.kcal) - ROUNDING;
+  const reach = Math.round(GOOD_DAY.kcalBand * WHOLE) - ROUNDING;
+  return { fitting: { low, high }, good: { low: Math.max(low, WHOLE - reach) | 0, high: (WHOLE + reach) | 0 } };
+}
+
+function linkSeats(board: Board, { days, dayBefore = {}, dayAfter = {} }: SearchRequest): void {
+  const closedDays: Portions[] = [dayBefore, ...days.map(({ closed }) => closed), dayAfter];
+  for (const meal of MEAL_TYPES) {
+    const seats = board.seats.filter((seat) => seat.meal === meal);
+    const neighborAt = (index: number): Neighbor => {
+      const closed = closedDays[index + 1][meal];
+      return seats.find(({ day }) => day.index === index) ?? { dish: closed && board.dishFor(closed.recipe) };
+    };
+    for (const seat of seats) {
+      seat.before = neighborAt(seat.day.index - 1);
+      seat.after = neighborAt(seat.day.index + 1);
+      seat.peers = seats.filter((peer) => peer !== seat && peer.urn);
+      seat.partners = MEAL_TYPES.map((_, at) => seat.day.seats[at % seat.day.seats.length]);
+    }
+  }
+}
+
+/** Lays out a first guess: kept meals as they are, the others drawn at random. Every open meal needs a recipe to draw. */
+export function boardFor(request: SearchRequest): Board {
+  const { menu, targets, mostUses } = request;
+  const random = randomBitsFrom(request.seed);
+  const dishFor = remembered((recipe: Recipe) => dishOf(recipe, menu.favorites.has(recipe.id), targets));
+  const ranked = remembered((meal: MealType) => easiestFirst(menu.allowed[meal], targets));
+  const urnFor = remembered((meal: MealType) => urnOf(ranked(meal), menu.favorites, random).map(dishFor));
+
+  function seatFor(day: Day, { meal, current, leastKcal = 0 }: OpenMeal): Seat {
+    const kept = current && current.stance !== 'replace' ? current : undefined;
+    const dish = kept ? dishFor(kept.recipe) : leastUsedDraw(urnFor(meal), random);
+    const least = shareOf(leastKcal, targets.kcal);
+    const keptQuarters = kept ? (kept.servings / SERVINGS.step) | 0 : 0;
+    const { min, max } = goodShareOf(meal);
+    const seat: Seat = {
+      meal,
+      day,
+      dish,
+      quarters: kept && dish.kcal * keptQuarters >= least ? keptQuarters : startingQuarters(dish, meal, least),
+      urn: current?.stance === 'hold' ? undefined : urnFor(meal),
+      peers: [],
+      partners: [],
+      before: { dish: undefined },
+      after: { dish: undefined },
+      kept: current?.stance === 'keep' ? dish : undefined,
+      keptQuarters,
+      spurned: current?.stance === 'replace' ? dishFor(current.recipe) : undefined,
+      leastKcal: least,
+      goodKcalMin: min > 0 ? shareOf(min, 1) + ROUNDING : 0,
+      goodKcalMax: shareOf(max, 1) - ROUNDING,
+    };
+    count(seat, 1);
+    return seat;
+  }
+
+  for (const { recipe } of request.days.flatMap(({ closed }) => Object.values(closed))) dishFor(recipe).uses++;
+  const days = request.days.flatMap(({ open, settled }, index) => {
+    if (open.length === 0) return [];
+    const { kcal, carbs, sugar, cholesterol, protein, fat } = sharesOf(settled, 1, targets);
+    const day: Day = {
+      kcal,
+      carbs,
+      sugar,
+      cholesterol,
+      protein,
+      fat,
+      index,
+      seats: [],
+      lopsided: 0,
+      miss: 0,
+      shortfall: 0,
+    };
+    day.seats = open.map((meal) => seatFor(day, meal));
+    return [day];
+  });
+  const seats = days.flatMap((day) => day.seats);
+  const board: Board = { days, seats, ...bandsFor(request), mostUses, random, dishFor, ranked };
+  linkSeats(board, request);
+  return board;
+}

@@ -1,0 +1,66 @@
+import { CEILING, GOOD_PROTEIN, type Board, type Day, type Seat } from './board';
+import { PERCENT, WHOLE, type Dish } from './dishes';
+
+/** What each fault costs, in millionths of a target, like the misses and shortfalls that are added to it. */
+export interface Prices {
+  /** A day that doesn't fit. */
+  misfit: number;
+  /** Multiplies the amount by which it misses. */
+  missWeight: number;
+  /** A day that isn't good. At 0, how far it falls short doesn't count either. */
+  notGood: number;
+  /** Each use of a recipe past the most allowed. */
+  overuse: number;
+  /** The same recipe on two days running. */
+  nextDay: number;
+  /** Changing a meal that was to be kept, or keeping one that was to be replaced. Other servings cost a quarter. */
+  unwanted: number;
+  /** Whether to count what is only nice to have: fat near target, plain servings, favorites, no second use. */
+  niceties: boolean;
+}
+
+export function missOf({ fitting }: Board, kcal: number, carbs: number, sugar: number, cholesterol: number): number {
+  let miss = kcal < fitting.low ? fitting.low - kcal : kcal > fitting.high ? kcal - fitting.high : 0;
+  if (carbs > CEILING) miss += carbs - CEILING;
+  if (sugar > CEILING) miss += sugar - CEILING;
+  if (cholesterol > CEILING) miss += cholesterol - CEILING;
+  return miss;
+}
+
+export function shortfallOf({ good }: Board, kcal: number, protein: number, lopsided: number): number {
+  const offTarget = kcal < good.low ? good.low - kcal : kcal > good.high ? kcal - good.high : 0;
+  return offTarget + lopsided + (protein < GOOD_PROTEIN ? GOOD_PROTEIN - protein : 0);
+}
+
+export function assess(board: Board, day: Day): void {
+  day.miss = missOf(board, day.kcal, day.carbs, day.sugar, day.cholesterol);
+  day.shortfall = shortfallOf(board, day.kcal, day.protein, day.lopsided);
+}
+
+export function dayCost(prices: Prices, miss: number, shortfall: number, fat: number): number {
+  let cost = miss > 0 ? prices.misfit + miss * prices.missWeight : 0;
+  if (prices.notGood > 0 && miss + shortfall > 0) cost += prices.notGood + shortfall;
+  return prices.niceties ? cost + ((fat > WHOLE ? fat - WHOLE : WHOLE - fat) >> 4) : cost;
+}
+
+/** By quarters: whole servings are the easiest to dish up, then halves, and one or two are more natural than four. */
+const AWKWARDNESS = [0, 0, 6, 8, 0, 7, 3, 8, 2, 10, 7, 12, 7, 15, 12, 17, 12].map((tenths) => (tenths * PERCENT) / 10);
+const FAVORITE = 3 * PERCENT;
+const SECOND_USE = 2 * PERCENT;
+
+export function portionCost(prices: Prices, seat: Seat, dish: Dish, quarters: number): number {
+  let cost = prices.niceties ? AWKWARDNESS[quarters] - (dish.favorite ? FAVORITE : 0) : 0;
+  if (dish === seat.spurned) cost += prices.unwanted;
+  if (seat.kept === undefined) return cost;
+  return cost + (dish !== seat.kept ? prices.unwanted : quarters !== seat.keptQuarters ? prices.unwanted >> 2 : 0);
+}
+
+export function nextDayCost(prices: Prices, seat: Seat, dish: Dish): number {
+  return (dish === seat.before.dish ? prices.nextDay : 0) + (dish === seat.after.dish ? prices.nextDay : 0);
+}
+
+/** Of serving a dish once more, when it is served `uses` times already. */
+export function repeatCost(board: Board, prices: Prices, uses: number): number {
+  if (uses >= board.mostUses) return prices.overuse + (uses - board.mostUses) * SECOND_USE;
+  return uses > 0 && prices.niceties ? SECOND_USE : 0;
+}
