@@ -1,0 +1,45 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import type { DayView } from '@/domain/plans/planViews';
+import { formatShortfall, joinSentences } from '@/i18n/mealsFormat';
+
+import { RestOfTodaySheet } from './RestOfTodaySheet';
+import { CloserSheet } from './SwapSheets';
+
+/** How the day fits the targets and, where it doesn't, what to do about it. */
+export function DayFit({ day }: { day: DayView }): ReactNode {
+  const [sheet, setSheet] = useState<'closer' | 'rest'>();
+  const close = (): void => setSheet(undefined);
+  return (
+    <>
+      <Verdict day={day} open={setSheet} />
+      {sheet === 'closer' && <CloserSheet date={day.date} onClose={close} />}
+      {sheet === 'rest' && <RestOfTodaySheet onClose={close} />}
+    </>
+  );
+}
+
+function Verdict({ day, open }: { day: DayView; open: (sheet: 'closer' | 'rest') => void }): ReactNode {
+  const { t } = useTranslation();
+  const { verdict } = day;
+  if (day.canFitRest) {
+    return (
+      <Banner tone="attention" message={t('meals.rest.offer')}>
+        <Button label={t('meals.rest.title')} onPress={() => open('rest')} />
+      </Banner>
+    );
+  }
+  if (verdict.fits) return <Banner tone="good" message={t('meals.fit.fits')} />;
+  if (!day.meals.some((meal) => meal.changeable)) return <Banner message={formatShortfall(verdict)} />;
+
+  const worst = verdict.misses.at(0);
+  const advice = worst && verdict.emptyMeals.length === 0 && t(`meals.fit.help.${worst.limit}`);
+  return (
+    <Banner tone="attention" title={t('meals.fit.adjust')} message={joinSentences([formatShortfall(verdict), advice])}>
+      {worst && <Button label={t('meals.fit.closer')} onPress={() => open('closer')} />}
+    </Banner>
+  );
+}

@@ -1,0 +1,41 @@
+import { Fragment, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Text } from '@/components/ui/Text';
+import type { DayView } from '@/domain/plans/planViews';
+import type { MealType } from '@/domain/recipes/recipe';
+import { useLeadingMeal } from '@/hooks/meals/leadingMeal';
+import { SPACE } from '@/theme/tokens';
+
+import { EmptyMealCard, MealCard } from './MealCard';
+import { SwapSheet } from './SwapSheets';
+
+export function DayMeals({ day: { date, meals } }: { day: DayView }): ReactNode {
+  const { t } = useTranslation();
+  const { next, leading } = useLeadingMeal(date);
+  const [swapping, setSwapping] = useState<MealType>();
+  const start = Math.max(
+    0,
+    meals.findIndex(({ meal }) => meal === leading),
+  );
+  const swapped = meals.find(({ meal }) => meal === swapping);
+  return (
+    <>
+      {[...meals.slice(start), ...meals.slice(0, start)].map((meal) => (
+        <Fragment key={meal.meal}>
+          {start > 0 && meal === meals[0] && (
+            <Text variant="heading" level={2} style={{ marginTop: SPACE.small }}>
+              {t('meals.card.earlier')}
+            </Text>
+          )}
+          {meal.kind === 'planned' ? (
+            <MealCard date={date} meal={meal} isNext={meal.meal === next} onSwap={setSwapping} />
+          ) : (
+            <EmptyMealCard meal={meal} onSwap={setSwapping} />
+          )}
+        </Fragment>
+      ))}
+      {swapped && <SwapSheet date={date} meal={swapped} onClose={() => setSwapping(undefined)} />}
+    </>
+  );
+}

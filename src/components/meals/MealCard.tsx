@@ -1,0 +1,155 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { FoodPicture } from '@/components/ui/FoodPicture';
+import { Icon } from '@/components/ui/Icon';
+import { Column, Row } from '@/components/ui/Layout';
+import { Tappable } from '@/components/ui/Tappable';
+import { Text } from '@/components/ui/Text';
+import type { LocalDate } from '@/domain/dates/localDate';
+import { netCarbs } from '@/domain/nutrition/nutrients';
+import type { EmptyMeal, PlannedMeal } from '@/domain/plans/planViews';
+import type { MealType } from '@/domain/recipes/recipe';
+import { formatCalories, formatNumber, formatServings } from '@/i18n/format';
+import { mealName, mealNotes, mealSentence, mealWord } from '@/i18n/mealsFormat';
+import { stylesFrom, useLook } from '@/theme/look';
+import { CORNER, SPACE } from '@/theme/tokens';
+
+import { openDislikes, openPlannedRecipe } from './links';
+import { MealButtons } from './MealButtons';
+import { MealOptions } from './MealOptions';
+
+interface MealCardProps {
+  date: LocalDate;
+  meal: PlannedMeal;
+  isNext: boolean;
+  onSwap: (meal: MealType) => void;
+}
+
+export function MealCard({ date, meal, isNext, onSwap }: MealCardProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [unfoldedOn, setUnfoldedOn] = useState<LocalDate>();
+  const unfolded = unfoldedOn === date;
+  const toggle = (): void => setUnfoldedOn(unfolded ? undefined : date);
+  const word = { meal: mealWord(meal.meal) };
+  return (
+    <Card testID={`meal-${meal.meal}`} style={styles.card}>
+      <MealSummary date={date} meal={meal} isNext={isNext} />
+      <Row wrap style={styles.actions}>
+        <MealButtons date={date} meal={meal} onEatenPress={toggle} onSwap={() => onSwap(meal.meal)} />
+        <Tappable label={t('meals.card.moreFor', word)} aria-expanded={unfolded} style={styles.more} onPress={toggle}>
+          <Text variant="small" strong color="spruce">
+            {t('meals.card.more')}
+          </Text>
+          <Icon name={unfolded ? 'chevron-up' : 'chevron-down'} size={18} />
+        </Tappable>
+      </Row>
+      {unfolded && (
+        <Column style={styles.options}>
+          <MealOptions date={date} meal={meal} />
+        </Column>
+      )}
+    </Card>
+  );
+}
+
+function MealSummary({ date, meal, isNext }: Omit<MealCardProps, 'onSwap'>): ReactNode {
+  const { t } = useTranslation();
+  const { cramped } = useLook();
+  const styles = useStyles();
+  const { recipe, nutrients } = meal;
+  const sentence = mealSentence(meal);
+  return (
+    <Tappable
+      label={isNext ? t('meals.card.nextSentence', { sentence }) : sentence}
+      accessibilityHint={t('meals.card.opensRecipe')}
+      style={styles.summary}
+      onPress={() => openPlannedRecipe(date, meal)}
+    >
+      <Row gap="medium">
+        {!cramped && <FoodPicture name={recipe.title} imageUrl={recipe.image_url} />}
+        <Column fill gap="none">
+          <Row wrap style={styles.tight}>
+            <Text variant="small" strong color="spruce">
+              {mealName(meal.meal)}
+            </Text>
+            {isNext && (
+              <View style={styles.badge}>
+                <Text variant="small" strong color="onSpruce">
+                  {t('meals.card.nextMeal')}
+                </Text>
+              </View>
+            )}
+          </Row>
+          <Text variant="heading">{recipe.title}</Text>
+        </Column>
+        {!cramped && <Icon name="chevron-forward" size={20} />}
+      </Row>
+      <Column gap="none">
+        <Text strong>{formatServings(meal.servings)}</Text>
+        <Row wrap gap="large" style={styles.tight}>
+          <Text color="quiet">{formatCalories(nutrients.kcal)}</Text>
+          <Text color="quiet">{t('meals.card.netCarbs', { amount: formatNumber(netCarbs(nutrients)) })}</Text>
+        </Row>
+      </Column>
+      <MealNotes meal={meal} />
+    </Tappable>
+  );
+}
+
+export function MealNotes({ meal }: { meal: PlannedMeal }): ReactNode {
+  const styles = useStyles();
+  return mealNotes(meal).map((note) => (
+    <View key={note} style={styles.note}>
+      <Text variant="small">{note}</Text>
+    </View>
+  ));
+}
+
+export function EmptyMealCard({ meal, onSwap }: Pick<MealCardProps, 'onSwap'> & { meal: EmptyMeal }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const choosable = meal.reason === 'recipe_gone' || meal.reason === 'not_planned';
+  return (
+    <Card testID={`meal-${meal.meal}`} style={styles.empty}>
+      <Column accessible gap="none">
+        <Text variant="small" strong color="spruce">
+          {mealName(meal.meal)}
+        </Text>
+        <Text>{t(`meals.empty.${meal.reason}`)}</Text>
+      </Column>
+      {meal.changeable && choosable && (
+        <Button
+          kind="secondary"
+          label={t('meals.empty.choose')}
+          spokenLabel={t('meals.empty.chooseMeal', { meal: mealWord(meal.meal) })}
+          onPress={() => onSwap(meal.meal)}
+        />
+      )}
+      {meal.changeable && meal.reason === 'all_excluded' && (
+        <Button kind="secondary" label={t('meals.empty.dislikes')} onPress={openDislikes} />
+      )}
+    </Card>
+  );
+}
+
+const useStyles = stylesFrom(({ colors }) => ({
+  card: { padding: SPACE.medium, borderLeftWidth: 5, borderLeftColor: colors.spruce },
+  empty: { borderStyle: 'dashed', borderColor: colors.controlOutline },
+  summary: { gap: SPACE.small },
+  tight: { rowGap: 0 },
+  badge: { flexShrink: 1, paddingHorizontal: 10, borderRadius: CORNER.control, backgroundColor: colors.spruce },
+  note: {
+    paddingVertical: SPACE.tiny,
+    paddingHorizontal: SPACE.medium,
+    borderRadius: CORNER.control,
+    backgroundColor: colors.soft,
+  },
+  actions: { alignItems: 'stretch', justifyContent: 'center' },
+  more: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: SPACE.tiny },
+  options: { paddingTop: SPACE.medium, borderTopWidth: 1, borderColor: colors.cardOutline },
+}));

@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { useReadAloud } from '@/hooks/meals/readAloud';
+
+interface ReadAloudButtonProps {
+  /** The voice stops when this changes. */
+  subject: string;
+  lines: () => string[];
+  grow?: boolean;
+}
+
+export function ReadAloudButton({ subject, lines, grow }: ReadAloudButtonProps): ReactNode {
+  const { t } = useTranslation();
+  const { reading, read, stop } = useReadAloud(subject);
+  return (
+    <Button
+      pill
+      grow={grow}
+      kind={reading ? 'primary' : 'secondary'}
+      icon={reading ? 'stop' : 'volume-high-outline'}
+      label={t(reading ? 'meals.readAloud.stop' : 'meals.readAloud.start')}
+      onPress={reading ? stop : () => read(lines())}
+    />
+  );
+}

@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import type { MealChange, RestOfToday } from '@/domain/plans/planViews';
+import { useMealEdits } from '@/hooks/meals/mealEdits';
+import { useRestOfToday } from '@/hooks/plans/planChoices';
+import { t as translate } from '@/i18n';
+import { formatCalories, formatServings } from '@/i18n/format';
+import { formatMisses, formatReplacement, mealName } from '@/i18n/mealsFormat';
+
+import { ChangeLine } from './ChangeLine';
+
+function outcomeOf(preview: RestOfToday): string {
+  if (!('changes' in preview)) return translate(`meals.rest.${preview.outcome}`);
+  if (preview.outcome === 'fits')
+    return translate('meals.rest.fits', { calories: formatCalories(preview.totals.kcal) });
+  if (preview.changes.length === 0) return translate('meals.rest.unchanged');
+  return translate('meals.rest.closest', { misses: formatMisses(preview.misses) });
+}
+
+/** Shows the meals that would fit around what was really eaten. Nothing changes until the member agrees. */
+export function RestOfTodaySheet({ onClose }: { onClose: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const { fitRest } = useMealEdits();
+  const preview = useRestOfToday();
+  const changes = 'changes' in preview ? preview.changes : [];
+  const apply = (): void => {
+    fitRest(preview);
+    onClose();
+  };
+  return (
+    <Sheet
+      title={t('meals.rest.title')}
+      onClose={onClose}
+      footer={changes.length > 0 && <Button grow label={t('meals.rest.apply')} onPress={apply} />}
+    >
+      <Text>{outcomeOf(preview)}</Text>
+      {changes.map((change) => (
+        <ChangeCard key={change.meal} change={change} />
+      ))}
+    </Sheet>
+  );
+}
+
+function ChangeCard({ change: { meal, from, to } }: { change: MealChange }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Card>
+      <ChangeLine
+        meal={mealName(meal)}
+        change={formatReplacement(from?.recipe.title, to?.recipe.title, to?.servings)}
+      />
+      {to && (
+        <Text variant="small" color="quiet">
+          {t('meals.rest.portion', {
+            servings: formatServings(to.servings),
+            calories: formatCalories(to.recipe.kcal * to.servings),
+          })}
+        </Text>
+      )}
+    </Card>
+  );
+}

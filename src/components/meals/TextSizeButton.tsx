@@ -1,0 +1,22 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { Sheet } from '@/components/ui/Sheet';
+import { TextSizeChoice } from '@/components/ui/TextSizeChoice';
+
+export function TextSizeButton(): ReactNode {
+  const { t } = useTranslation();
+  const [open, setOpen] = useState(false);
+  const title = t('common.textSize.title');
+  return (
+    <>
+      <Button pill grow kind="secondary" icon="text" label={title} onPress={() => setOpen(true)} />
+      {open && (
+        <Sheet title={title} onClose={() => setOpen(false)}>
+          <TextSizeChoice />
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/ui/Card';
+import { Disclosure } from '@/components/ui/Disclosure';
+import { FigureRow } from '@/components/ui/FigureRow';
+import { Column, Row } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { multiplyNutrients, netCarbs, type Nutrients } from '@/domain/nutrition/nutrients';
+import type { Recipe } from '@/domain/recipes/recipe';
+import { formatGrams, formatNumber, formatNutrient, formatServings } from '@/i18n/format';
+import { SPACE } from '@/theme/tokens';
+
+interface NutritionCardProps {
+  recipe: Recipe;
+  servings: number;
+  /** The figures of an eaten meal, which stay as they were logged. */
+  logged: Nutrients | undefined;
+}
+
+const LISTED = ['carbs_g', 'fiber_g', 'sugar_g', 'protein_g', 'fat_g', 'cholesterol_mg'] as const;
+
+export function NutritionCard({ recipe, servings, logged }: NutritionCardProps): ReactNode {
+  const { t } = useTranslation();
+  const perServing = t('meals.recipe.perServing');
+  return (
+    <Card title={servings === 1 ? perServing : t('meals.recipe.nutritionFor', { servings: formatServings(servings) })}>
+      <Figures nutrients={logged ?? multiplyNutrients(recipe, servings)} />
+      {servings !== 1 && (
+        <Disclosure label={perServing}>
+          <Figures nutrients={recipe} />
+        </Disclosure>
+      )}
+    </Card>
+  );
+}
+
+function Figures({ nutrients }: { nutrients: Nutrients }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Row wrap>
+        <Headline figure={formatNumber(nutrients.kcal)} name={t('meals.recipe.calories')} />
+        <Headline figure={formatGrams(netCarbs(nutrients))} name={t('meals.recipe.netCarbs')} />
+      </Row>
+      <Column gap="tiny">
+        {LISTED.map((key) => (
+          <FigureRow key={key} name={t(`common.nutrient.${key}`)} amount={formatNutrient(key, nutrients[key])} />
+        ))}
+      </Column>
+    </>
+  );
+}
+
+function Headline({ figure, name }: { figure: string; name: string }): ReactNode {
+  return (
+    <Card nested accessible style={{ flexGrow: 1, alignItems: 'center', gap: 0, paddingVertical: SPACE.small }}>
+      <Text variant="figure" color="spruce">
+        {figure}
+      </Text>
+      <Text variant="small" color="quiet">
+        {name}
+      </Text>
+    </Card>
+  );
+}

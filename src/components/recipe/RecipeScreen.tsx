@@ -1,0 +1,147 @@
+import { router } from 'expo-router';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
+
+import { MealNotes } from '@/components/meals/MealCard';
+import { MealServings, RecipeMarks } from '@/components/meals/MealOptions';
+import { SwapSheet } from '@/components/meals/SwapSheets';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { ChipChoice } from '@/components/ui/Chip';
+import { FoodPicture } from '@/components/ui/FoodPicture';
+import { Column } from '@/components/ui/Layout';
+import { Screen } from '@/components/ui/Screen';
+import { Stepper } from '@/components/ui/Stepper';
+import { Text } from '@/components/ui/Text';
+import { SERVINGS } from '@/domain/plans/planRows';
+import type { Recipe } from '@/domain/recipes/recipe';
+import { useRecipeMark } from '@/hooks/plans/planViews';
+import { printPage } from '@/hooks/printing';
+import { useIngredientWords } from '@/hooks/recipe/ingredientWords';
+import type { PlanPlace } from '@/hooks/recipe/openedRecipe';
+import { useToday } from '@/hooks/today';
+import { formatDayFrom, formatServings } from '@/i18n/format';
+import { formatCredit, mealName } from '@/i18n/mealsFormat';
+import { recipePage } from '@/i18n/mealsPrint';
+
+import { IngredientList } from './IngredientList';
+import { NutritionCard } from './NutritionCard';
+import { LogRecipeButton, PlannedMealActions } from './RecipeActions';
+import { RecipeGate } from './RecipeGate';
+import { StepList } from './StepList';
+
+interface RecipePageProps {
+  recipe: Recipe;
+  place: PlanPlace | undefined;
+}
+
+export function RecipeScreen(): ReactNode {
+  return <RecipeGate draw={(recipe, place) => <RecipePage recipe={recipe} place={place} />} />;
+}
+
+function RecipePage({ recipe, place }: RecipePageProps): ReactNode {
+  const { t } = useTranslation();
+  const page = useRef<ScrollView>(null);
+  useEffect(() => {
+    page.current?.scrollTo({ y: 0, animated: false });
+  }, [recipe.id]);
+
+  const [swapping, setSwapping] = useState(false);
+  const [ownPortion, setOwnPortion] = useState(1);
+  const [batch, setBatch] = useState<'myPortion' | 'whole'>('myPortion');
+  const portion = place?.meal.servings ?? ownPortion;
+  const forLater = place?.meal.cookAhead ?? 0;
+  const cooked = batch === 'whole' ? recipe.servings : portion + forLater;
+  const ingredients = useIngredientWords(recipe, cooked);
+  const amounts = { servings: formatServings(cooked), now: formatServings(portion), later: formatServings(forLater) };
+  const withLeftovers = batch === 'myPortion' && forLater > 0;
+  const note = t(withLeftovers ? 'meals.recipe.amountsWithLeftovers' : 'meals.recipe.amountsFor', amounts);
+  const credit = formatCredit(recipe);
+
+  const print = (): void => printPage(recipePage(recipe, { portion, note, ingredients }));
+  const cook = (): void => router.push({ pathname: '/cook/[id]', params: { id: recipe.id, servings: cooked } });
+  return (
+    <Screen
+      scrollRef={page}
+      actions={<Button pill kind="secondary" icon="print-outline" label={t('common.print')} onPress={print} />}
+      footer={
+        place ? (
+          <PlannedMealActions {...place} onSwap={() => setSwapping(true)} />
+        ) : (
+          <LogRecipeButton recipe={recipe} servings={portion} />
+        )
+      }
+    >
+      <RecipeHeading recipe={recipe} place={place} />
+      {recipe.steps.length > 0 && (
+        <Button kind="secondary" icon="flame-outline" label={t('meals.recipe.cook')} onPress={cook} />
+      )}
+      <NutritionCard recipe={recipe} servings={portion} logged={place?.meal.eaten ? place.meal.nutrients : undefined} />
+      {(!place || place.meal.changeable) && (
+        <Card title={t('meals.recipe.portion')}>
+          {place ? <MealServings {...place} /> : <FreeServings servings={ownPortion} onChange={setOwnPortion} />}
+        </Card>
+      )}
+      <Column gap="small">
+        <Text variant="heading" level={2}>
+          {t('meals.recipe.ingredients')}
+        </Text>
+        {recipe.servings !== portion + forLater && (
+          <ChipChoice
+            label={t('meals.recipe.amounts')}
+            options={(['myPortion', 'whole'] as const).map((value) => ({ value, label: t(`meals.recipe.${value}`) }))}
+            value={batch}
+            onChange={setBatch}
+          />
+        )}
+        <Text color="quiet">{note}</Text>
+        <IngredientList ingredients={ingredients} />
+      </Column>
+      <StepList steps={recipe.steps} />
+      {credit && (
+        <Text variant="small" color="quiet">
+          {credit}
+        </Text>
+      )}
+      {swapping && place && <SwapSheet {...place} onClose={() => setSwapping(false)} />}
+    </Screen>
+  );
+}
+
+function RecipeHeading({ recipe, place }: RecipePageProps): ReactNode {
+  const { t } = useTranslation();
+  const today = useToday();
+  const disliked = useRecipeMark(recipe.id) === 'disliked';
+  const meal = mealName(place?.meal.meal ?? recipe.meal_type);
+  return (
+    <Column>
+      <FoodPicture banner name={recipe.title} imageUrl={recipe.image_url} size={recipe.image_url ? 220 : 140} />
+      <Column gap="none">
+        <Text variant="title" level={1}>
+          {recipe.title}
+        </Text>
+        <Text color="quiet">
+          {place ? t('meals.recipe.when', { meal, day: formatDayFrom(today, place.date) }) : meal}
+        </Text>
+      </Column>
+      {place && <MealNotes meal={place.meal} />}
+      {disliked && <Banner message={t('meals.recipe.disliked')} />}
+      <RecipeMarks recipe={recipe} />
+    </Column>
+  );
+}
+
+/** For a recipe outside the plan, where no day's limits apply. */
+function FreeServings({ servings, onChange }: { servings: number; onChange: (servings: number) => void }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Stepper
+      label={t('meals.recipe.servings')}
+      value={formatServings(servings)}
+      onLess={servings > SERVINGS.min ? () => onChange(servings - SERVINGS.step) : undefined}
+      onMore={servings < SERVINGS.max ? () => onChange(servings + SERVINGS.step) : undefined}
+    />
+  );
+}

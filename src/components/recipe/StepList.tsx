@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Column } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { stylesFrom } from '@/theme/look';
+import { CORNER, SPACE } from '@/theme/tokens';
+
+export function StepList({ steps }: { steps: readonly string[] }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  if (steps.length === 0) return null;
+  return (
+    <Column>
+      <Text variant="heading" level={2}>
+        {t('meals.recipe.steps')}
+      </Text>
+      <Column role="list" gap="large">
+        {steps.map((step, index) => (
+          <View key={index} accessible role="listitem" style={styles.step}>
+            <View style={styles.number}>
+              <Text strong color="onSpruce">
+                {index + 1}
+              </Text>
+            </View>
+            <Text style={styles.text}>{step}</Text>
+          </View>
+        ))}
+      </Column>
+    </Column>
+  );
+}
+
+const useStyles = stylesFrom(({ colors, cramped, textScale }) => ({
+  step: { flexDirection: cramped ? 'column' : 'row', alignItems: 'flex-start', columnGap: SPACE.medium },
+  number: {
+    minWidth: 36 * textScale,
+    minHeight: 36 * textScale,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: CORNER.round,
+    backgroundColor: colors.spruce,
+  },
+  text: { paddingTop: SPACE.tiny },
+}));
