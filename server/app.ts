@@ -1,3 +1,4 @@
+import compress from '@fastify/compress';
 import websocket from '@fastify/websocket';
 import fastify, { type FastifyInstance, type onRouteHookHandler } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
@@ -55,6 +56,7 @@ export async function buildApp(context: ServerContext, onApiRoute?: onRouteHookH
   app.register(
     async (api) => {
       api.addHook('onRequest', async (_request, reply) => void reply.header('cache-control', 'no-store'));
+      await api.register(compress, { encodings: ['gzip'], threshold: 4096, globalDecompression: false });
       if (onApiRoute) api.addHook('onRoute', onApiRoute);
       enforceAccess(api, context);
       for (const routes of SUBJECTS) api.register(routes, { context });

@@ -1,7 +1,7 @@
 import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { gzipSync } from 'node:zlib';
+import { gunzipSync, gzipSync } from 'node:zlib';
 
 import sharp from 'sharp';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
@@ -96,6 +96,11 @@ describe('pictures', () => {
       message: expect.stringContaining('10 MB'),
     });
   });
+});
+
+test('a large API reply comes compressed', async () => {
+  const reply = await server.call('GET', '/openapi.json', { headers: { 'accept-encoding': 'gzip' } });
+  expect(JSON.parse(gunzipSync(reply.rawPayload).toString())).toHaveProperty('paths');
 });
 
 describe('the web app', () => {

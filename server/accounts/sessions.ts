@@ -6,6 +6,7 @@ import type { Account, Role, Session } from '@/domain/accounts/account';
 
 import type { StoreContext } from '../context';
 import type { Database } from '../db/connection';
+import { preparedOnce } from '../db/preparedOnce';
 import { Refused } from '../http/refusals';
 import { publishLive } from '../live/liveBus';
 import { deletedSessions, sessions, users } from './tables';
@@ -18,23 +19,14 @@ const IDLE_DAYS: Record<Role, number> = { member: 90, editor: 14, agent: 14 };
 /** A live topic, with `{ user_id }`: that account's open sockets must authenticate again. */
 export const SESSIONS_ENDED = 'sessions-ended';
 
-type SessionQuery = { execute: (values: { hash: string }) => Promise<{ account: Account; expires_at: Date }[]> };
-
-// Every call runs this query, and building it costs more than running it.
-const sessionQueries = new WeakMap<Database, SessionQuery>();
-
-function sessionQuery(db: Database): SessionQuery {
-  const query =
-    sessionQueries.get(db) ??
-    db
-      .select({ account: accountColumns, expires_at: sessions.expires_at })
-      .from(sessions)
-      .innerJoin(users, eq(users.id, sessions.user_id))
-      .where(eq(sessions.token_hash, sql.placeholder('hash')))
-      .prepare('session_by_token');
-  sessionQueries.set(db, query);
-  return query;
-}
+const sessionQuery = preparedOnce((db) =>
+  db
+    .select({ account: accountColumns, expires_at: sessions.expires_at })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.user_id))
+    .where(eq(sessions.token_hash, sql.placeholder('hash')))
+    .prepare('session_by_token'),
+);
 
 export function hashSecret(secret: string): string {
   return createHash('sha256').update(secret).digest('base64url');

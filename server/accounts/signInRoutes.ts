@@ -35,8 +35,9 @@ export const signInRoutes: Routes = async (api, { context }) => {
   const queueCode = await context.jobs.queue<CodeRequest>('code', (request) => sendCode(context, request));
 
   async function requestCode(request: CodeRequest, address: string): Promise<void> {
-    await limits.spend(LIMITS.codesHere, `${request.email} ${address}`);
-    await limits.spend(LIMITS.codes, request.email);
+    // Counted by purpose, so that strangers' sign-ups never use up a member's sign-in codes.
+    await limits.spend(LIMITS.codesHere, `${request.purpose} ${request.email} ${address}`);
+    await limits.spend(LIMITS.codes, `${request.purpose} ${request.email}`);
     await queueCode(request);
   }
 
@@ -126,7 +127,7 @@ export const signInRoutes: Routes = async (api, { context }) => {
       if (!account) throw wrongCode();
       if (new_password) await replacePassword(db, account.id, new_password);
       await limits.reset(LIMITS.passwordsHere, `${email} ${ip}`);
-      await limits.reset(LIMITS.codesHere, `${email} ${ip}`);
+      await limits.reset(LIMITS.codesHere, `sign_in ${email} ${ip}`);
       return openSession(context, account);
     },
   );
