@@ -1,5 +1,5 @@
 import type { LocalDate } from '@/domain/dates/localDate';
-import { nameForCount } from '@/domain/ingredients/foodNames';
+import { nameForCount, nameInUnit } from '@/domain/ingredients/foodNames';
 import type { Measure } from '@/domain/ingredients/units';
 import { roundToPlaces } from '@/domain/numbers/rounding';
 import type { PrintedPage, PrintedSection } from '@/domain/printing/printedPage';
@@ -49,8 +49,9 @@ export function formatLine({ kind, name, buy }: Line): LineWords {
     const title = t('shopping.line.counted', { amount, name: counted });
     return { title, amount: undefined, text: title };
   }
-  const text = t(buy.length > 0 ? 'shopping.line.measured' : 'shopping.ingredient.unmeasured', { name, amount });
-  return { title: name, amount, text };
+  if (buy.length === 0) return { title: name, amount, text: t('shopping.ingredient.unmeasured', { name, amount }) };
+  const title = buy.length === 1 ? nameInUnit(name, buy[0].unit) : name;
+  return { title, amount, text: t('shopping.line.measured', { name: title, amount }) };
 }
 
 export function formatDays(first: LocalDate, last: LocalDate): string {

@@ -2,7 +2,7 @@ import { roundToPlaces, roundToStep } from '@/domain/numbers/rounding';
 import type { Units } from '@/domain/profile/profile';
 import type { Ingredient } from '@/domain/recipes/recipe';
 
-import { foodWords, tidyName } from './foodNames';
+import { foodWords, nameInUnit, tidyName } from './foodNames';
 import { densityOf } from './knownFoods';
 import { GRAMS_IN, isVolumeUnit, isWeightUnit, type Measure, measureOf, ML_IN, SPOONS_AND_CUPS } from './units';
 
@@ -35,10 +35,10 @@ function metricMeasure(amount: number, unit: string, thousand: string): Measure 
 
 function weightMeasure(grams: number, units: Units): Measure {
   const ounces = grams / GRAMS_IN.oz;
-  if (units === 'metric' || ounces < 0.2) return metricMeasure(grams, 'g', 'kg');
+  if (units === 'metric' || ounces < 0.4) return metricMeasure(grams, 'g', 'kg');
   const pounds = roundToStep(ounces / 16, 0.25);
   if (pounds >= 1 && isNear(pounds, ounces / 16)) return { amount: pounds, unit: 'lb' };
-  return { amount: inSteps(ounces, ounces < 4 ? 0.25 : 0.5), unit: 'oz' };
+  return { amount: inSteps(ounces, ounces < 0.7 ? 0.125 : ounces < 4 ? 0.25 : 0.5), unit: 'oz' };
 }
 
 /** The largest of cup, tablespoon and teaspoon that measures it well. */
@@ -68,8 +68,7 @@ function cupEquivalent(ml: number, name: string): Measure {
  */
 export function scaleIngredient(ingredient: Ingredient, factor: number, units: Units): CookIngredient {
   const { amount, unit } = measureOf(ingredient.qty * factor, ingredient.unit);
-  const written = tidyName(ingredient.name);
-  const name = unit === 'can' && amount > 0 ? written.replace(/^(canned|tinned) /i, '') : written;
+  const name = nameInUnit(tidyName(ingredient.name), amount > 0 ? unit : '');
   const measured = (measure?: Measure, equivalent?: Measure): CookIngredient => ({ name, measure, equivalent });
 
   if (amount === 0) return measured();

@@ -6,9 +6,7 @@ const IRREGULAR: readonly (readonly [string, string])[] = [
   ['chilli', 'chillies'],
   ['mango', 'mangoes'],
   ...'cookie brownie smoothie veggie hoagie quiche brioche'.split(' ').map((word) => [word, `${word}s`] as const),
-  ...'zucchini broccoli celery lettuce garlic squash molasses greens oats grits'
-    .split(' ')
-    .map((word) => [word, word] as const),
+  ...'zucchini broccoli celery lettuce garlic squash molasses'.split(' ').map((word) => [word, word] as const),
 ];
 const PLURALS = new Map(IRREGULAR.flatMap(([one, many]) => [[one, many] as const, [many, many] as const]));
 const SINGULARS = new Map(IRREGULAR.flatMap(([one, many]) => [[one, one] as const, [many, one] as const]));
@@ -41,6 +39,11 @@ const KITCHEN_NOTE = new RegExp(`\\s*[,(]\\s*${PREPARED}(?:(?:,| and) ${PREPARED
 export function nameAsBought(name: string): string {
   const tidy = tidyName(name);
   return tidy.replace(KITCHEN_NOTE, '') || tidy;
+}
+
+/** After "2 cans", "canned tuna" is just "tuna". */
+export function nameInUnit(name: string, unit: string): string {
+  return unit === 'can' ? name.replace(/^(canned|tinned) /i, '') : name;
 }
 
 const SPELLINGS = new Map([

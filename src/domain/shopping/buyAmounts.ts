@@ -52,9 +52,9 @@ function spoonsUp(ml: number): Measure {
   return { amount: upTo(ml / ML_IN.cup, ml < 2 * ML_IN.cup ? 0.25 : 0.5, DECIMAL_SLACK), unit: 'cup' };
 }
 
-function roundedUp({ amount, unit }: Measure, { density, spooned }: Food, units: Units): Measure {
+function roundedUp({ amount, unit }: Measure, { category, density, spooned }: Food, units: Units): Measure {
   if (unit === 'g') {
-    const ml = spooned && density ? amount / density.gramsPerMl : Infinity;
+    const ml = category === 'pantry' && spooned && density ? amount / density.gramsPerMl : Infinity;
     return ml <= FEW_SPOONS_ML ? spoonsUp(ml) : weightUp(amount, units);
   }
   if (unit !== 'ml') return { amount: upTo(amount, 1, DECIMAL_SLACK), unit };

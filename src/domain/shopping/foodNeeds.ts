@@ -1,7 +1,15 @@
 import type { LocalDate } from '@/domain/dates/localDate';
 import { foodWords, nameAsBought } from '@/domain/ingredients/foodNames';
 import { densityOf, type Density } from '@/domain/ingredients/knownFoods';
-import { inBaseUnit, measureOf, SPOONS_AND_CUPS, sumMeasures, type Measure } from '@/domain/ingredients/units';
+import {
+  inBaseUnit,
+  isVolumeUnit,
+  isWeightUnit,
+  measureOf,
+  SPOONS_AND_CUPS,
+  sumMeasures,
+  type Measure,
+} from '@/domain/ingredients/units';
 import type { FoodCategory, Ingredient, MealType, Recipe } from '@/domain/recipes/recipe';
 
 import { LONGEST_FOOD_KEY } from './shoppingRows';
@@ -28,7 +36,7 @@ export interface FoodNeed {
   name: string;
   category: FoodCategory;
   density: Density | undefined;
-  /** Every recipe measures it in spoons or cups. */
+  /** Its volume comes from spoons and cups alone. */
   spooned: boolean;
   uses: FoodUse[];
 }
@@ -91,7 +99,8 @@ export function foodNeedsOf(meals: readonly MealToShopFor[]): FoodNeed[] {
       const amount = (one.amount * ingredient.qty * meal.servings) / meal.recipe.servings;
       const unit = one.unit || (food.countedIn ?? '');
       need.uses.push({ meal, day: meal.cookedOn ?? meal.date, measure: { amount, unit } });
-      if (amount > 0 && !SPOONS_AND_CUPS.includes(unit)) need.spooned = false;
+      const addsToVolume = isVolumeUnit(unit) || (density && isWeightUnit(unit));
+      if (amount > 0 && addsToVolume && !SPOONS_AND_CUPS.includes(unit)) need.spooned = false;
       if (readsBetter(name, need.name)) need.name = name;
     }
   }
