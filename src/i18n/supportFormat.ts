@@ -1,5 +1,5 @@
 import { localDateOf, type LocalDate } from '@/domain/dates/localDate';
-import type { Availability } from '@/domain/support/thread';
+import type { Availability, Message, Side } from '@/domain/support/thread';
 
 import { t } from '.';
 import { formatDate, formatDayFrom, formatTime } from './format';
@@ -28,4 +28,9 @@ export function formatMoment(instant: number, today: LocalDate): string {
 export function formatUsualWait({ usual_wait_minutes }: Availability): string {
   if (usual_wait_minutes === null) return t('support.team.noEstimate');
   return t('support.team.usualWait', { wait: formatMinutes(usual_wait_minutes) });
+}
+
+/** As the reader on `side` knows them. Members are not told which agent wrote. */
+export function senderName({ sender, author }: Pick<Message, 'sender' | 'author'>, side: Side): string {
+  return author ?? t(sender === side && side === 'member' ? 'support.from.you' : `support.from.${sender}`);
 }

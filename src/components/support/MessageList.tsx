@@ -1,0 +1,147 @@
+import { Chat, defaultTheme, type MessageType } from '@flyerhq/react-native-chat-ui';
+import { createContext, use, useEffect, useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  ScrollView,
+  StyleSheet,
+  View,
+  type LayoutChangeEvent,
+  type ScrollViewProps,
+  type ViewProps,
+} from 'react-native';
+
+import { Column } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import type { ChatLine } from '@/domain/support/conversation';
+import type { Side } from '@/domain/support/thread';
+import { useToday } from '@/hooks/today';
+import { formatMoment, senderName } from '@/i18n/supportFormat';
+import { announce } from '@/services/screenReader';
+import { useLook } from '@/theme/look';
+import { SPACE } from '@/theme/tokens';
+
+import { Bubble } from './Bubble';
+import { useRevealNewest, type Reveal } from './revealNewest';
+
+const ListContext = createContext<{ side: Side; reveal: Reveal } | null>(null);
+
+/**
+ * Stands in for the library's own row, which wraps a message in a button (hiding an answer's buttons from screen
+ * readers) and gives it only 77% of the width, too little for large type.
+ */
+function MessageRow({
+  item,
+  style,
+  onLayout,
+}: Pick<ViewProps, 'style' | 'onLayout'> & { item: MessageType.DerivedAny }): ReactNode {
+  const { side, reveal } = use(ListContext)!;
+  const measure = (event: LayoutChangeEvent): void => {
+    onLayout?.(event);
+    reveal.onRowHeight(item.id, event.nativeEvent.layout.height);
+  };
+  return (
+    <View style={style} onLayout={measure}>
+      {item.type === 'dateHeader' ? (
+        <Text variant="small" color="quiet" centered style={styles.date}>
+          {item.text}
+        </Text>
+      ) : (
+        <Bubble line={item.metadata as ChatLine} side={side} />
+      )}
+    </View>
+  );
+}
+
+/** The library keeps its list's ref to itself, so this shares the scroll view inside it. */
+function SharedScrollView({ ref, ...props }: ScrollViewProps & { ref?: Ref<ScrollView> }): ReactNode {
+  const { attach } = use(ListContext)!.reveal;
+  const view = useRef<ScrollView>(null);
+  useImperativeHandle(ref, () => view.current!, []);
+  useEffect(() => attach(view.current), [attach]);
+  return <ScrollView ref={view} {...props} />;
+}
+
+function useAnnounceArrivals(newest: ChatLine, side: Side): void {
+  const { t } = useTranslation();
+  const words =
+    newest.sender === side
+      ? undefined
+      : t('support.arrived', { from: senderName(newest, side), text: newest.text || t('support.photo.name') });
+  const announced = useRef(newest.id);
+  useEffect(() => {
+    if (words && announced.current !== newest.id) announce(words);
+    announced.current = newest.id;
+  }, [newest.id, words]);
+}
+
+interface MessageListProps {
+  /** Oldest first, and at least one. */
+  lines: ChatLine[];
+  side: Side;
+  /** Follows the last message. */
+  children?: ReactNode;
+}
+
+export function MessageList({ lines, side, children }: MessageListProps): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useLook();
+  const today = useToday();
+  const newest = lines[lines.length - 1];
+  const reveal = useRevealNewest(newest.id);
+  useAnnounceArrivals(newest, side);
+  const messages = lines
+    .map((line): MessageType.Custom => ({
+      type: 'custom',
+      id: line.id,
+      author: { id: line.sender },
+      createdAt: line.at,
+      metadata: line,
+    }))
+    .reverse();
+  return (
+    <ListContext value={{ side, reveal }}>
+      <Chat
+        messages={messages}
+        user={{ id: side }}
+        theme={{ ...defaultTheme, colors: { ...defaultTheme.colors, background: colors.page } }}
+        customDateHeaderText={(instant) => formatMoment(instant, today)}
+        usePreviewData={false}
+        // The composer is drawn outside, where the screen keeps it above the keyboard on Android too.
+        customBottomComponent={() => null}
+        onSendPress={() => undefined}
+        flatListProps={{
+          'aria-label': t('support.messages'),
+          role: 'region',
+          tabIndex: 0,
+          style: styles.list,
+          contentContainerStyle: styles.content,
+          showsVerticalScrollIndicator: true,
+          keyboardShouldPersistTaps: 'handled',
+          removeClippedSubviews: false,
+          onLayout: ({ nativeEvent }) => reveal.onListHeight(nativeEvent.layout.height),
+          // The library types its list's items as arrays, which they are not.
+          CellRendererComponent: MessageRow as never,
+          renderScrollComponent: (props) => <SharedScrollView {...props} />,
+          ListHeaderComponentStyle: {},
+          ListHeaderComponent: (
+            <Column
+              style={styles.after}
+              onLayout={({ nativeEvent }) => reveal.onAfterHeight(nativeEvent.layout.height)}
+            >
+              {children}
+            </Column>
+          ),
+          ListFooterComponent: null,
+        }}
+      />
+    </ListContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+  // The list is upside down, so this puts a short conversation at the top.
+  content: { flexGrow: 1, justifyContent: 'flex-end' },
+  date: { marginTop: SPACE.medium },
+  after: { paddingTop: SPACE.large, paddingBottom: SPACE.medium },
+});
