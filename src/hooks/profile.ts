@@ -1,12 +1,11 @@
 import { useEffect } from 'react';
 
-import { readRow, readRows, writeRows } from '@/db/rows';
-import { currentWeightKg } from '@/domain/profile/currentWeight';
+import { readLatestRow, readRow, writeRows } from '@/db/rows';
 import type { Profile, Units } from '@/domain/profile/profile';
 import type { RowChange } from '@/domain/sync/rowKinds';
 import { reviewTargets, type TargetsRow } from '@/domain/targets/targetsRow';
 
-import { useRow, useRows } from './rows';
+import { useLatestRow, useRow } from './rows';
 import { todayNow, useToday } from './today';
 
 export function useOptionalProfile(): Profile | undefined {
@@ -25,7 +24,8 @@ export function useUnits(): Units {
 }
 
 export function useCurrentWeightKg(): number {
-  return currentWeightKg(useProfile(), useRows('weight_log'));
+  const profile = useProfile();
+  return useLatestRow('weight_log')?.kg ?? profile.weight_start_kg;
 }
 
 /** Right even in the moment before the upkeep has stored a change. */
@@ -35,7 +35,7 @@ export function useTargets(): TargetsRow {
 
 /** `useTargets` for the moment of an action. */
 export function readTargets(profile: Profile): TargetsRow {
-  const weightKg = currentWeightKg(profile, readRows('weight_log'));
+  const weightKg = readLatestRow('weight_log')?.kg ?? profile.weight_start_kg;
   return reviewTargets(readRow('targets', 'targets'), profile, weightKg, todayNow());
 }
 
@@ -48,7 +48,23 @@ export function useTargetsUpkeep(): void {
   }, [stored, targets]);
 }
 
-export function editProfile(edits: Partial<Profile>): RowChange[] {
+function weighIn(kg: number): RowChange {
+  const date = todayNow();
+  return { kind: 'weight_log', id: date, data: { date, kg } };
+}
+
+export function createProfile(
+  fields: Omit<Profile, 'weight_start_kg' | 'health_sync' | 'created_at'>,
+  kg: number,
+): void {
+  const data = { ...fields, weight_start_kg: kg, health_sync: false, created_at: Date.now() };
+  writeRows([{ kind: 'profile', id: 'profile', data }, weighIn(kg)]);
+}
+
+/** `newWeightKg` is logged as today's weight. */
+export function editProfile(edits: Partial<Profile>, newWeightKg?: number): RowChange[] {
   const profile = readRow('profile', 'profile');
-  return profile ? writeRows([{ kind: 'profile', id: 'profile', data: { ...profile, ...edits } }]) : [];
+  if (!profile) return [];
+  const weight = newWeightKg === undefined ? [] : [weighIn(newWeightKg)];
+  return writeRows([{ kind: 'profile', id: 'profile', data: { ...profile, ...edits } }, ...weight]);
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 
 import { stylesFrom, useLook } from '@/theme/look';
 import { CORNER, SPACE, type ColorName } from '@/theme/tokens';
@@ -24,31 +24,14 @@ export interface ButtonProps extends Omit<TappableProps, 'children'> {
 
 const INK: Record<ButtonKind, ColorName> = { primary: 'onOlive', secondary: 'spruce', quiet: 'spruce', danger: 'red' };
 
-export function Button({
-  label,
-  spokenLabel,
-  kind = 'primary',
-  icon,
-  pill,
-  grow,
-  busy,
-  disabled,
-  style,
-  ...rest
-}: ButtonProps): ReactNode {
+function Caption({ label, kind = 'primary', icon, pill, busy, disabled }: Omit<ButtonProps, 'onPress'>): ReactNode {
   const { colors, cramped } = useLook();
   const styles = useStyles();
   const ink = disabled ? 'quiet' : INK[kind];
   // At the largest text sizes a word needs the whole width more than it needs its icon.
   const shownIcon = cramped && !pill ? undefined : icon;
   return (
-    <Tappable
-      label={spokenLabel ?? label}
-      disabled={disabled || busy}
-      aria-busy={busy}
-      style={[styles.base, styles[kind], pill && styles.pill, grow && styles.grow, disabled && styles.disabled, style]}
-      {...rest}
-    >
+    <>
       {busy ? (
         <ActivityIndicator aria-hidden color={colors[ink]} />
       ) : (
@@ -63,7 +46,43 @@ export function Button({
       >
         {label}
       </Text>
+    </>
+  );
+}
+
+export function Button({
+  label,
+  spokenLabel,
+  kind = 'primary',
+  icon,
+  pill,
+  grow,
+  busy,
+  disabled,
+  style,
+  ...rest
+}: ButtonProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Tappable
+      label={spokenLabel ?? label}
+      disabled={disabled || busy}
+      aria-busy={busy}
+      style={[styles.base, styles[kind], pill && styles.pill, grow && styles.grow, disabled && styles.disabled, style]}
+      {...rest}
+    >
+      <Caption {...{ label, kind, icon, pill, busy, disabled }} />
     </Tappable>
+  );
+}
+
+/** Looks like a button, inside a card that is tapped as a whole. */
+export function ButtonFace(props: Pick<ButtonProps, 'label' | 'icon'>): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={[styles.base, styles.primary]}>
+      <Caption {...props} />
+    </View>
   );
 }
 

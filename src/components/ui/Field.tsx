@@ -1,5 +1,5 @@
 import { useId, useState, type ReactNode, type Ref } from 'react';
-import { TextInput, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+import { TextInput, type StyleProp, type TextInputProps, type TextStyle, type ViewStyle } from 'react-native';
 
 import { stylesFrom, useLook } from '@/theme/look';
 import { CORNER, SPACE } from '@/theme/tokens';
@@ -13,10 +13,21 @@ export interface FieldProps extends Omit<TextInputProps, 'style'> {
   hint?: string;
   error?: string;
   style?: StyleProp<ViewStyle>;
+  inputStyle?: StyleProp<TextStyle>;
   ref?: Ref<TextInput>;
 }
 
-export function Field({ label, hint, error, style, multiline, onFocus, onBlur, ...rest }: FieldProps): ReactNode {
+export function Field({
+  label,
+  hint,
+  error,
+  style,
+  inputStyle,
+  multiline,
+  onFocus,
+  onBlur,
+  ...rest
+}: FieldProps): ReactNode {
   const { colors, dark } = useLook();
   const styles = useStyles();
   const [focused, setFocused] = useState(false);

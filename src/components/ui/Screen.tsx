@@ -2,6 +2,7 @@ import type { ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { SyncNotice } from '@/components/sync/SyncNotice';
 import { stylesFrom } from '@/theme/look';
 import { READING_WIDTH, SPACE } from '@/theme/tokens';
 
@@ -84,6 +85,7 @@ export function Screen({
           </View>
         )}
         <Pinned>
+          <SyncNotice />
           <UndoBar />
           {footer ? (
             <View style={styles.footerEdge}>

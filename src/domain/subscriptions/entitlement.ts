@@ -21,3 +21,9 @@ export function isUnlocked(expiresAt: number | null, confirmedAt: number, now: n
   if (expiresAt === null) return false;
   return now <= expiresAt + (confirmedAt > expiresAt ? 0 : GRACE_MS);
 }
+
+/** The server's grants and the store's purchases together: the later end of each. */
+export function combineEntitlements(first: Entitlement, second: Entitlement): Entitlement {
+  const later = (id: Subscription): number | null => Math.max(first[id] ?? 0, second[id] ?? 0) || null;
+  return { general: later('general'), workouts: later('workouts') };
+}

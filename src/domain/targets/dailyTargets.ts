@@ -50,7 +50,11 @@ export function energySteps({ sex, age, height_cm, weight_kg, goal_kg, activity 
 
 export function targetsFor(body: BodyFigures): Targets {
   const { spent, deficit, floor } = energySteps(body);
-  const kcal = Math.round(Math.max(floor, spent - deficit));
+  return targetsAt(Math.round(Math.max(floor, spent - deficit)), floor, body.weight_kg);
+}
+
+/** The targets that go with a calorie level. The weight counts only for water. */
+export function targetsAt(kcal: number, floor = FLOOR_KCAL.female, weightKg = 70): Targets {
   const grams = (shareOfKcal: number, kcalPerGram: number): number => Math.round((kcal * shareOfKcal) / kcalPerGram);
   return {
     kcal,
@@ -60,6 +64,6 @@ export function targetsFor(body: BodyFigures): Targets {
     fat_g: grams(0.35, 9),
     sugar_g: grams(0.1, 4),
     cholesterol_mg: 300,
-    water_ml: roundToStep(35 * body.weight_kg, 250),
+    water_ml: roundToStep(35 * weightKg, 250),
   };
 }

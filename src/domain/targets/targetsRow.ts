@@ -18,6 +18,20 @@ const RECOMPUTE_AT_KG = 1;
 // 80.1 - 79.1 is a hair under 1 in floating point.
 const SLACK_KG = 1e-9;
 
+export function bodyFiguresOf(
+  {
+    sex,
+    birth_date,
+    height_cm,
+    goal_kg,
+    activity,
+  }: Pick<Profile, 'sex' | 'birth_date' | 'height_cm' | 'goal_kg' | 'activity'>,
+  weightKg: number,
+  today: LocalDate,
+): BodyFigures {
+  return { sex, age: ageOn(birth_date, today), height_cm, weight_kg: weightKg, goal_kg, activity };
+}
+
 function reasonToRecompute(stored: TargetsRow, profile: Profile, weightKg: number): TargetsRow['reason'] | undefined {
   const { basis } = stored;
   const edited =
@@ -36,15 +50,7 @@ export function reviewTargets(
 ): TargetsRow {
   const reason = stored ? reasonToRecompute(stored, profile, weightKg) : 'first';
   if (stored && !reason) return stored;
-  const { sex, height_cm, goal_kg, activity } = profile;
-  const basis: BodyFigures = {
-    sex,
-    age: ageOn(profile.birth_date, today),
-    height_cm,
-    weight_kg: weightKg,
-    goal_kg,
-    activity,
-  };
+  const basis = bodyFiguresOf(profile, weightKg, today);
   return {
     ...targetsFor(basis),
     basis,

@@ -1,0 +1,1 @@
+export { CarbsScreen as default } from '@/components/carbs/CarbsScreen';

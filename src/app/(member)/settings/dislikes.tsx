@@ -1,0 +1,1 @@
+export { DislikesScreen as default } from '@/components/settings/DislikesScreen';

@@ -1,0 +1,79 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/components/ui/Banner';
+import { Card } from '@/components/ui/Card';
+import { FigureBar } from '@/components/ui/FigureBar';
+import { datesFrom, DAYS_IN_WEEK, shiftDate, type LocalDate } from '@/domain/dates/localDate';
+import { carbSources, countCarbs } from '@/domain/diary/carbCount';
+import type { FoodLog } from '@/domain/diary/logRows';
+import { useDayPlan } from '@/hooks/plans/planViews';
+import { useTargets } from '@/hooks/profile';
+import { useRowsBetween } from '@/hooks/rows';
+import { useToday } from '@/hooks/today';
+import { formatDate, formatGrams } from '@/i18n/format';
+
+export function CarbsToCome({ date, logs }: { date: LocalDate; logs: readonly FoodLog[] }): ReactNode {
+  const { t } = useTranslation();
+  const target = useTargets().carbs_g;
+  const { day } = useDayPlan(date);
+  const uneaten = (day?.meals ?? []).flatMap((meal) =>
+    meal.kind === 'planned' && !meal.eaten && !meal.ateInstead ? [meal.nutrients] : [],
+  );
+  if (!day || day.past || uneaten.length === 0) return null;
+  const { carbs, net } = countCarbs(uneaten);
+  const total = countCarbs([...logs, ...uneaten]).carbs;
+  const words = {
+    carbs: formatGrams(carbs),
+    net: formatGrams(net),
+    total: formatGrams(total),
+    target: formatGrams(target),
+  };
+  return (
+    <Banner
+      tone={total > target ? 'attention' : 'info'}
+      icon="restaurant-outline"
+      message={t('diary.carbs.toCome', words)}
+    />
+  );
+}
+
+export function CarbSourcesCard({ logs }: { logs: readonly FoodLog[] }): ReactNode {
+  const { t } = useTranslation();
+  const sources = carbSources(logs);
+  if (sources.length === 0) return null;
+  return (
+    <Card title={t('diary.carbs.sources')}>
+      {sources.map(({ name, net }) => (
+        <FigureBar key={name} name={name} amount={formatGrams(net)} share={net / sources[0].net} />
+      ))}
+    </Card>
+  );
+}
+
+export function CarbWeekCard(): ReactNode {
+  const { t } = useTranslation();
+  const today = useToday();
+  const target = useTargets().carbs_g;
+  const first = shiftDate(today, 1 - DAYS_IN_WEEK);
+  const logs = useRowsBetween('food_log', first, today);
+  const days = datesFrom(first, DAYS_IN_WEEK)
+    .reverse()
+    .map((date) => {
+      const entries = logs.filter((log) => log.date === date);
+      return { date, net: entries.length > 0 ? countCarbs(entries).net : null };
+    });
+  const longest = Math.max(target, ...days.map(({ net }) => net ?? 0));
+  return (
+    <Card title={t('diary.carbs.week')}>
+      {days.map(({ date, net }) => (
+        <FigureBar
+          key={date}
+          name={date === today ? t('common.day.today') : formatDate(date, 'weekday')}
+          amount={net === null ? t('diary.carbs.noDay') : formatGrams(net)}
+          share={(net ?? 0) / longest}
+        />
+      ))}
+    </Card>
+  );
+}

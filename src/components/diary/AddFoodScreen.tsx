@@ -1,0 +1,117 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { goBack } from '@/components/ui/BackButton';
+import { Button } from '@/components/ui/Button';
+import { DiscardGuard } from '@/components/ui/DiscardGuard';
+import { Column } from '@/components/ui/Layout';
+import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { mealAtHour, type EatenFood } from '@/domain/diary/eatenFood';
+import { needsChecking, pendingAsTyped, pendingFromLookup, type PendingFood } from '@/domain/diary/pendingFood';
+import type { LookupItem } from '@/domain/lookup/lookupReply';
+import { mealTypeSchema } from '@/domain/recipes/recipe';
+import { logFoods } from '@/hooks/diary/entries';
+import { useFoodSearch } from '@/hooks/diary/foodSearch';
+import { useRouteDate } from '@/hooks/routeDate';
+import { useHour, useToday } from '@/hooks/today';
+import { offerUndo, showNotice } from '@/hooks/undo';
+import { formatDate, formatList } from '@/i18n/format';
+import { newId } from '@/services/ids';
+import { announce } from '@/services/screenReader';
+
+import { FoodSearchBox } from './FoodSearchBox';
+import { LabelForm } from './LabelForm';
+import { MealChoice } from './MealChoice';
+import { PendingFoodCard } from './PendingFoodCard';
+import { UsualFoods } from './UsualFoods';
+
+export function AddFoodScreen(): ReactNode {
+  const { t } = useTranslation();
+  const date = useRouteDate();
+  const today = useToday();
+  const hour = useHour();
+  const askedMeal = mealTypeSchema.safeParse(useLocalSearchParams().meal).data;
+  const [meal, setMeal] = useState(askedMeal ?? mealAtHour(hour));
+  const [list, setList] = useState<PendingFood[]>([]);
+  const [manual, setManual] = useState(false);
+  const [saved, setSaved] = useState(false);
+  useEffect(() => (saved ? goBack() : undefined), [saved]);
+
+  const addFound = (items: LookupItem[]): void => {
+    setList((before) => [...before, ...items.map((item) => pendingFromLookup(newId(), item))]);
+    setManual(false);
+    if (items.length > 0) announce(t('diary.add.found', { foods: formatList(items.map(({ name }) => name)) }));
+  };
+  const search = useFoodSearch(addFound, () => setManual(true));
+
+  const save = (foods: EatenFood[], leftOut: string): void => {
+    if (saved) return;
+    const undo = logFoods(foods, date, meal);
+    if (undo.length === 0) return;
+    const logged =
+      foods.length > 1
+        ? t('diary.add.loggedMany', { count: foods.length })
+        : t('diary.add.logged', { foods: foods[0].name });
+    offerUndo(leftOut ? `${logged} ${t('diary.add.leftOut', { text: leftOut.slice(0, 60) })}` : logged, undo);
+    setSaved(true);
+  };
+  const saveList = (): void => {
+    const unchecked = list.find(needsChecking);
+    if (unchecked) showNotice(t('diary.add.checkFirst', { food: unchecked.food.name }));
+    else
+      save(
+        list.map(({ food }) => food),
+        search.text.trim(),
+      );
+  };
+  // A food on its own is logged at once. Beside others, it joins the list.
+  const take = (food: EatenFood): void =>
+    list.length === 0 ? save([food], '') : setList([...list, pendingAsTyped(newId(), food)]);
+  const takeTyped = (food: EatenFood): void => {
+    take(food);
+    setManual(false);
+    search.setText('');
+  };
+
+  const footer = list.length > 0 && !manual && (
+    <Button icon="checkmark" label={t('diary.add.save', { count: list.length })} onPress={saveList} />
+  );
+  return (
+    <Screen title={t('diary.add.title')} footer={footer}>
+      <Column gap="small">
+        {date !== today && <Text strong>{t('diary.add.forDay', { day: formatDate(date, 'long') })}</Text>}
+        <MealChoice value={meal} onChange={setMeal} />
+      </Column>
+      {list.map((pending) => (
+        <PendingFoodCard
+          key={pending.key}
+          pending={pending}
+          onChange={(changed) => setList(list.map((other) => (other === pending ? changed : other)))}
+          onRemove={() => setList(list.filter((other) => other !== pending))}
+        />
+      ))}
+      <FoodSearchBox search={search} first={list.length === 0} />
+      {manual ? (
+        <LabelForm
+          name={search.text}
+          submitLabel={t(list.length === 0 ? 'diary.label.save' : 'diary.label.addToList')}
+          onSubmit={takeTyped}
+          onCancel={() => setManual(false)}
+        />
+      ) : (
+        <>
+          <Button
+            kind="secondary"
+            icon="create-outline"
+            label={t('diary.add.manual')}
+            onPress={() => setManual(true)}
+          />
+          <UsualFoods onChoose={take} />
+        </>
+      )}
+      <DiscardGuard unsaved={!saved && (list.length > 0 || manual || search.text.trim() !== '')} />
+    </Screen>
+  );
+}

@@ -1,0 +1,49 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/ui/Card';
+import { Column, Row } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { countCarbs } from '@/domain/diary/carbCount';
+import { MEAL_TYPES } from '@/domain/recipes/recipe';
+import type { Saved } from '@/domain/sync/rowKinds';
+import { formatGrams } from '@/i18n/format';
+
+import { EntrySheet } from './EntrySheet';
+import { FoodRow } from './FoodRow';
+
+/** A day's entries by meal. Each opens to be changed or deleted. */
+export function DayDiary({ logs }: { logs: readonly Saved<'food_log'>[] }): ReactNode {
+  const { t } = useTranslation();
+  const [open, setOpen] = useState<Saved<'food_log'> | null>(null);
+  const meals = MEAL_TYPES.map((meal) => ({
+    meal,
+    entries: logs.filter(({ meal_type }) => meal_type === meal).sort((a, b) => a.eaten_at - b.eaten_at),
+  })).filter(({ entries }) => entries.length > 0);
+  return (
+    <Card title={t('diary.carbs.diary')}>
+      {meals.map(({ meal, entries }) => (
+        <Column key={meal} gap="small">
+          <Row wrap spread>
+            <Text strong level={3}>
+              {t(`common.meal.${meal}`)}
+            </Text>
+            <Text variant="small" color="quiet">
+              {t('diary.carbs.mealTotal', { net: formatGrams(countCarbs(entries).net) })}
+            </Text>
+          </Row>
+          {entries.map((entry) => (
+            <FoodRow
+              key={entry.id}
+              food={entry}
+              action={t('common.edit')}
+              icon="create-outline"
+              onPress={() => setOpen(entry)}
+            />
+          ))}
+        </Column>
+      ))}
+      {open && <EntrySheet entry={open} onClose={() => setOpen(null)} />}
+    </Card>
+  );
+}

@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/components/ui/Banner';
+import { Loading } from '@/components/ui/States';
+import type { Subscription } from '@/domain/subscriptions/entitlement';
+import { useEntitlementPending, useUnlocked } from '@/hooks/entitlement';
+
+import { PlanOffers } from './PlanOffers';
+
+/** Shows its children to a subscriber, and the paywall for that subscription to anyone else. */
+export function Locked({ needs, children }: { needs: Subscription; children: ReactNode }): ReactNode {
+  const { t } = useTranslation();
+  const unlocked = useUnlocked(needs);
+  const pending = useEntitlementPending();
+  if (unlocked) return children;
+  if (pending) return <Loading />;
+  return (
+    <>
+      <Banner
+        icon="lock-closed-outline"
+        title={t(`paywall.${needs}.lockedTitle`)}
+        message={t(`paywall.${needs}.lockedMessage`)}
+      />
+      <PlanOffers only={needs} />
+    </>
+  );
+}

@@ -1,0 +1,64 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/components/ui/Banner';
+import { Chip } from '@/components/ui/Chip';
+import { FoodDrawing } from '@/components/ui/FoodPicture';
+import { Column, Row } from '@/components/ui/Layout';
+import { OptionRow } from '@/components/ui/OptionRow';
+import { toggled } from '@/domain/lists/toggled';
+import { DIET_FLAGS, FOOD_TAGS, TAGS_RULED_OUT } from '@/domain/recipes/tags';
+
+import { AnswerField } from './AnswerField';
+import { useAnswer } from './useAnswer';
+
+export function DietFields(): ReactNode {
+  const { t } = useTranslation();
+  const { value, change } = useAnswer('diet_flags');
+  return (
+    <>
+      <Column gap="small">
+        {DIET_FLAGS.map((flag) => (
+          <OptionRow
+            key={flag}
+            label={t(`common.diet.${flag}`)}
+            detail={t(`onboarding.dietDetail.${flag}`)}
+            checked={value.includes(flag)}
+            onPress={() => change(toggled(value, flag))}
+          />
+        ))}
+      </Column>
+      <Banner message={t('onboarding.allergy')} />
+    </>
+  );
+}
+
+export function DislikeFields(): ReactNode {
+  const { t } = useTranslation();
+  const { value, change } = useAnswer('disliked_tags');
+  const ruledOut = useAnswer('diet_flags').value.flatMap((flag) => TAGS_RULED_OUT[flag]);
+  const chips = FOOD_TAGS.filter((tag) => !ruledOut.includes(tag))
+    .map((tag) => ({ tag, label: t(`common.tag.${tag}`) }))
+    .sort((a, b) => (a.label < b.label ? -1 : 1));
+  return (
+    <>
+      <Row wrap>
+        {chips.map(({ tag, label }) => (
+          <Chip
+            key={tag}
+            label={label}
+            picture={<FoodDrawing name={tag} size={24} />}
+            selected={value.includes(tag)}
+            onPress={() => change(toggled(value, tag))}
+          />
+        ))}
+      </Row>
+      <AnswerField
+        name="otherFoods"
+        label={t('onboarding.otherFoods.label')}
+        hint={t('onboarding.otherFoods.hint')}
+        autoCapitalize="none"
+      />
+    </>
+  );
+}

@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActivityField } from '@/components/profile/ActivityField';
+import { IdentityFields } from '@/components/profile/IdentityFields';
+import { HeightField, WeightField } from '@/components/profile/MeasureFields';
+import type { ProfileFigures } from '@/components/profile/profileForm';
+import { editProfile, readTargets, useCurrentWeightKg, useProfile, useTargets } from '@/hooks/profile';
+import { offerUndo } from '@/hooks/undo';
+import { formatCalories } from '@/i18n/format';
+
+import { ProfileEditor } from './ProfileEditor';
+
+export function ProfileScreen(): ReactNode {
+  const { t } = useTranslation();
+  const profile = useProfile();
+  const weightBefore = useCurrentWeightKg();
+  const kcalBefore = useTargets().kcal;
+  const save = ({ sex, birth_date, height_cm, goal_kg, activity, weight_kg }: ProfileFigures): void => {
+    const edits = { sex, birth_date, height_cm, goal_kg, activity };
+    const undo = editProfile(edits, weight_kg === weightBefore ? undefined : weight_kg);
+    const { kcal } = readTargets({ ...profile, ...edits });
+    offerUndo(
+      kcal === kcalBefore
+        ? t('settings.profile.saved')
+        : t('settings.profile.savedWithTarget', { target: formatCalories(kcal) }),
+      undo,
+    );
+  };
+  return (
+    <ProfileEditor title={t('settings.profile.title')} onSave={save}>
+      <WeightField name="weight" />
+      <WeightField name="goal" />
+      <HeightField />
+      <ActivityField />
+      <IdentityFields />
+    </ProfileEditor>
+  );
+}

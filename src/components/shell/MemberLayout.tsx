@@ -1,0 +1,56 @@
+import { Redirect, Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SignOutButton } from '@/components/auth/SignOutButton';
+import { Button } from '@/components/ui/Button';
+import { Screen } from '@/components/ui/Screen';
+import { EmptyState, Loading } from '@/components/ui/States';
+import { useEntitlementUpkeep } from '@/hooks/entitlement';
+import { usePlanUpkeep } from '@/hooks/plans/planUpkeep';
+import { useOptionalProfile, useTargetsUpkeep } from '@/hooks/profile';
+import { useSession } from '@/hooks/session';
+import { syncNow, useSyncStatus } from '@/hooks/syncStatus';
+
+function MemberUpkeep(): null {
+  useEntitlementUpkeep();
+  useTargetsUpkeep();
+  usePlanUpkeep();
+  return null;
+}
+
+/** Until the first pull, a missing profile may only be one that this device hasn't fetched. */
+function FirstPull(): ReactNode {
+  const { t } = useTranslation();
+  const { failure } = useSyncStatus();
+  return (
+    <Screen header={null}>
+      {failure ? (
+        <EmptyState
+          icon="cloud-offline-outline"
+          title={t('auth.firstLoad.title')}
+          message={t('auth.firstLoad.message')}
+        >
+          <Button label={t('common.retry')} onPress={syncNow} />
+          <SignOutButton />
+        </EmptyState>
+      ) : (
+        <Loading message={t('auth.firstLoad.loading')} />
+      )}
+    </Screen>
+  );
+}
+
+export function MemberLayout(): ReactNode {
+  const { status, rowsReady } = useSession();
+  const profile = useOptionalProfile();
+  if (status !== 'signedIn') return null;
+  if (!rowsReady) return <FirstPull />;
+  if (!profile) return <Redirect href="/onboarding" />;
+  return (
+    <>
+      <MemberUpkeep />
+      <Stack screenOptions={{ headerShown: false }} />
+    </>
+  );
+}

@@ -1,0 +1,79 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { NetCarbs } from '@/components/carbs/NetCarbs';
+import { TargetBars } from '@/components/carbs/TargetBars';
+import { TabScreen } from '@/components/shell/TabScreen';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Column } from '@/components/ui/Layout';
+import { LinkCard } from '@/components/ui/LinkCard';
+import { totalNutrients } from '@/domain/nutrition/nutrients';
+import { useCurrentWeightKg, useUnits } from '@/hooks/profile';
+import { useRowsOn } from '@/hooks/rows';
+import { useItemsLeftToBuy } from '@/hooks/shopping/itemsLeft';
+import { useToday } from '@/hooks/today';
+import { formatBodyWeight } from '@/i18n/format';
+
+import { CalorieCard } from './CalorieCard';
+import { DrinksCard } from './DrinksCard';
+
+function ShoppingLink(): ReactNode {
+  const { t } = useTranslation();
+  const count = useItemsLeftToBuy();
+  const detail =
+    count === undefined ? undefined : count === 0 ? t('today.shopping.done') : t('today.shopping.left', { count });
+  return (
+    <LinkCard
+      icon="cart-outline"
+      title={t('today.shopping.title')}
+      detail={detail}
+      onPress={() => router.push('/shopping')}
+    />
+  );
+}
+
+function WeightLink(): ReactNode {
+  const { t } = useTranslation();
+  const weight = formatBodyWeight(useCurrentWeightKg(), useUnits());
+  return (
+    <LinkCard
+      icon="scale-outline"
+      title={t('today.weight.title')}
+      detail={t('today.weight.now', { weight })}
+      onPress={() => router.push('/log-weight')}
+    />
+  );
+}
+
+export function TodayScreen(): ReactNode {
+  const { t } = useTranslation();
+  const logs = useRowsOn('food_log', useToday());
+  const eaten = totalNutrients(logs);
+  return (
+    <TabScreen title={t('common.tab.index')}>
+      <CalorieCard eaten={eaten.kcal} />
+      <Card title={t('diary.carbs.title')}>
+        <NetCarbs logs={logs} />
+        <Column gap="small">
+          <Button icon="add" label={t('diary.add.title')} onPress={() => router.push('/add-food')} />
+          <Button
+            kind="secondary"
+            icon="book-outline"
+            label={t('diary.carbs.details')}
+            onPress={() => router.push('/carbs')}
+          />
+        </Column>
+      </Card>
+      <Card title={t('today.nutrients')}>
+        <TargetBars eaten={eaten} nutrients={['carbs_g', 'protein_g', 'fat_g', 'sugar_g']} />
+      </Card>
+      <DrinksCard />
+      <Column gap="small">
+        <ShoppingLink />
+        <WeightLink />
+      </Column>
+    </TabScreen>
+  );
+}

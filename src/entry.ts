@@ -1,0 +1,3 @@
+// A background launch opens no screen, so its task must be defined here.
+import '@/stores/support/replyCheck';
+import 'expo-router/entry';
