@@ -14,7 +14,7 @@ const UNCOOKED_LABELS: Partial<Record<FoodGroup, string>> = {
   pulses: 'dry',
   cereals: 'dry',
   snacks: 'unpopped',
-  soups: 'undiluted',
+  soups: 'as sold',
 };
 
 function toPortions(gramsByUnit: Record<string, number>): Portion[] {

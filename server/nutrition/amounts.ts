@@ -1,4 +1,4 @@
-import type { Token } from './tokens';
+import { isPlural, type Token } from './tokens';
 import { CONTAINERS, GRAMS_IN, isExact, type Size, SIZES, unitNamed } from './units';
 
 /** How much the words say, before any food is known. */
@@ -27,6 +27,8 @@ const NUMBER_WORDS = new Map([
 const MULTIPLIERS = new Map(
   Object.entries({ half: 0.5, third: 1 / 3, quarter: 0.25, dozen: 12, hundred: 100, thousand: 1e3, million: 1e6 }),
 );
+/** Sets a later note apart from the amount before it: "2 bananas, cut in quarters" stays 2. */
+export const NOTE_MARK = ',';
 const OUNCES_IN_POUND = 16;
 const ARTICLES = new Set(['a', 'an']);
 export const COUNT_WORDS: readonly string[] = [...NUMBER_WORDS.keys(), ...MULTIPLIERS.keys(), ...ARTICLES, 'bit'];
@@ -65,28 +67,32 @@ export function withNumbersJoined(tokens: Token[]): Token[] {
 
 function measuresIn(tokens: readonly Token[]): Measure[] {
   const measures: Measure[] = [];
+  let noteStart = 0;
   tokens.forEach((token, at) => {
     const last = measures.at(-1);
-    const open = last && !last.unit ? last : undefined;
     const before = tokens[at - 1]?.word;
+    const open = last && !last.unit && last.start >= noteStart ? last : undefined;
     const { start, key, word } = token;
     const number = token.value ?? NUMBER_WORDS.get(word);
     const multiplier = MULTIPLIERS.get(key);
     const unit = unitNamed(key);
-    if (number !== undefined) {
+    if (word === NOTE_MARK) {
+      noteStart = start;
+    } else if (number !== undefined) {
       const continues = token.value === undefined && (before === 'hundred' || (NUMBER_WORDS.get(before) ?? 0) >= 20);
       if (open && continues) open.count = (open.count ?? 0) + number;
       else if (open && ARTICLES.has(before)) open.count = (open.count ?? 1) * number;
       else measures.push({ count: number, start });
     } else if (multiplier !== undefined) {
       if (open) open.count = (open.count ?? 1) * multiplier;
-      else measures.push({ count: multiplier, start });
+      else if (!isPlural(token)) measures.push({ count: multiplier, start });
     } else if (ARTICLES.has(word)) {
       const isVague = ['little', 'bit'].includes(tokens[at + 1]?.word);
       if (!open && !isVague) measures.push({ count: 1, start });
     } else if (unit) {
       if (open) open.unit = unit;
-      else measures.push({ unit, start });
+      // "Apple slices" says how it was cut, not how much there was.
+      else if (!isPlural(token) || isExact(unit) || CONTAINERS.has(unit)) measures.push({ unit, start });
     }
   });
   return measures;
@@ -110,7 +116,9 @@ export function amountIn(tokens: readonly Token[], foodStart: number): Amount {
   const loose = measures.filter(({ unit }) => !isExact(unit));
   const canned = loose.some(({ unit }) => unit === 'can') || tokens.some(({ word }) => word === 'canned');
 
-  if (exact) {
+  // In "5 cups hominy (2 15-oz cans)" the cups are what is used.
+  const isOnlyBought = /cup|spoon/.test(measures[0]?.unit ?? '') && loose.some(({ unit }) => CONTAINERS.has(unit));
+  if (exact && !isOnlyBought) {
     const times = timesOf(exact, loose, foodStart, tokens);
     const next = measures[measures.indexOf(exact) + 1];
     const ounces = exact.unit === 'pound' && next?.unit === 'ounce' && next.start < foodStart ? (next.count ?? 0) : 0;

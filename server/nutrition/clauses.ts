@@ -97,12 +97,14 @@ function split(tokens: Token[]): Clause[] {
       at += mention.tokens.length - 1;
     } else if (token.word === '(') {
       const close = tokens.findIndex(({ word }, index) => index > at && word === ')');
-      const inside = tokens.slice(at + 1, close < 0 ? undefined : close);
+      const bracketed = tokens.slice(at + 1, close < 0 ? undefined : close);
+      const leftOut = bracketed.findIndex(({ word }) => LINKS.get(word) === 'without');
+      const inside = leftOut < 0 ? bracketed : bracketed.slice(0, leftOut);
       const mentions = inside.flatMap((word) => starts.get(word) ?? []);
       const rest = inside.filter((word) => !mentions.some((found) => found.tokens.includes(word)));
       if (clause.mentions.length === 0) clause.rest.push(...rest.filter(isPlainWord));
       else clauses.push({ link: 'bracket', mentions, rest });
-      at += inside.length + 1;
+      at += bracketed.length + 1;
     } else if (link) {
       clause = open(link);
     } else {

@@ -1,9 +1,8 @@
-import { type Food, mixOf, type Part, portionOf, weightOf } from '../foods/food';
+import { type Food, portionOf } from '../foods/food';
 import { amountIn, isStated } from './amounts';
 import type { Entry } from './entries';
-import type { Mention } from './foodNames';
 import { lexicon } from './lexicon';
-import { isPlural } from './tokens';
+import { isPlural, respelled } from './tokens';
 
 type Group = Food['group'];
 
@@ -25,9 +24,9 @@ const FLAVORS: Partial<Record<Group, Group[]>> = {
   drinks: [...SWEET, 'vegetables', 'cereals'],
   alcohol: [...SWEET, 'alcohol'],
   cereals: SWEET,
-  breads: [...SWEET, 'cheese', 'vegetables', 'cereals', 'grains', 'breads'],
+  breads: [...SWEET, 'cheese', 'vegetables', 'cereals', 'grains', 'breads', 'baking'],
   condiments: [...SAVORY, ...SEASONING, 'dairy'],
-  seasonings: [...SEASONING, 'vegetables', 'meat'],
+  seasonings: [...SEASONING, 'vegetables'],
   baking: [...SAVORY, ...SWEET, 'grains'],
   cheese: [...SEASONING, 'cheese'],
   meat: SEASONING,
@@ -36,21 +35,22 @@ const FLAVORS: Partial<Record<Group, Group[]>> = {
   vegetables: ['condiments', 'seasonings'],
   nuts: ['condiments', 'seasonings', 'sweets'],
 };
-/** Groups whose names may hold an "and": "apple and blackberry crumble". */
-const MADE_OF_SEVERAL: Group[] = ['soups', 'dishes', 'sandwiches', 'desserts', 'cookies', 'snacks'];
-/** Grams of fat that a way of cooking adds to 100 g. */
-const ADDED_FATS = [
-  { words: ['fried', 'sauteed'], fat: 'oil', grams: 5, groups: ['vegetables', 'meat', 'fish', 'fruit', 'grains'] },
-  { words: ['roasted', 'roast'], fat: 'oil', grams: 3, groups: ['vegetables'] },
-  { words: ['buttered'], fat: 'butter', grams: 18, groups: ['breads', 'snacks'] },
-  { words: ['buttered'], fat: 'butter', grams: 4, groups: ['vegetables', 'grains'] },
-];
+/** What may come before the "and" in the name of a food of each group: "apple and blackberry crumble". */
+const MADE_OF_SEVERAL: Partial<Record<Group, Group[]>> = {
+  soups: SAVORY,
+  dishes: SAVORY,
+  sandwiches: SAVORY,
+  desserts: SWEET,
+  cookies: SWEET,
+  snacks: [...SWEET, 'cheese'],
+};
+const NAMED_FOR_PARTS = new Set('soup stew casserole curry pie pizza crumble tart cake muffin cookie'.split(' '));
 
 export function canFill(holder: Food, filling: Food): boolean {
   if (!holder.filling) return false;
-  if (holder.group === 'breads' && holder.filling.grams < 50 && SWEET.includes(filling.group)) {
-    return filling.group === 'condiments' || filling.group === 'fruit';
-  }
+  if (holder.name === 'Toast') return /^(condiments|fruit|cheese)$/.test(filling.group);
+  // A walnut roll or a blueberry bagel is flavored, not filled.
+  if (holder.group === 'breads' && /^(fruit|nuts)$/.test(filling.group)) return filling.name === 'Avocado';
   return (
     [...SAVORY, 'fruit', 'salads', 'dishes', 'snacks', 'nuts'].includes(filling.group) && filling.group !== 'seasonings'
   );
@@ -88,12 +88,9 @@ function joinedToDish(first: Entry, second: Entry): Entry | undefined {
   const dish = opened(second);
   const holder = dish.head.food;
   const isFilled = dish.parts.length > 0 && canFill(holder, food) && SAVORY.includes(food.group);
-  const isNamedForParts =
-    dish.parts.length > 0 || (dish.head.tokens.length > 1 && /^(soups|desserts)$/.test(holder.group));
-  const isOfItsKind = (
-    /^(desserts|cookies)$/.test(holder.group) ? SWEET : holder.group === 'snacks' ? [...SWEET, 'cheese'] : SAVORY
-  ).includes(food.group);
-  const isFlavored = isNamedForParts && second.link === 'and' && MADE_OF_SEVERAL.includes(holder.group) && isOfItsKind;
+  const [, ...kind] = dish.head.tokens;
+  const isNamedForParts = dish.parts.length > 0 || kind.some(({ key }) => NAMED_FOR_PARTS.has(key));
+  const isFlavored = isNamedForParts && second.link === 'and' && MADE_OF_SEVERAL[holder.group]?.includes(food.group);
   if (!isFilled && !isFlavored) return undefined;
   return {
     ...dish,
@@ -107,14 +104,23 @@ function joinedToDish(first: Entry, second: Entry): Entry | undefined {
 function absorbed(dish: Entry, next: Entry, isListingFillings: boolean): Entry | undefined {
   if (hasAmount(next)) return undefined;
   const [food, other] = [dish.head.food, next.head.food];
-  const rest = [...dish.rest, ...next.head.tokens.slice(-1).map((token) => ({ ...token, word: 'of', key: 'of' }))];
+  // A filler in the absorbed food's place keeps its words in the item's text.
+  const rest = [...dish.rest, ...next.head.tokens.map((token) => respelled(token, 'of'))];
   if (next.link === 'on' && other.group === 'breads') {
     if (food.group === 'sandwiches') return { ...dish, rest };
     const isSliced = next.head.tokens.every(({ key }) => key !== 'toast') && other.portions[0].unit === 'slice';
-    if (isSliced && /^(meat|fish|cheese)$/.test(food.group)) {
+    if (isSliced && /^(meat|fish|cheese|eggs|salads)$/.test(food.group)) {
       const head = { food: lexicon().names.named('sandwich'), tokens: next.head.tokens };
       return { ...dish, head, parts: [...dish.parts, dish.head] };
     }
+  }
+  if (
+    next.link === 'with' &&
+    food.name === 'Oatmeal' &&
+    other.added === 'splash' &&
+    dish.rest.some(({ word }) => word === 'made')
+  ) {
+    return { ...dish, head: { ...dish.head, food: lexicon().names.named('porridge made with milk') }, rest };
   }
   if (next.link === 'with' && other.name === 'Water') return { ...dish, rest };
   if (next.link === 'with' && food.group === 'drinks' && food.per100g.protein_g > 1 && /milk/i.test(other.name)) {
@@ -149,38 +155,4 @@ export function withDishesJoined(entries: readonly Entry[]): Entry[] {
     result.push(entry);
   }
   return result;
-}
-
-function withParts(food: Food, name: string, additions: Part[]): Food {
-  const [usual] = food.portions;
-  const parts = [{ food, grams: usual.grams }, ...additions];
-  const growth = weightOf(parts) / usual.grams;
-  const portions = food.portions.map(({ unit, grams }) => ({ unit, grams: unit === 'cup' ? grams : grams * growth }));
-  return { ...food, ...mixOf(parts), name, portions, uncooked: undefined };
-}
-
-const listed = new Intl.ListFormat('en-US');
-
-/** A sandwich, wrap or omelet with what it holds. Any other food is returned as it is. */
-export function filled(holder: Food, parts: readonly Mention[]): Food {
-  if (!holder.filling) return holder;
-  const { grams: most, usual } = holder.filling;
-  const named = parts.map(({ food }) => food).filter((food) => canFill(holder, food));
-  const fillings = named.length === 0 && usual ? [lexicon().names.named(usual)] : [...new Set(named)];
-  if (fillings.length === 0) return holder;
-  const plainName = ({ name }: Food): string => name.replace(/, cooked$/, '');
-  const name = `${plainName(holder)} with ${listed.format(fillings.map((food) => plainName(food).toLowerCase()))}`;
-  const weighed = fillings.map((food) => ({
-    food,
-    grams: Math.min(most, (portionOf(food, food.added) ?? food.portions[0]).grams),
-  }));
-  return withParts(holder, name, weighed);
-}
-
-/** Adds the fat of "fried mushrooms" and "buttered toast". */
-export function withCookingFat(food: Food, words: ReadonlySet<string>): Food {
-  const method = ADDED_FATS.find((fat) => fat.groups.includes(food.group) && fat.words.some((word) => words.has(word)));
-  if (!method || words.has('air') || (food.per100g.fat_g > 9 && method.fat === 'oil')) return food;
-  const grams = (food.portions[0].grams * method.grams) / 100;
-  return withParts(food, `${food.name}, with ${method.fat}`, [{ food: lexicon().names.named(method.fat), grams }]);
 }

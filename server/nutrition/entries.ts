@@ -1,11 +1,12 @@
 import type { Food } from '../foods/food';
-import { isCount } from './amounts';
+import { isCount, isNumber, NOTE_MARK } from './amounts';
 import { type Clause, strangersIn, tokensIn } from './clauses';
 import { canFill, canFlavor } from './dishes';
 import type { Mention } from './foodNames';
 import { isPlainWord, lexicon } from './lexicon';
-import { isPlural, type Token } from './tokens';
-import { FILLERS, type Link } from './words';
+import { isPlural, respelled, type Token } from './tokens';
+import { unitNamed } from './units';
+import { FILLERS, type Link, NOT_FOODS } from './words';
 
 /** One food of a line, with the words that belong to it. */
 export interface Entry {
@@ -24,10 +25,17 @@ export interface LineReading {
 }
 
 const MOST_SR28_ROWS = 5;
+/** After a food of the same group, these only repeat its kind: "brie cheese", "penne pasta". */
+const KINDS = new Set(
+  (
+    'bean beer biscuit bread candy cereal cheese chip cocktail coffee cookie cracker dressing fish fruit lettuce ' +
+    'liqueur meat noodle nut pasta sandwich sauce seed soda soup squash tea vegetable whiskey whisky wine'
+  ).split(' '),
+);
 
 function sr28Entry(clause: Clause): Entry | undefined {
   const stranger = strangersIn(clause).at(-1);
-  if (!stranger) return undefined;
+  if (!stranger || NOT_FOODS.has(stranger.key)) return undefined;
   const tokens = tokensIn(clause).filter((token) => !isPlainWord(token));
   const [food, ...runnersUp] = lexicon().sr28.find(
     stranger.key,
@@ -39,11 +47,25 @@ function sr28Entry(clause: Clause): Entry | undefined {
   );
 }
 
-/** A food followed by an unknown word only describes that word: "apple watch", "water the plants". */
+/** Unknown words right before a food may change what it is, so they are reported: the "moo shu" of "moo shu tofu". */
+function unknownPrefix({ mentions, rest }: Clause): Token[] {
+  const before = rest.filter(({ start }) => start < mentions[0].tokens[0].start);
+  return before.slice(before.findLastIndex((token) => isPlainWord(token) || lexicon().names.words.has(token.key)) + 1);
+}
+
+/** A food's word that means no food: "apple watch", "water the plants", "rubber duck". */
 function isAboutSomethingElse(clause: Clause): boolean {
-  const strangers = strangersIn(clause).filter(({ key }) => !lexicon().names.words.has(key));
+  const strangers = strangersIn(clause).filter(({ key }) => NOT_FOODS.has(key) || !lexicon().names.words.has(key));
   const { end } = clause.mentions[clause.mentions.length - 1].tokens[0];
+  const [{ start: foodStart }] = clause.mentions[0].tokens;
+  const before = clause.rest.findLast(({ start }) => start < foodStart);
+  if (before && strangers.includes(before) && NOT_FOODS.has(before.key)) return true;
   return strangers.some(({ start }) => start >= end) || (strangers.length > 2 && !clause.rest.some(isCount));
+}
+
+function repeatsKind({ food, tokens }: Mention, before: Mention): boolean {
+  const isList = isPlural(before.tokens[before.tokens.length - 1]) && isPlural(tokens[0]);
+  return tokens.length === 1 && KINDS.has(tokens[0].key) && food.group === before.food.group && !isList;
 }
 
 /** Foods side by side are one dish in "ham sandwich", and a list in "eggs bacon toast". */
@@ -54,6 +76,8 @@ function entriesIn({ link, mentions, rest }: Clause): Entry[] {
     const describes = next && !isPlural(mention.tokens[mention.tokens.length - 1]);
     const narrowed = next && lexicon().names.narrowed(next.head, mention.tokens);
     if (describes && narrowed !== next.head) next.head = narrowed;
+    else if (next && repeatsKind(next.head, mention))
+      next.head = { ...mention, tokens: [...next.head.tokens, ...mention.tokens] };
     else if (describes && (canFill(next.head.food, mention.food) || canFlavor(next.head.food, mention.food)))
       next.parts.unshift(mention);
     else entries.unshift({ link: 'comma', head: mention, parts: [], rest: [] });
@@ -86,6 +110,28 @@ function isNote(clause: Clause, previous: Clause | undefined): boolean {
   return !hasOwnAmount && !(clause.link === 'and' && followsFood && clause.mentions.length > 0);
 }
 
+function narrowedByRest(entry: Entry): Entry {
+  if (entry.runnersUp) return entry;
+  const words = entry.rest.flatMap((token) => {
+    const unit = unitNamed(token.key);
+    if (unit === 'can') return respelled(token, 'canned');
+    return unit === undefined || unit === 'whole' ? token : [];
+  });
+  const head = lexicon().names.narrowed(
+    entry.head,
+    words.filter((token) => !isCount(token)),
+  );
+  return { ...entry, head, rest: entry.rest.filter((token) => !head.tokens.includes(token)) };
+}
+
+/** A note's words up to any second choice: nothing of "(or 2 cans)". */
+function noteWords(clause: Clause): Token[] {
+  const tokens = clause.link === 'aside' ? [] : tokensIn(clause);
+  const choice = tokens.findIndex(({ word }) => word === 'or');
+  const words = choice < 0 ? tokens : tokens.slice(0, choice);
+  return words.length > 0 ? [respelled(words[0], NOTE_MARK), ...words] : [];
+}
+
 export function entriesOf(clauses: readonly Clause[], isRecipe: boolean): LineReading {
   const entries: Entry[] = [];
   const unmatched: Token[][] = [];
@@ -96,16 +142,18 @@ export function entriesOf(clauses: readonly Clause[], isRecipe: boolean): LineRe
   clauses.forEach((clause, at) => {
     const { link, mentions } = clause;
     const previous = entries.at(-1);
-    leftOut = link === 'without' || (leftOut && link === 'or');
+    if (previous && link === 'or' && !leftOut) takeFirstChoice(previous, clause);
+    const isSecondChoice = link === 'or' && (previous !== undefined || leftOut || at === 0);
+    leftOut = link === 'without' || isSecondChoice || (leftOut && isRecipe && link !== 'bracket');
     if (leftOut) return;
-    if (previous && link === 'or') return takeFirstChoice(previous, clause);
 
-    const isPlain = mentions.length === 0 && strangersIn(clause).length === 0;
+    // "Toast and two slices" leaves out a food, which must not pass unnoticed.
+    const lacksFood = link === 'and' && previous !== undefined && clause.rest.some(isNumber) && !isRecipe;
+    const isPlain = mentions.length === 0 && strangersIn(clause).length === 0 && !lacksFood;
     if (previous && isRecipe ? isNote(clause, clauses[at - 1]) : isPlain) {
       const trails = previous && (link === 'comma' || link === 'bracket' || isRecipe || at === clauses.length - 1);
-      const words = link === 'aside' ? [] : clause.rest.filter(isPlainWord);
-      if (trails) previous.rest.push(...words);
-      else waiting = link === 'start' ? words : [...waiting, ...words];
+      if (trails) previous.rest.push(...noteWords(clause));
+      else waiting = link === 'start' ? clause.rest : [...waiting, ...(link === 'aside' ? [] : clause.rest)];
       return;
     }
 
@@ -113,18 +161,12 @@ export function entriesOf(clauses: readonly Clause[], isRecipe: boolean): LineRe
     waiting = [];
     const rare = link === 'aside' ? undefined : sr28Entry(whole);
     if (rare) entries.push(rare);
-    else if (mentions.length > 0 && (isRecipe || !isAboutSomethingElse(whole))) entries.push(...entriesIn(whole));
-    else if (isRecipe && clauses.slice(at + 1).some((later) => later.mentions.length > 0)) waiting = whole.rest;
+    else if (mentions.length > 0 && (isRecipe || !isAboutSomethingElse(whole))) {
+      entries.push(...entriesIn(whole));
+      if (!isRecipe) unmatched.push(unknownPrefix(whole));
+    } else if (isRecipe && clauses.slice(at + 1).some((later) => later.mentions.length > 0)) waiting = whole.rest;
     else if (link !== 'aside') unmatched.push(tokensIn(clause));
   });
 
-  for (const entry of entries) {
-    if (!entry.runnersUp)
-      entry.head = lexicon().names.narrowed(
-        entry.head,
-        entry.rest.filter((token) => !isCount(token)),
-      );
-    entry.rest = entry.rest.filter((token) => !entry.head.tokens.includes(token));
-  }
-  return { entries, unmatched };
+  return { entries: entries.map(narrowedByRest), unmatched: unmatched.filter((tokens) => tokens.length > 0) };
 }

@@ -36,7 +36,7 @@ export class FoodNames {
   constructor(table: readonly EverydayFood[]) {
     for (const { names, food } of table) {
       for (const text of names) {
-        const tokens = tokensOf(text.replace(/ \(.*/, ''));
+        const tokens = tokensOf(text);
         const name = { food, keys: tokens.map(({ key }) => key), plural: isPlural(tokens[tokens.length - 1]) };
         append(this.byPhrase, phraseOf(tokens), name);
         for (const key of new Set(name.keys)) append(this.byWord, key, name);
@@ -93,7 +93,10 @@ export class FoodNames {
     let best: Name | undefined;
     for (const name of this.byWord.get(own[own.length - 1]) ?? []) {
       const fits = name.keys.every((key) => available.has(key)) && own.every((key) => name.keys.includes(key));
-      if (fits && name.keys.length > (best?.keys.length ?? own.length)) best = name;
+      // "Tart apples" are not an apple tart.
+      const keepsKind =
+        name.keys[name.keys.length - 1] === own[own.length - 1] || name.food.group === mention.food.group;
+      if (fits && keepsKind && name.keys.length > (best?.keys.length ?? own.length)) best = name;
     }
     if (!best) return mention;
     const { food, keys } = best;

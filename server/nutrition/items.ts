@@ -2,12 +2,13 @@ import type { FoodAmount, LookupItem, Portion } from '@/domain/lookup/lookupRepl
 import { roundToPlaces } from '@/domain/numbers/rounding';
 import { nutrientsFrom } from '@/domain/nutrition/nutrients';
 
-import { type Food, isDrink, portionOf } from '../foods/food';
+import { capitalized, type Food, isDrink, portionOf } from '../foods/food';
+import { filled, withCookingFat } from './additions';
 import { type Amount, amountIn, isStated } from './amounts';
-import { filled, withCookingFat } from './dishes';
+
 import type { Entry } from './entries';
 import { lexicon } from './lexicon';
-import { isPlural } from './tokens';
+import { isPlural, type Token, tokensOf } from './tokens';
 import { gramsOf, type Helping, weigh } from './weighing';
 
 /** The food that another is eaten on or in, and how many of it there were. */
@@ -17,6 +18,7 @@ export interface Host {
 }
 
 const MOST_ALTERNATIVES = 4;
+const LONGEST_OWN_NAME = 60;
 /** Past any of these, one helping is more likely a slip than a meal. */
 const PLAUSIBLE = { grams: 2000, drinkGrams: 4000, kcal: 3000, cholesterol_mg: 2500 };
 const RECIPE_HELPINGS = 8;
@@ -29,9 +31,10 @@ const COOKED_WORDS = 'cooked boiled steamed baked grilled roasted leftover prepa
 
 function formOf(food: Food, words: ReadonlySet<string>, amount: Amount, isRecipe: boolean): Food {
   if (!food.uncooked) return food;
-  if (UNCOOKED_WORDS.some((word) => words.has(word))) return food.uncooked;
+  const said = [...words].find((word) => UNCOOKED_WORDS.includes(word) || COOKED_WORDS.includes(word));
+  if (said && UNCOOKED_WORDS.includes(said)) return food.uncooked;
   if (food.group === 'soups') return isRecipe ? food.uncooked : food;
-  if (COOKED_WORDS.some((word) => words.has(word)) || amount.canned || amount.unit === 'can') return food;
+  if (said || amount.canned || amount.unit === 'can') return food;
   const isDryWeight =
     food.group === 'cereals' && amount.unit === 'gram' && (amount.count ?? 0) <= MOST_DRY_CEREAL_GRAMS;
   return isDryWeight || (isRecipe && food.group !== 'snacks') ? food.uncooked : food;
@@ -75,7 +78,26 @@ function isDoubtful(food: Food, { grams, kcal, cholesterol_mg }: FoodAmount, hel
   return Math.max(grams / mostGrams, kcal / PLAUSIBLE.kcal, cholesterol_mg / PLAUSIBLE.cholesterol_mg) > helpings;
 }
 
-export function itemFor(entry: Entry, text: string, isRecipe: boolean, host: Host | undefined): LookupItem {
+/** Keeps the member's own name for a food, with the table's beside it where they differ: "Peach cobbler (apple crumble)". */
+function nameFor({ head, parts }: Entry, { name }: Food, line: string): string {
+  const typed = [...parts, head].flatMap(({ tokens }) => tokens).sort((a, b) => a.start - b.start);
+  const own = tokensOf(name);
+  const isWithin = (some: Token[], all: Token[]): boolean =>
+    some.every(({ key }) => all.some((token) => token.key === key));
+  if (isWithin(typed, own) || name.includes(' with ') || head.food.group === 'other') return name;
+  const called = capitalized(line.slice(typed[0].start, typed[typed.length - 1].end));
+  if (called.length > LONGEST_OWN_NAME || /[,(]/.test(called)) return name;
+  return isWithin(own, typed) && (parts.length === 0 || own.length === 1)
+    ? called
+    : `${called} (${name.toLowerCase()})`;
+}
+
+export function itemFor(
+  entry: Entry,
+  line: string,
+  isRecipe: boolean,
+  host: Host | undefined,
+): Omit<LookupItem, 'text'> {
   const { head, parts, rest } = entry;
   const amount = amountIn(rest, Math.min(...head.tokens.map(({ start }) => start)));
   const words = new Set(rest.map(({ word }) => word));
@@ -96,7 +118,7 @@ export function itemFor(entry: Entry, text: string, isRecipe: boolean, host: Hos
   const figures = measured(food);
   return {
     ...figures,
-    text,
+    name: isRecipe ? food.name : nameFor(entry, food, line),
     assumed,
     doubtful: isDoubtful(food, figures, isRecipe ? RECIPE_HELPINGS : 1),
     alternatives: others.map(measured),

@@ -4,7 +4,7 @@ import rewordings from './data/rewordings.json';
 import { FoodNames } from './foodNames';
 import { Speller } from './spelling';
 import { Sr28Search } from './sr28Search';
-import type { Token } from './tokens';
+import { type Token, tokensOf } from './tokens';
 import { MEASURE_WORDS } from './units';
 import { DESCRIPTIONS, FILLERS, LINKS } from './words';
 
@@ -34,6 +34,14 @@ export function lexicon(): Lexicon {
     ...PLAIN_WORDS,
     ...Object.keys(rewordings).flatMap((phrase) => phrase.split(' ')),
   ]);
-  built = { names, sr28, speller: new Speller(known, (key) => sr28.has(key)) };
+  built = {
+    names,
+    sr28,
+    speller: new Speller(
+      known,
+      (key) => sr28.has(key),
+      (text) => names.exactly(tokensOf(text)) !== undefined,
+    ),
+  };
   return built;
 }

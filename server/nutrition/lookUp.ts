@@ -1,5 +1,6 @@
 import type { LookupItem, LookupReply } from '@/domain/lookup/lookupReply';
 
+import { isNumber } from './amounts';
 import { type Clause, clausesOf, tokensIn } from './clauses';
 import { withDishesJoined } from './dishes';
 import { entriesOf, type Entry } from './entries';
@@ -8,6 +9,8 @@ import { linesOf, type Token } from './tokens';
 import { FILLERS } from './words';
 
 const FEWEST_RECIPE_LINES = 3;
+const CARB_CLAIMS = new Set(['diet', 'zero', 'keto', 'lowcarb', 'sugarfree']);
+const FEW_CARBS_IN_100_G = 2;
 const KITCHEN_WORDS = /^(chopped|diced|minced|peeled|drained|rinsed|divided|optional|uncooked|melted|softened|thawed)$/;
 
 /** Several lines are a recipe when one holds what only a cook writes: flour, a spice, "chopped". */
@@ -27,10 +30,18 @@ function textOf(line: string, tokens: readonly Token[]): string {
   return text.lastIndexOf('(') > text.lastIndexOf(')') ? `${text})` : text;
 }
 
+/** "Keto brownie" is counted as a plain one, which a carb counter must say. */
+function unmetClaims(entries: readonly Entry[]): Token[][] {
+  return entries
+    .filter(({ head }) => head.food.per100g.carbs_g > FEW_CARBS_IN_100_G)
+    .flatMap(({ rest }) => rest.filter(({ word }) => CARB_CLAIMS.has(word)).map((token) => [token]));
+}
+
 function itemsOf(line: string, entries: readonly Entry[], isRecipe: boolean): LookupItem[] {
   const itemOf = (entry: Entry, host?: Host): LookupItem => {
     const tokens = tokensIn({ link: entry.link, mentions: [entry.head, ...entry.parts], rest: entry.rest });
-    return itemFor(entry, isRecipe && entries.length === 1 ? line : textOf(line, tokens), isRecipe, host);
+    const text = isRecipe && entries.length === 1 ? line : textOf(line, tokens);
+    return { ...itemFor(entry, line, isRecipe, host), text };
   };
   let host: Host | undefined;
   let isListingToppings = false;
@@ -48,20 +59,25 @@ function itemsOf(line: string, entries: readonly Entry[], isRecipe: boolean): Lo
   });
 }
 
-/** Reads free text as foods and amounts. Every line gives an item, or comes back in `unmatched`. */
+/** Reads free text as foods and amounts. Every line but a heading gives an item, or comes back in `unmatched`. */
 export function lookUp(text: string, as?: 'diary' | 'recipe'): LookupReply {
   const lines = linesOf(text);
   const clausesByLine = lines.map(clausesOf);
   const isRecipe = as ? as === 'recipe' : looksLikeRecipe(clausesByLine);
   const reply: LookupReply = { items: [], unmatched: [] };
+  const headings: string[] = [];
   lines.forEach((line, at) => {
-    const isHeading = line.endsWith(':') && isRecipe;
-    const { entries, unmatched } = entriesOf(isHeading ? [] : clausesByLine[at], isRecipe);
+    const clauses = clausesByLine[at];
+    const isHeading = line.endsWith(':') && !clauses.some(({ rest }) => rest.some(isNumber));
+    if (isHeading) return headings.push(line);
+    const { entries, unmatched } = entriesOf(clauses, isRecipe);
     const items = itemsOf(line, isRecipe ? entries : withDishesJoined(entries), isRecipe).filter(
       ({ grams }) => grams > 0,
     );
     reply.items.push(...items);
-    reply.unmatched.push(...(items.length > 0 ? unmatched.map((tokens) => textOf(line, tokens)) : [line]));
+    reply.unmatched.push(
+      ...(items.length > 0 ? [...unmatched, ...unmetClaims(entries)].map((tokens) => textOf(line, tokens)) : [line]),
+    );
   });
-  return reply;
+  return headings.length === lines.length ? { items: [], unmatched: headings } : reply;
 }

@@ -1,7 +1,7 @@
 import { distance } from 'fastest-levenshtein';
 
 import { respelled, reworded, type Token } from './tokens';
-import { NEVER_CORRECTED, singularOf } from './words';
+import { NOT_FOODS } from './words';
 
 const SHORTEST = 4;
 const LONGEST = 24;
@@ -38,6 +38,7 @@ export class Speller {
   constructor(
     private readonly known: ReadonlySet<string>,
     private readonly isRealWord: (key: string) => boolean,
+    private readonly isName: (text: string) => boolean,
   ) {
     for (const word of known) {
       const sound = soundOf(word);
@@ -54,7 +55,9 @@ export class Speller {
   private wordsFor({ word, key }: Token): string[] | undefined {
     if (this.known.has(word) || this.known.has(key) || !/^[a-z]+$/.test(word) || word.length > LONGEST)
       return undefined;
-    if (word.length < SHORTEST || NEVER_CORRECTED.has(key) || this.isRealWord(key)) return undefined;
+    if (word.length < SHORTEST || NOT_FOODS.has(key) || this.isRealWord(key)) return undefined;
+    if (word.endsWith('ed') && (this.known.has(word.slice(0, -1)) || this.known.has(word.slice(0, -2))))
+      return undefined;
     const nearest = this.nearest(word) ?? (key === word ? undefined : this.nearest(key));
     return nearest ? [nearest] : this.split(word);
   }
@@ -80,7 +83,7 @@ export class Speller {
   private split(typed: string): string[] | undefined {
     for (let at = 3; at <= typed.length - SHORTEST; at++) {
       const [first, second] = [typed.slice(0, at), typed.slice(at)];
-      if (this.known.has(first) && this.known.has(singularOf(second))) return [first, second];
+      if (this.isName(`${first} ${second}`)) return [first, second];
     }
     return undefined;
   }

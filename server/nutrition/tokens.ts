@@ -16,14 +16,15 @@ export interface Token {
 }
 
 const FRACTION = String.raw`(?:\d+ ?[/⁄] ?\d+|[¼-¾⅐-⅞])`;
-const NUMBER = String.raw`(?:\d+(?:[ -]\d+[/⁄]\d+| ?[¼-¾⅐-⅞])|${FRACTION}|\d+(?:[.,]\d+)*|(?<![\p{L}.])\.\d+)`;
+const NUMBER = String.raw`(?:\d+(?:[ -]\d+[/⁄]\d+| ?[¼-¾⅐-⅞])|${FRACTION}|\d+(?:[.,]\d+){0,3}|(?<![\p{L}.])\.\d+)`;
 const PIECES = new RegExp(
   [
     // Numbers that are no amount: a list's numbering, times, lengths, calories and shares of fat.
     String.raw`(?<skipped>^\s*\d+[.)]\s|\d+:\d\d|(?<=\bat )\d+(?:\.\d\d)?(?= *(?:$|,|i\b))|[789]\d/[12]?\d\b|` +
       String.raw`${NUMBER}[ -]?(?:"|”|(?:inch(?:es)?|cm|[ap]\.?m|o.?clock|k?cals?|calories?)\b))`,
     String.raw`(?<named>\d+(?:\.\d+)?%|7up\b|v8\b|j2o\b)`,
-    String.raw`(?<number>${NUMBER}(?: ?(?:-|–|to|or) ?${NUMBER})?)`,
+    // "2-15 oz cans" is two cans, and no range.
+    String.raw`(?<number>[1-4](?= ?- ?\d\d(?:\.\d+)?[ -]?(?:oz|ounce))|${NUMBER}(?: ?(?:-|–|to|or) ?${NUMBER})?)`,
     String.raw`\p{L}[\p{L}\p{M}'’‘]*`,
     String.raw`[,;:!?&+/()[\]×]|(?<!\b(?:oz|lbs?|tbsp?|tsp|fl|c|pkg|approx|dr|med|lg|sm))\.`,
   ].join('|'),

@@ -125,7 +125,7 @@ export interface Size {
 }
 
 const SIZE_WORDS: [Size, string][] = [
-  [{ name: 'mini', factor: 0.4 }, 'mini miniature tiny'],
+  [{ name: 'mini', factor: 0.4 }, 'mini miniature tiny petite'],
   [{ name: 'small', factor: 0.7 }, 'small sm little wee kid child'],
   [{ name: 'thin', factor: 0.7 }, 'thin'],
   [{ name: 'medium', factor: 1 }, 'medium med average'],

@@ -2,7 +2,7 @@ import type { Portion } from '@/domain/lookup/lookupReply';
 
 import { type Food, isDrink, portionOf } from '../foods/food';
 import type { Amount } from './amounts';
-import { GRAMS_IN, isExact, MILLILITERS_IN, type Size, SIZES, STAND_INS } from './units';
+import { CONTAINERS, GRAMS_IN, isExact, MILLILITERS_IN, type Size, SIZES, STAND_INS } from './units';
 
 /** `quantity` of `portion`, or of grams when that is null. */
 export interface Helping {
@@ -14,6 +14,9 @@ export interface Helping {
 const LOOSE_DENSITY = 0.65;
 /** A counted piece under this weight is eaten by the handful, so a size alone means the serving. */
 const SMALL_PIECE_GRAMS = 30;
+/** A piece of anything heavier, such as a melon, is a slice of it. */
+const LARGEST_PIECE_GRAMS = 250;
+const SINGLE_PIECES = new Set(['whole', 'link', 'stick', 'strip', 'ball', 'spear', 'finger', 'square']);
 const VESSELS = new Set(['glass', 'cup', 'mug']);
 
 export function gramsOf({ quantity, portion }: Helping): number {
@@ -47,9 +50,10 @@ function portionFor(food: Food, unit: string): Portion {
   if (unit === 'plate') return portionOf(food, 'bowl') ?? { unit, grams: usual.grams * (food.several ?? 1.5) };
   const standIn = STAND_INS.get(unit)?.map((name) => portionOf(food, name));
   const counted = countedPortion(food);
-  const isOnePiece = unit === 'piece' && counted.unit !== 'whole' && !portionOf(food, 'fillet');
+  const isOnePiece = unit === 'piece' && counted.grams <= LARGEST_PIECE_GRAMS && !portionOf(food, 'fillet');
   if (isOnePiece) return food.counted ? counted : (standIn?.find(Boolean) ?? counted);
-  return standIn?.find(Boolean) ?? (/^(whole|link|stick|strip|ball|spear|finger|square)$/.test(unit) ? counted : usual);
+  const packed = food.several && CONTAINERS.has(unit) ? { unit, grams: usual.grams * food.several } : usual;
+  return standIn?.find(Boolean) ?? (SINGLE_PIECES.has(unit) ? counted : packed);
 }
 
 function sized(food: Food, portion: Portion, size: Size | undefined, unitGiven: boolean): Portion {

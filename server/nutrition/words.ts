@@ -6,8 +6,8 @@ import lists from './data/words.json';
 export const DESCRIPTIONS: ReadonlySet<string> = new Set(lists.descriptions);
 /** The rest of a diary sentence: "I", "breakfast", "about". */
 export const FILLERS: ReadonlySet<string> = new Set(lists.fillers);
-/** Common words that are not slips of the finger for a food. */
-export const NEVER_CORRECTED: ReadonlySet<string> = new Set(lists.neverCorrected);
+/** Common words that are no food, and no slip of the finger for one. */
+export const NOT_FOODS: ReadonlySet<string> = new Set(lists.notFoods);
 
 /** How a clause hangs on the one before it. An aside gives a time or a place. */
 export type Link = 'start' | 'comma' | 'and' | 'with' | 'on' | 'or' | 'without' | 'aside' | 'bracket';
@@ -25,6 +25,9 @@ const LINK_WORDS: [Link, string][] = [
 export const LINKS: ReadonlyMap<string, Link> = new Map(
   LINK_WORDS.flatMap(([link, words]) => words.split(' ').map((word) => [word, link])),
 );
+
+// pluralize would give "cooky", and takes "puris" and "rutabagas" for singular.
+pluralize.addSingularRule(/(cookie|brownie|toastie|crunchie|brie|puri|rutabaga)s$/i, '$1');
 
 const REMEMBERED_WORDS = 20_000;
 const singulars = new Map<string, string>();
