@@ -8,6 +8,7 @@ import { afterAll, expect, test } from 'vitest';
 import { runCommand } from '../../__tests__/commandLine';
 import { removeExpiredBackups } from '../../backup/backupFiles';
 import { readDeletions } from '../../backup/restoreStep';
+import { demandsTls } from '../../mail/smtp';
 import { productionSettings, readSettings } from '../settings';
 
 const COMPLETE = {
@@ -46,6 +47,11 @@ test.each([
 ])('a wrong %s is named, and its value is not printed', (name, value) => {
   expect(() => read({ [name]: value })).toThrow(`${name} is not valid`);
   expect(() => read({ [name]: value })).not.toThrow(value);
+});
+
+test('mail leaves the machine encrypted, unless the operator says otherwise', () => {
+  const urls = ['smtp://mail.example', 'smtp://mail.example?requireTLS=false', 'smtp://localhost:25'];
+  expect(urls.map(demandsTls)).toEqual([true, false, false]);
 });
 
 test('a daily backup removes those that would pass 30 days, and no other file', async () => {
