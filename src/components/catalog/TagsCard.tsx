@@ -11,6 +11,7 @@ import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import type { RecipeValues } from '@/domain/catalog/entryForms';
 import { missingDietTags } from '@/domain/catalog/publishChecks';
+import { toggled } from '@/domain/lists/toggled';
 import { FOOD_TAGS } from '@/domain/recipes/tags';
 import { formatList } from '@/i18n/format';
 
@@ -51,7 +52,7 @@ export function TagsCard(): ReactNode {
               key={tag}
               label={nameOf(tag)}
               selected={tags.includes(tag)}
-              onPress={() => onChange(tags.includes(tag) ? tags.filter((other) => other !== tag) : [...tags, tag])}
+              onPress={() => onChange(toggled(tags, tag))}
             />
           ))}
         </Row>
