@@ -4,7 +4,7 @@ import type { LocalDate } from '@/domain/dates/localDate';
 import { KINDS_KEPT_WHOLE } from '@/domain/sync/retention';
 import type { SyncRow } from '@/domain/sync/syncProtocol';
 
-import type { Database } from '../db/connection';
+import { preparedOnce } from '../db/preparedOnce';
 import { serverState } from '../db/tables';
 import { rowCounters, type memberRows } from './tables';
 
@@ -15,16 +15,6 @@ export function toSyncRow({ kind, id, data, date, updated_at, revision, device_i
 }
 
 type Prepared<Values, Result> = { execute(values: Values): Promise<Result[]> };
-
-/** Every sync runs these statements, and building and planning them costs more than running them. */
-function preparedOnce<Query>(prepare: (db: Database) => Query): (db: Database) => Query {
-  const queries = new WeakMap<Database, Query>();
-  return (db) => {
-    const query = queries.get(db) ?? prepare(db);
-    queries.set(db, query);
-    return query;
-  };
-}
 
 const value = sql.placeholder;
 

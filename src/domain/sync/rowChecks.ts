@@ -22,7 +22,11 @@ const UNSTORABLE = /[\0\p{Surrogate}]/u;
 
 export function isStorable(value: unknown): boolean {
   if (typeof value === 'string') return !UNSTORABLE.test(value);
-  return typeof value !== 'object' || value === null || Object.entries(value).flat().every(isStorable);
+  return (
+    typeof value !== 'object' ||
+    value === null ||
+    Object.entries(value).every(([key, part]) => isStorable(key) && isStorable(part))
+  );
 }
 
 export type RowCheck = { row: SyncRow } | { reason: Rejection; message: string };
