@@ -1,13 +1,14 @@
 import type { LocalDate } from '@/domain/dates/localDate';
 import { nameForCount, nameInUnit } from '@/domain/ingredients/foodNames';
-import type { Measure } from '@/domain/ingredients/units';
+import { SPOONS_AND_CUPS, type Measure } from '@/domain/ingredients/units';
 import { roundToPlaces } from '@/domain/numbers/rounding';
 import type { PrintedPage, PrintedSection } from '@/domain/printing/printedPage';
 import type { Units } from '@/domain/profile/profile';
-import { inMembersUnit } from '@/domain/shopping/buyAmounts';
+import { inMembersUnit, pooled } from '@/domain/shopping/buyAmounts';
 import { exactAmount, type FoodNeed, type FoodUse } from '@/domain/shopping/foodNeeds';
-import { byCategory, type Line, type ShoppingList } from '@/domain/shopping/shoppingList';
+import { byCategory, type FoodLine, type Line, type ShoppingList } from '@/domain/shopping/shoppingList';
 import { shortfallOf, statusOf, type Ticks } from '@/domain/shopping/ticks';
+import { monthOf } from '@/domain/sync/retention';
 
 import { t } from '.';
 import { formatDate } from './format';
@@ -30,6 +31,19 @@ export function formatExactAmount(need: FoodNeed, uses: readonly FoodUse[], unit
     return { amount: roundToPlaces(amount, unit === 'g' || unit === 'ml' ? 1 : 3), unit };
   });
   return exact.length > 0 ? formatAmounts(exact) : t('shopping.ingredient.toTaste');
+}
+
+/** Spoons and cups come with the weight or volume that the line's amount was rounded up from. */
+export function formatExactTotal({ need, uses, buy }: FoodLine, units: Units): string {
+  const exact = formatExactAmount(need, uses, units);
+  const sums = exactAmount(uses);
+  const [total, ...others] = pooled(sums, need);
+  const converted = sums.length > 1 || (need.spooned && sums[0]?.unit === 'ml');
+  if (!converted || others.length > 0 || !['g', 'ml'].includes(total?.unit) || SPOONS_AND_CUPS.includes(buy[0].unit))
+    return exact;
+  const { amount, unit } = inMembersUnit(total, { ...need, spooned: false }, units);
+  const sold = formatMeasure({ amount: roundToPlaces(amount, amount < 20 ? 1 : 0), unit });
+  return t('shopping.details.exactAndSold', { exact, sold });
 }
 
 export interface LineWords {
@@ -55,7 +69,10 @@ export function formatLine({ kind, name, buy }: Line): LineWords {
 }
 
 export function formatDays(first: LocalDate, last: LocalDate): string {
-  const [from, to] = [formatDate(first, 'dayOfMonth'), formatDate(last, 'dayOfMonth')];
+  const [from, to] = [
+    formatDate(first, 'dayOfMonth'),
+    formatDate(last, monthOf(first) === monthOf(last) ? 'dayNumber' : 'dayOfMonth'),
+  ];
   return first === last ? from : t('shopping.days.span', { first: from, last: to });
 }
 

@@ -11,7 +11,7 @@ import type { Units } from '@/domain/profile/profile';
 import type { FoodLine } from '@/domain/shopping/shoppingList';
 import { setStaples } from '@/hooks/shopping/staples';
 import { formatDate } from '@/i18n/format';
-import { formatAmounts, formatExactAmount } from '@/i18n/shoppingFormat';
+import { formatAmounts, formatExactAmount, formatExactTotal } from '@/i18n/shoppingFormat';
 
 interface FoodSheetProps {
   line: FoodLine;
@@ -32,7 +32,7 @@ export function FoodSheet({ line, units, onClose }: FoodSheetProps): ReactNode {
     <Sheet title={name[0].toUpperCase() + name.slice(1)} onClose={onClose}>
       <Card>
         <FigureRow name={t('shopping.details.buy')} amount={formatAmounts(buy)} />
-        <FigureRow name={t('shopping.details.exact')} amount={formatExactAmount(need, uses, units)} />
+        <FigureRow name={t('shopping.details.exact')} amount={formatExactTotal(line, units)} />
       </Card>
       <Column gap="tiny">
         <Button

@@ -11,7 +11,7 @@ import type { FoodLine, Line, ShoppingList } from '@/domain/shopping/shoppingLis
 import { tickShortfall, toggleTick } from '@/hooks/shopping/listActions';
 import { useLineTicked, useShortfall } from '@/hooks/shopping/tickState';
 import { formatLine } from '@/i18n/shoppingFormat';
-import { stylesFrom } from '@/theme/look';
+import { stylesFrom, useLook } from '@/theme/look';
 import { CORNER, LEAST_TARGET, SPACE } from '@/theme/tokens';
 
 export interface LinesProps {
@@ -56,9 +56,12 @@ function Shortfall({ list, line }: { list: ShoppingList; line: FoodLine }): Reac
 export function LineRow({ list, line, onOpen }: LinesProps & { line: Line }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { cramped } = useLook();
   const ticked = useLineTicked(list, line);
   const { title, amount, text } = formatLine(line);
   const own = line.kind === 'item';
+  // Keeps "strawberries" in one piece at the largest text sizes.
+  const variant = cramped ? 'small' : 'body';
   return (
     <View style={[styles.card, ticked && styles.tickedCard]}>
       <View style={styles.controls}>
@@ -69,9 +72,13 @@ export function LineRow({ list, line, onOpen }: LinesProps & { line: Line }): Re
           onPress={() => toggleTick(list, line)}
           style={styles.tick}
         >
-          <Icon name={ticked ? 'checkbox' : 'square-outline'} color={ticked ? 'olive' : 'spruce'} size={32} />
-          <Text color="quiet" style={styles.words}>
-            <Text strong color={ticked ? 'quiet' : 'text'} style={ticked && styles.struck}>
+          <Icon
+            name={ticked ? 'checkbox' : 'square-outline'}
+            color={ticked ? 'olive' : 'spruce'}
+            size={cramped ? 26 : 32}
+          />
+          <Text variant={variant} color="quiet" style={styles.words}>
+            <Text variant={variant} strong color={ticked ? 'quiet' : 'text'} style={ticked && styles.struck}>
               {title}
             </Text>
             {amount && `\n${amount}`}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
 import { TextSizeChoice } from '@/components/ui/TextSizeChoice';
 
 import { FirstWeekdayChoice } from './FirstWeekdayChoice';
@@ -11,6 +12,7 @@ export function OptionsSheet({ onClose }: { onClose: () => void }): ReactNode {
   return (
     <Sheet title={t('shopping.options.title')} onClose={onClose}>
       <FirstWeekdayChoice />
+      <Text strong>{t('common.textSize.title')}</Text>
       <TextSizeChoice />
     </Sheet>
   );

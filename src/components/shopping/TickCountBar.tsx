@@ -9,9 +9,11 @@ import { Text } from '@/components/ui/Text';
 import type { ShoppingList } from '@/domain/shopping/shoppingList';
 import { hideTicked, showTicked, useHiddenIds } from '@/hooks/shopping/hiddenLines';
 import { useTickCount } from '@/hooks/shopping/tickState';
+import { useLook } from '@/theme/look';
 
 export function TickCountBar({ list }: { list: ShoppingList }): ReactNode {
   const { t } = useTranslation();
+  const { cramped } = useLook();
   const { total, ticked, short } = useTickCount(list);
   const hidden = useHiddenIds(list).length;
   const done = ticked - short;
@@ -19,8 +21,8 @@ export function TickCountBar({ list }: { list: ShoppingList }): ReactNode {
   return (
     <Row gap="medium">
       <Column fill gap="tiny" accessible>
-        <Text strong>{t('shopping.count.ticked', { ticked, total })}</Text>
-        {short > 0 && (
+        <Text strong>{t(cramped ? 'shopping.count.brief' : 'shopping.count.ticked', { ticked, total })}</Text>
+        {short > 0 && !cramped && (
           <Text variant="small" strong color="amber">
             {t('shopping.count.short', { count: short })}
           </Text>
@@ -39,4 +41,4 @@ export function TickCountBar({ list }: { list: ShoppingList }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ button: { maxWidth: '48%' } });
+const styles = StyleSheet.create({ button: { maxWidth: '55%' } });

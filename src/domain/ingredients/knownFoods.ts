@@ -1,7 +1,7 @@
 import type { FoodCategory } from '@/domain/recipes/recipe';
 
 import { CUP_WEIGHTS, FOODS_BY_CATEGORY, LIQUID_CUP_WEIGHTS, SOLD_WHOLE } from './foodFacts';
-import { foodKey, foodWords } from './foodNames';
+import { foodKey } from './foodNames';
 import { ML_IN } from './units';
 
 export interface Density {

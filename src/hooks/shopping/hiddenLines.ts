@@ -6,7 +6,7 @@ import { useAccountState } from '@/hooks/accountState';
 
 import { readTickState } from './tickState';
 
-// "Hide ticked" hides the lines that are ticked at that moment. Were it a mode, each tick would move the rows below it.
+// "Hide checked" hides the lines that are ticked at that moment. Were it a mode, each tick would move the rows below it.
 const hidden = userValue('shopping-hidden', z.object({ week: z.string(), ids: z.array(z.string()) }), {
   week: '',
   ids: [],

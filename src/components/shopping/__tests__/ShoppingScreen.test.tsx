@@ -77,16 +77,16 @@ test.each(['oats 200 g', 'soap'])('a tick on "%s" redraws only its row, the coun
   mockDrawn.length = 0;
   await fireEvent.press(box(line));
   const others = mockDrawn.filter((label) => !label.includes(line.split(' ')[0]));
-  expect(others.filter((label) => !['Hide ticked', 'Undo', 'OK'].includes(label))).toEqual([]);
+  expect(others.filter((label) => !['Hide checked', 'Undo', 'OK'].includes(label))).toEqual([]);
   expect(mockDrawn).toContain(line);
-  expect(screen.getByText('1 of 4 ticked')).toBeOnTheScreen();
+  expect(screen.getByText('1 of 4 checked')).toBeOnTheScreen();
   await press('Undo');
   expect(box(line)).not.toBeChecked();
 });
 
 test('a hidden line comes back, still ticked, when the plan needs more of it', async () => {
   await fireEvent.press(box('oats 200 g'));
-  await press('Hide ticked');
+  await press('Hide checked');
   await fireEvent.press(box('salt, a little'));
   expect(screen.queryByRole('heading', { name: 'Grains' })).toBeNull();
   expect(box('salt, a little')).toBeChecked();
@@ -94,7 +94,7 @@ test('a hidden line comes back, still ticked, when the plan needs more of it', a
   await act(() => void writeRows([planOf(1.5)]));
   expect(box('oats 300 g')).toBeChecked();
   expect(screen.getByText('Buy 100 g more')).toBeOnTheScreen();
-  await press('Got it: oats, 100 g more');
+  await press('Bought it: oats, 100 g more');
   expect(screen.getByText('You have enough now')).toBeOnTheScreen();
 });
 

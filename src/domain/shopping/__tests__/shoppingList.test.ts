@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
 import type { Units } from '@/domain/profile/profile';
-import { formatExactAmount, formatLine, pageAsText, pageOfList } from '@/i18n/shoppingFormat';
+import { formatExactTotal, formatLine, pageAsText, pageOfList } from '@/i18n/shoppingFormat';
 
 import { pooled } from '../buyAmounts';
 import { exactAmount, foodNeedsOf } from '../foodNeeds';
@@ -69,10 +69,15 @@ describe('amounts that a person can buy', () => {
     [[450, 'ml', 'milk'], 'imperial', 'milk 2 cups'],
   ])('%j, %s', (written, units, line) => expect(read([written], units)).toEqual([line]));
 
-  test('the exact amount is kept beside it', () => {
-    const [{ need, uses }] = listOf([dinner(0, [1.25, '', 'onion']), dinner(1, [84.44, 'g', 'onion'])])
-      .lines as FoodLine[];
-    expect(formatExactAmount(need, uses, 'metric')).toBe('1¼ whole plus 84.4 g');
+  // prettier-ignore
+  test.each<[string, Written[]]>([
+    ['1¼ whole plus 84.4 g', [[1.25, '', 'onion'], [84.44, 'g', 'onion']]],
+    ['100 g plus 29.6 ml (about 131 g)', [[100, 'g', 'yogurt'], [2, 'tbsp', 'yogurt']]],
+    ['1½ cups (about 355 ml)', [[1.5, 'cup', 'milk']]],
+    ['1¼ teaspoons', [[1.25, 'tsp', 'olive oil']]],
+    ['to taste', [[0, '', 'salt']]],
+  ])('the exact amount is kept beside it: %s', (exact, written) => {
+    expect(formatExactTotal(listOf([dinner(0, ...written)]).lines[0] as FoodLine, 'metric')).toBe(exact);
   });
 });
 
@@ -181,7 +186,7 @@ describe('less to read', () => {
     expect(likelyStaples(listOf(meals)).map(({ name }) => name)).toEqual(['olive oil', 'salt']);
     const list = listOf(meals, { staples: new Set(['salt', 'oliveoil']) });
     expect(pageAsText(pageOfList(list, indexTicks([], [])))).toBe(
-      'Shopping list\nJanuary 4 to January 10\n\nFruit and vegetables\n- 1 lime\n\nGrains\n- oats 150 g\n\n' +
+      'Shopping list\nJanuary 4 to 10\n\nFruit and vegetables\n- 1 lime\n\nGrains\n- oats 150 g\n\n' +
         'Pantry\n- tuna 1 can\n\nCheck the cupboard\n- olive oil 2 tablespoons\n- salt, a little',
     );
   });
