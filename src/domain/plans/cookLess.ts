@@ -1,10 +1,10 @@
 import { shiftDate, type LocalDate } from '@/domain/dates/localDate';
 import type { MealType, Recipe } from '@/domain/recipes/recipe';
 
-import { distanceOf } from './dayLimits';
+import { distanceOf, HAIR } from './dayLimits';
 import type { Menu } from './menu';
 import type { PlanDay } from './planRows';
-import { withDays, type PlanState } from './planState';
+import { mergeDays, withDays, type PlanState } from './planState';
 import { isPlanned, mealOf, readDay, readWeek } from './readDay';
 import type { OpenMeal } from './search/searchRequest';
 import { settleWeek, type OpenDays } from './settleWeek';
@@ -58,21 +58,24 @@ function holdingLeftovers(
   state: PlanState,
   date: LocalDate,
   open: readonly OpenMeal[],
-  meals: readonly MealType[],
+  meals: readonly MealType[] = [],
 ): OpenMeal[] {
   const cookingDay = readDay(state, shiftDate(date, -1));
-  return open.map((openMeal) => {
-    const cooked = mealOf(cookingDay, openMeal.meal);
-    if (!meals.includes(openMeal.meal) || !isPlanned(cooked) || state.menu.excludes(cooked.recipe)) return openMeal;
-    return { meal: openMeal.meal, current: { recipe: cooked.recipe, servings: 1, stance: 'hold' } };
+  return open.map(({ meal, current, held }) => {
+    const cooked = mealOf(cookingDay, meal);
+    if (!meals.includes(meal) || !isPlanned(cooked)) return { meal, current, held };
+    return {
+      meal,
+      held: cooked.recipe,
+      current: current?.stance === 'keep' && current.recipe === cooked.recipe ? current : undefined,
+    };
   });
 }
 
-function markLeftovers(day: PlanDay, open: readonly OpenMeal[] = []): PlanDay {
-  const held = open.filter(({ current }) => current?.stance === 'hold').map(({ meal }) => meal);
+function markLeftovers(day: PlanDay, meals: readonly MealType[] = []): PlanDay {
   return {
     ...day,
-    slots: day.slots.map((slot) => (held.includes(slot.meal_type) ? { ...slot, leftover: true } : slot)),
+    slots: day.slots.map((slot) => (meals.includes(slot.meal_type) ? { ...slot, leftover: true } : slot)),
   };
 }
 
@@ -99,15 +102,15 @@ export function settleCookingLess(state: PlanState, openDays: OpenDays, seed: st
   const cooked = withDays(state, [...cleared, ...cooking]);
 
   const holding = new Map(
-    leftoverDays.map(([date, open]) => [date, holdingLeftovers(cooked, date, open, leftovers.get(date) ?? [])]),
+    leftoverDays.map(([date, open]) => [date, holdingLeftovers(cooked, date, open, leftovers.get(date))]),
   );
   const eating = settleWeek({ ...cooked, menu: menuOfTheWeek(cooked, anyDate) }, holding, seed).map((day) =>
-    markLeftovers(day, holding.get(day.date)),
+    markLeftovers(day, leftovers.get(day.date)),
   );
 
   const planned = withDays(cooked, eating);
   const distanceOn = (date: LocalDate): number => distanceOf(readDay(planned, date).verdict.misses);
-  const spoiled = leftoverDays.filter(([date]) => distanceOn(date) > distanceOn(shiftDate(date, -1)) + 1e-9);
+  const spoiled = leftoverDays.filter(([date]) => distanceOn(date) > distanceOn(shiftDate(date, -1)) + HAIR);
   const afresh = settleWeek(
     withDays(
       planned,
@@ -116,5 +119,5 @@ export function settleCookingLess(state: PlanState, openDays: OpenDays, seed: st
     new Map(spoiled),
     seed,
   );
-  return [...cooking, ...eating.filter((day) => !afresh.some(({ date }) => date === day.date)), ...afresh];
+  return mergeDays([...cooking, ...eating], afresh);
 }

@@ -1,6 +1,6 @@
 import type { LocalDate } from '@/domain/dates/localDate';
 import { multiplyNutrients, totalNutrients } from '@/domain/nutrition/nutrients';
-import type { MealType } from '@/domain/recipes/recipe';
+import type { MealType, Recipe } from '@/domain/recipes/recipe';
 
 import { distanceOf, goodShareOf, HAIR, missedLimits } from './dayLimits';
 import { planSlotSchema, SERVINGS, type PlanDay } from './planRows';
@@ -65,7 +65,11 @@ export function copiedDay(state: PlanState, from: LocalDate, to: LocalDate): Pla
     portions.map((portion) => slotFor(portion.meal, portion)),
   );
   if (fits(exact)) return exact;
-  const held = portions.map(({ meal, ...portion }): OpenMeal => ({ meal, current: { ...portion, stance: 'hold' } }));
+  const held = portions.map(({ meal, ...portion }): OpenMeal => ({
+    meal,
+    held: portion.recipe,
+    current: { ...portion, stance: 'keep' },
+  }));
   const [resized] = settleWeek(state, new Map([[to, held]]), from);
   return fits(resized) ? resized : 'does_not_fit';
 }
@@ -80,7 +84,7 @@ export function restOfToday(state: PlanState): RestOfToday {
   if (before.verdict.fits) return { outcome: 'already_fits' };
 
   const leastKcalOf = (meal: MealType): number => goodShareOf(meal).min * targets.kcal;
-  const filling = (meal: MealType): PlanState['menu']['allowed'][MealType] =>
+  const filling = (meal: MealType): Recipe[] =>
     menu.allowed[meal].filter(({ kcal }) => kcal * SERVINGS.max >= leastKcalOf(meal));
   const allowed = {
     breakfast: filling('breakfast'),

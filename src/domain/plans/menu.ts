@@ -40,7 +40,7 @@ function wordsOf(text: string): string[] {
 /** Both ways, since no rule knows every word: "chilies" is the plural of "chili" and of "chily". */
 function formsOf(word: string): Set<string> {
   const singular = pluralize.singular(word);
-  const regular = [`${word}s`, `${word}es`, `${singular}s`, word.replace(/([^s])s$/, '$1')];
+  const regular = [`${word}s`, `${word}es`, `${singular}s`, word.replace(/([^s])s$/, '$1'), word.replace(/ies$/, 'i')];
   return new Set([word, singular, pluralize.plural(word), pluralize.plural(singular), ...regular]);
 }
 

@@ -23,7 +23,12 @@ export function planOn(state: PlanState, date: LocalDate): PlanDay | undefined {
   return state.days.find((day) => day.date === date);
 }
 
+/** In order of date. Where both have a date, the newer day stands. */
+export function mergeDays(older: readonly PlanDay[], newer: readonly PlanDay[]): PlanDay[] {
+  const byDate = new Map([...older, ...newer].map((day) => [day.date, day]));
+  return [...byDate.values()].sort((a, b) => (a.date < b.date ? -1 : 1));
+}
+
 export function withDays(state: PlanState, days: readonly PlanDay[]): PlanState {
-  const others = state.days.filter((old) => !days.some(({ date }) => date === old.date));
-  return { ...state, days: [...others, ...days] };
+  return { ...state, days: mergeDays(state.days, days) };
 }

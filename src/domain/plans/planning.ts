@@ -3,31 +3,48 @@ import { weekStartOf, type LocalDate } from '@/domain/dates/localDate';
 import { settleCookingLess } from './cookLess';
 import { distanceOf, HAIR } from './dayLimits';
 import type { PlanDay } from './planRows';
-import { planOn, withDays, type PlanState } from './planState';
+import { mergeDays, planOn, withDays, type PlanState } from './planState';
 import type { DayView } from './planViews';
 import { isPlanned, readDay, weekDatesOf } from './readDay';
+import type { OpenMeal } from './search/searchRequest';
 import { openMealsOf, settleWeek } from './settleWeek';
 import { dayWith } from './writeDay';
 
 // Each function here gives the rows to write. None changes a past day, or an eaten meal.
 
-function settle(state: PlanState, dates: readonly LocalDate[], stance: 'keep' | 'replace', seed: string): PlanDay[] {
+type OpenMealsOf = (state: PlanState, day: DayView) => OpenMeal[];
+
+const anyOther: OpenMealsOf = (state, day) => openMealsOf(state, day, 'replace');
+const asFewAsPossible: OpenMealsOf = (state, day) => openMealsOf(state, day, 'keep');
+const onlyServings: OpenMealsOf = (state, day) =>
+  asFewAsPossible(state, day).map((open) => ({ ...open, held: open.current?.recipe }));
+
+function settle(state: PlanState, dates: readonly LocalDate[], changing: OpenMealsOf, seed: string): PlanDay[] {
   const weekOf = (date: LocalDate): LocalDate => weekStartOf(date, state.firstWeekday);
   const settled: PlanDay[] = [];
   for (const start of new Set(dates.map(weekOf).sort())) {
-    const sofar = withDays(state, settled);
+    const soFar = withDays(state, settled);
     const openDays = dates
       .filter((date) => weekOf(date) === start)
-      .map((date) => [date, openMealsOf(sofar, readDay(sofar, date), stance)] as const)
+      .map((date) => [date, changing(soFar, readDay(soFar, date))] as const)
       .filter(([, open]) => open.length > 0);
-    settled.push(...(state.cookLess ? settleCookingLess : settleWeek)(sofar, new Map(openDays), `${seed}:${start}`));
+    settled.push(...(state.cookLess ? settleCookingLess : settleWeek)(soFar, new Map(openDays), `${seed}:${start}`));
   }
-  return settled.sort((a, b) => a.date.localeCompare(b.date));
+  return mergeDays(settled, []);
+}
+
+/** Fills empty meals and moves servings. Only on a day where that isn't enough do other recipes give way. */
+function repair(state: PlanState, dates: readonly LocalDate[], seed: string): PlanDay[] {
+  const resized = settle(state, dates, onlyServings, seed);
+  const after = withDays(state, resized);
+  const fitting = resized.filter(({ date }) => readDay(after, date).verdict.misses.length === 0);
+  const others = dates.filter((date) => !fitting.some((day) => day.date === date));
+  return mergeDays(fitting, settle(withDays(state, fitting), others, asFewAsPossible, seed));
 }
 
 /** New meals for these days, other than the present ones where the limits allow. Pinned meals stay. */
 export function planAfresh(state: PlanState, dates: readonly LocalDate[], seed: string): PlanDay[] {
-  return settle(state, dates, 'replace', seed);
+  return settle(state, dates, anyOther, seed);
 }
 
 export function fillWeek(state: PlanState, date: LocalDate, seed: string): PlanDay[] {
@@ -41,7 +58,7 @@ export function plannedFromToday(state: PlanState): DayView[] {
 }
 
 /** An empty meal weighs as much as missing a limit by all of it. */
-export function howFarOff({ verdict }: Pick<DayView, 'verdict'>): number {
+function howFarOff({ verdict }: DayView): number {
   return distanceOf(verdict.misses) + verdict.emptyMeals.length;
 }
 
@@ -62,22 +79,22 @@ export function replaceExcluded(state: PlanState, seed: string): PlanDay[] {
         ]
       : [];
   });
-  const refilled = settle(
-    withDays(state, cleared),
-    cleared.map(({ date }) => date),
-    'keep',
-    seed,
+  return mergeDays(
+    cleared,
+    repair(
+      withDays(state, cleared),
+      cleared.map(({ date }) => date),
+      seed,
+    ),
   );
-  return cleared.map((day) => refilled.find(({ date }) => date === day.date) ?? day);
 }
 
 /** Changes as little as it can of the days that don't fit, and only where that brings them closer. */
 export function mendMisfits(state: PlanState, seed: string): PlanDay[] {
   const misfits = plannedFromToday(state).filter(({ verdict }) => !verdict.fits);
-  const mended = settle(
+  const mended = repair(
     state,
     misfits.map(({ date }) => date),
-    'keep',
     seed,
   );
   const after = withDays(state, mended);

@@ -2,7 +2,7 @@ import { shiftDate, type LocalDate } from '@/domain/dates/localDate';
 import type { MealType } from '@/domain/recipes/recipe';
 
 import type { PlanDay } from './planRows';
-import { planOn, withDays, type PlanState } from './planState';
+import { planOn, type PlanState } from './planState';
 import type { DayView } from './planViews';
 import { isMovable, isPlanned, readDay, readWeek, slotOf, totalsWithout } from './readDay';
 import { searchDays } from './search/searchDays';
@@ -45,6 +45,7 @@ export function settleWeek(state: PlanState, openDays: OpenDays, seed: string, m
     dayBefore: portionsOf(readDay(state, shiftDate(week[0].date, -1))),
     dayAfter: portionsOf(readDay(state, shiftDate(week[0].date, week.length))),
     mostUses,
+    thrifty: state.cookLess,
     seed,
   });
   return week.flatMap(({ date }, index) => {

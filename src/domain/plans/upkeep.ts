@@ -7,7 +7,7 @@ import { boundsFor } from './dayLimits';
 import type { Tastes } from './menu';
 import { fillWeek, mendMisfits, replaceExcluded } from './planning';
 import type { PlanDay } from './planRows';
-import { withDays, type PlanState } from './planState';
+import { mergeDays, withDays, type PlanState } from './planState';
 import { changesTo } from './writeDay';
 
 const CAUSES = ['targets', 'foods', 'catalog'] as const;
@@ -62,16 +62,14 @@ export function upkeepOf(state: PlanState, basis: PlanBasis, checked: PlanBasis 
   const cause = CAUSES.find((part) => basis[part] !== checked?.[part]);
   const replaced = replaceExcluded(state, seed);
   const mended = cause ? mendMisfits(withDays(state, replaced), seed) : [];
-  const changed = withDays({ ...state, days: replaced }, mended).days;
-  const meals = changesTo(state, changed)
-    .sort((a, b) => a.date.localeCompare(b.date))
-    .map(({ date, meal, from, to }) => ({
-      date,
-      meal,
-      from: from?.recipe.title,
-      to: to?.recipe.title,
-      servings: to?.servings,
-    }));
+  const changed = mergeDays(replaced, mended);
+  const meals = changesTo(state, changed).map(({ date, meal, from, to }) => ({
+    date,
+    meal,
+    from: from?.recipe.title,
+    to: to?.recipe.title,
+    servings: to?.servings,
+  }));
   // A device that has never checked can't tell what changed, except by what it had to do.
   const told = (checked && cause) ?? (replaced.length > 0 ? 'foods' : 'targets');
   return {

@@ -1,6 +1,6 @@
 import { serve, type Board, type Day, type Seat } from './board';
 import { blankChange, commit, draft, riseOf } from './changes';
-import { assess, nextDayCost, repeatCost, type Prices } from './costs';
+import { assess, nextDayCost, repeatCost, shoppingCost, type Prices } from './costs';
 import { DRAW_BITS, type Dish } from './dishes';
 
 /** One run of simulated annealing. Its work is counted in steps, so the result never depends on the device's speed. */
@@ -59,7 +59,7 @@ function movesOn(board: Board, { prices, mayUnfit }: Stage): Moves {
       const repeats = repeatCost(board, prices, dish.uses) - repeatCost(board, prices, old.uses - 1);
       if (!draft(board, change, seat, dish, random(), mayUnfit ? allowed - repeats : 0)) return 0;
       const nextDay = nextDayCost(prices, seat, dish) - nextDayCost(prices, seat, old);
-      return settle(riseOf(board, prices, change) + repeats + nextDay, allowed);
+      return settle(riseOf(board, prices, change) + repeats + nextDay + shoppingCost(prices, old, dish), allowed);
     },
 
     trade(seat, peer, allowed) {

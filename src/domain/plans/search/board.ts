@@ -98,6 +98,11 @@ export function lopsidedness(seat: Seat, kcal: number): number {
   return kcal > seat.goodKcalMax ? kcal - seat.goodKcalMax : 0;
 }
 
+function use(dish: Dish, times: 1 | -1): void {
+  dish.uses += times;
+  for (let at = 0; at < dish.foods.length; at++) dish.foods[at].uses += times;
+}
+
 function count(seat: Seat, times: 1 | -1): void {
   const { day, dish } = seat;
   const quarters = seat.quarters * times;
@@ -108,7 +113,7 @@ function count(seat: Seat, times: 1 | -1): void {
   day.protein += (dish.protein * quarters) | 0;
   day.fat += (dish.fat * quarters) | 0;
   day.lopsided += (lopsidedness(seat, dish.kcal * seat.quarters) * times) | 0;
-  dish.uses += times;
+  use(dish, times);
 }
 
 export function serve(seat: Seat, dish: Dish, quarters: number): void {
@@ -162,15 +167,20 @@ function linkSeats(board: Board, { days, dayBefore = {}, dayAfter = {} }: Search
 
 /** Lays out a first guess: kept meals as they are, the others drawn at random. Every open meal needs a recipe to draw. */
 export function boardFor(request: SearchRequest): Board {
-  const { menu, targets, mostUses } = request;
+  const { menu, targets, mostUses, thrifty } = request;
   const random = randomBitsFrom(request.seed);
-  const dishFor = remembered((recipe: Recipe) => dishOf(recipe, menu.favorites.has(recipe.id), targets));
+  const foodNamed = remembered<string, Dish['foods'][number]>(() => ({ uses: 0 }));
+  const dishFor = remembered((recipe: Recipe) => {
+    const foods = thrifty ? [...new Set(recipe.ingredients.map(({ name }) => foodNamed(name.toLowerCase())))] : [];
+    return dishOf(recipe, menu.favorites.has(recipe.id), foods, targets);
+  });
   const ranked = remembered((meal: MealType) => easiestFirst(menu.allowed[meal], targets));
   const urnFor = remembered((meal: MealType) => urnOf(ranked(meal), menu.favorites, random).map(dishFor));
 
-  function seatFor(day: Day, { meal, current, leastKcal = 0 }: OpenMeal): Seat {
-    const kept = current && current.stance !== 'replace' ? current : undefined;
-    const dish = kept ? dishFor(kept.recipe) : leastUsedDraw(urnFor(meal), random);
+  function seatFor(day: Day, { meal, current, held, leastKcal = 0 }: OpenMeal): Seat {
+    const kept = current?.stance === 'keep' ? current : undefined;
+    const start = held ?? kept?.recipe;
+    const dish = start ? dishFor(start) : leastUsedDraw(urnFor(meal), random);
     const least = shareOf(leastKcal, targets.kcal);
     const keptQuarters = kept ? (kept.servings / SERVINGS.step) | 0 : 0;
     const { min, max } = goodShareOf(meal);
@@ -179,12 +189,12 @@ export function boardFor(request: SearchRequest): Board {
       day,
       dish,
       quarters: kept && dish.kcal * keptQuarters >= least ? keptQuarters : startingQuarters(dish, meal, least),
-      urn: current?.stance === 'hold' ? undefined : urnFor(meal),
+      urn: held ? undefined : urnFor(meal),
       peers: [],
       partners: [],
       before: { dish: undefined },
       after: { dish: undefined },
-      kept: current?.stance === 'keep' ? dish : undefined,
+      kept: kept && dishFor(kept.recipe),
       keptQuarters,
       spurned: current?.stance === 'replace' ? dishFor(current.recipe) : undefined,
       leastKcal: least,
@@ -195,7 +205,7 @@ export function boardFor(request: SearchRequest): Board {
     return seat;
   }
 
-  for (const { recipe } of request.days.flatMap(({ closed }) => Object.values(closed))) dishFor(recipe).uses++;
+  for (const { recipe } of request.days.flatMap(({ closed }) => Object.values(closed))) use(dishFor(recipe), 1);
   const days = request.days.flatMap(({ open, settled }, index) => {
     if (open.length === 0) return [];
     const { kcal, carbs, sugar, cholesterol, protein, fat } = sharesOf(settled, 1, targets);

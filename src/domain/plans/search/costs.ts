@@ -15,6 +15,8 @@ export interface Prices {
   nextDay: number;
   /** Changing a meal that was to be kept, or keeping one that was to be replaced. Other servings cost a quarter. */
   unwanted: number;
+  /** Each different ingredient that the days need. */
+  ingredient: number;
   /** Whether to count what is only nice to have: fat near target, plain servings, favorites, no second use. */
   niceties: boolean;
 }
@@ -63,4 +65,14 @@ export function nextDayCost(prices: Prices, seat: Seat, dish: Dish): number {
 export function repeatCost(board: Board, prices: Prices, uses: number): number {
   if (uses >= board.mostUses) return prices.overuse + (uses - board.mostUses) * SECOND_USE;
   return uses > 0 && prices.niceties ? SECOND_USE : 0;
+}
+
+/** Of the ingredients that `dish` would add to the shopping, less those that only `old` needs. */
+export function shoppingCost(prices: Prices, old: Dish, dish: Dish): number {
+  if (prices.ingredient === 0) return 0;
+  let lines = 0;
+  for (let at = 0; at < old.foods.length; at++) if (--old.foods[at].uses === 0) lines--;
+  for (let at = 0; at < dish.foods.length; at++) if (dish.foods[at].uses === 0) lines++;
+  for (let at = 0; at < old.foods.length; at++) old.foods[at].uses++;
+  return lines * prices.ingredient;
 }

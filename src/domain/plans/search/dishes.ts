@@ -30,6 +30,8 @@ export interface Dish extends Shares {
   favorite: boolean;
   /** How many of the searched days serve it at the moment. */
   uses: number;
+  /** Its ingredients, each shared with the other dishes that need it. Empty unless the search is thrifty. */
+  foods: { uses: number }[];
 }
 
 export function shareOf(amount: number, target: number): number {
@@ -48,9 +50,9 @@ export function sharesOf(food: Nutrients, servings: number, targets: Targets): S
   };
 }
 
-export function dishOf(recipe: Recipe, favorite: boolean, targets: Targets): Dish {
+export function dishOf(recipe: Recipe, favorite: boolean, foods: Dish['foods'], targets: Targets): Dish {
   const { kcal, carbs, sugar, cholesterol, protein, fat } = sharesOf(recipe, SERVINGS.step, targets);
-  return { kcal, carbs, sugar, cholesterol, protein, fat, recipe, favorite, uses: 0 };
+  return { kcal, carbs, sugar, cholesterol, protein, fat, recipe, favorite, uses: 0, foods };
 }
 
 export const USUAL_SHARE: Record<MealType, number> = { breakfast: 0.25, lunch: 0.3, dinner: 0.33, snack: 0.12 };

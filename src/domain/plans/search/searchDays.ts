@@ -7,7 +7,7 @@ import { boardFor, serve, type Board, type Day } from './board';
 import { assess } from './costs';
 import { exactDay } from './exactDay';
 import type { DayRequest, Portion, Portions, SearchRequest } from './searchRequest';
-import { FIT_BY_REPEATING, FIT_WITH_VARIETY, MAKE_GOOD, POLISH } from './stages';
+import { FIT_BY_REPEATING, FIT_WITH_VARIETY, MAKE_GOOD, POLISH, THRIFTY_POLISH } from './stages';
 
 function portionsOf(day: Day): Portion[] {
   return day.seats.map(({ dish, quarters }) => ({ recipe: dish.recipe, servings: quarters * SERVINGS.step }));
@@ -15,11 +15,7 @@ function portionsOf(day: Day): Portion[] {
 
 /** Equal for days that have the same closest day. */
 function problemKeyOf({ open, settled }: DayRequest): string {
-  const meals = open.map(({ meal, current, leastKcal }) => [
-    meal,
-    leastKcal,
-    current?.stance === 'hold' && current.recipe.id,
-  ]);
+  const meals = open.map(({ meal, held, leastKcal }) => [meal, leastKcal, held?.id]);
   return JSON.stringify([settled, meals]);
 }
 
@@ -33,15 +29,17 @@ function settleExactly(board: Board, { days, targets }: SearchRequest, answers: 
     };
     const present = portionsOf(day);
     const distance = distanceWith(present);
-    const choices = open.map(({ meal, current, leastKcal = 0 }) => ({
-      recipes: current?.stance === 'hold' ? [current.recipe] : board.ranked(meal),
+    const choices = open.map(({ meal, held, leastKcal = 0 }) => ({
+      recipes: held ? [held] : board.ranked(meal),
       leastKcal,
     }));
     const key = problemKeyOf(days[day.index]);
     const answer = answers.get(key) ?? (distance > 0 ? exactDay(choices, settled, targets, distance) : undefined);
     const best = answer && distanceWith(answer) < distance ? answer : present;
     answers.set(key, best);
-    day.seats.forEach((seat, at) => serve(seat, board.dishFor(best[at].recipe), best[at].servings / SERVINGS.step));
+    day.seats.forEach((seat, at) =>
+      serve(seat, board.dishFor(best[at].recipe), (best[at].servings / SERVINGS.step) | 0),
+    );
     assess(board, day);
   }
 }
@@ -58,7 +56,7 @@ export function searchDays(request: SearchRequest): Portions[] {
   anneal(board, FIT_BY_REPEATING);
   settleExactly(board, request, answers);
   anneal(board, MAKE_GOOD);
-  anneal(board, POLISH);
+  anneal(board, request.thrifty ? THRIFTY_POLISH : POLISH);
   // The board's figures are rounded, so the last two stages can nudge a day that sits exactly on a limit over it.
   settleExactly(board, request, answers);
 

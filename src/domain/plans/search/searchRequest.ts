@@ -14,8 +14,10 @@ export type Portions = Partial<Record<MealType, Portion>>;
 /** A meal for the search to settle. */
 export interface OpenMeal {
   meal: MealType;
-  /** What the meal is now, and what to make of that: keep it if the day allows, hold its recipe, or find another. */
-  current?: Portion & { stance: 'keep' | 'hold' | 'replace' };
+  /** What the meal is now, and whether to keep that as far as the day allows or to find something else. */
+  current?: Portion & { stance: 'keep' | 'replace' };
+  /** The one recipe it may have. Then only its servings are searched. */
+  held?: Recipe;
   /** No portion is smaller than this. */
   leastKcal?: number;
 }
@@ -38,5 +40,7 @@ export interface SearchRequest {
   dayAfter?: Portions;
   /** How often a recipe may come in these days. */
   mostUses: number;
+  /** Whether to prefer recipes that have ingredients in common, for a shorter shopping list. */
+  thrifty?: boolean;
   seed: string;
 }

@@ -6,7 +6,16 @@ import { PERCENT } from './dishes';
 // The stages follow the order of priority: days that fit, variety, good days, then the niceties. Each starts from the
 // result of the one before. The figures were set by measuring: see docs/targets-and-plans.md before changing one.
 
-const FREE: Prices = { misfit: 0, missWeight: 10, notGood: 0, overuse: 0, nextDay: 0, unwanted: 0, niceties: false };
+const FREE: Prices = {
+  misfit: 0,
+  missWeight: 10,
+  notGood: 0,
+  overuse: 0,
+  nextDay: 0,
+  unwanted: 0,
+  ingredient: 0,
+  niceties: false,
+};
 
 const misses = (day: Day): boolean => day.miss > 0;
 const overuses = (day: Day, { mostUses }: Board): boolean => day.seats.some(({ dish }) => dish.uses > mostUses);
@@ -61,4 +70,13 @@ export const POLISH: Stage = {
   cold: 0.1 * PERCENT,
   mayUnfit: false,
   needsWork: () => true,
+};
+
+export const THRIFTY_POLISH: Stage = {
+  ...POLISH,
+  prices: { ...POLISH.prices, ingredient: PERCENT / 2 },
+  steps: 150,
+  patience: 60,
+  hot: PERCENT,
+  cold: 0.2 * PERCENT,
 };
