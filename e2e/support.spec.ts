@@ -113,7 +113,7 @@ test("acceptance 11: a member's message is listed as open, and the agent's reply
   await test.step('the earlier thread can be read from a new one', async () => {
     await page.reload();
     await expect(page.getByText('How can we help?')).toBeVisible();
-    await button(page, /^Your conversations/).click();
+    await button(page, /^All conversations/).click();
     await button(page, /^Can my .* Closed/).click();
     await expect(messageWith(page, 'Or share it.')).toBeVisible();
   });
@@ -126,7 +126,7 @@ test('messages and a photo written offline wait through a relaunch, then go once
 }) => {
   const member = await newMember(request);
   const allowSocket = await socketSwitch(page);
-  await openAs(page, member, '/support');
+  await openAs(page, member, '/support', { textSize: 'largest' });
   await expect(page.getByText('How can we help?')).toBeVisible();
   await goOffline(page);
   await allowSocket(false);
@@ -136,6 +136,8 @@ test('messages and a photo written offline wait through a relaunch, then go once
   await send(page, 'This is my screen');
   await send(page, 'I have chest pain');
   await expect(page.getByTestId('message-auto')).toContainText('911');
+  await expect(page.getByText('It is saved on this device')).toBeAttached();
+  await expect(page.getByText('Automatic answer', { exact: true })).toBeInViewport({ ratio: 1 });
   await page.getByRole('textbox').fill('Half a thought');
 
   await page.reload();

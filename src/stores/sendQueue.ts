@@ -24,7 +24,6 @@ export function watchAccount(): () => boolean {
 export interface SendQueue {
   /** Sends now, or right after the pass that is running. */
   run(): Promise<void>;
-  stopRetrying(): void;
 }
 
 /** Runs `pass` one at a time, and again after growing pauses for as long as it says that something is left. */
@@ -51,5 +50,5 @@ export function createSendQueue(pass: () => Promise<'done' | 'retry'>): SendQueu
     return (running ??= runPasses());
   }
 
-  return { run, stopRetrying: () => clearTimeout(timer) };
+  return { run };
 }

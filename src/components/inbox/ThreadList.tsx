@@ -7,6 +7,7 @@ import { ChipChoice } from '@/components/ui/Chip';
 import { Field } from '@/components/ui/Field';
 import { Column } from '@/components/ui/Layout';
 import { EmptyState } from '@/components/ui/States';
+import { Text } from '@/components/ui/Text';
 import { LONGEST_SEARCH, type InboxList } from '@/domain/support/inbox';
 import { THREAD_STATUSES } from '@/domain/support/thread';
 import { useInbox } from '@/hooks/inbox/inbox';
@@ -34,15 +35,14 @@ export function ThreadList({ selectedId, onOpen }: ThreadListProps): ReactNode {
     setList(chosen);
     setSearch('');
   };
-  const options = THREAD_STATUSES.map((value) => ({
-    value,
-    label:
-      value === 'open' && counts
-        ? t('inbox.openCount', { amount: formatNumber(counts.open) })
-        : t(`inbox.status.${value}`),
-  }));
+  const options = THREAD_STATUSES.map((value) => ({ value, label: t(`inbox.status.${value}`) }));
   return (
     <Column>
+      {counts && counts.open > 0 && (
+        <Text variant="small" color="quiet">
+          {t('inbox.openCount', { count: counts.open, amount: formatNumber(counts.open) })}
+        </Text>
+      )}
       {counts && counts.urgent > 0 && (
         <Banner tone="attention" message={t('inbox.urgent.count', { count: counts.urgent })}>
           <Button

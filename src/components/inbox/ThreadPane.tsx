@@ -20,6 +20,7 @@ import { useShortOfRoom } from '@/hooks/support/keyboard';
 import { formatList } from '@/i18n/format';
 import type { Failure } from '@/services/api';
 import { catchUp } from '@/stores/support/threads';
+import { stylesFrom } from '@/theme/look';
 import { SPACE } from '@/theme/tokens';
 
 import { MemberFacts } from './MemberFacts';
@@ -30,6 +31,7 @@ function ThreadHeader({ thread, withBack }: { thread: Thread; withBack: boolean 
   const standing = useStanding(thread);
   const others = useOtherViewers(thread.id);
   const closing = useServerAction();
+  const styles = useStyles();
   const closed = thread.status === 'closed';
   const status = (
     <Text variant="small" strong level={withBack ? 1 : 2}>
@@ -37,7 +39,7 @@ function ThreadHeader({ thread, withBack }: { thread: Thread; withBack: boolean 
     </Text>
   );
   return (
-    <Column gap="small">
+    <Column gap="small" style={styles.header}>
       <Row wrap spread>
         {withBack ? <BackButton /> : status}
         <Button
@@ -79,6 +81,7 @@ export function ThreadPane({ threadId, withBack = false }: { threadId: string; w
   const { thread, lines, failure, stalled } = useConversation(threadId, 'agent');
   const member = useMemberDetails(threadId).data;
   const shortOfRoom = useShortOfRoom();
+  const styles = useStyles();
   const [picking, setPicking] = useState(false);
 
   if (!thread || lines.length === 0) {
@@ -94,7 +97,7 @@ export function ThreadPane({ threadId, withBack = false }: { threadId: string; w
     );
   }
   return (
-    <Column fill gap="small" style={{ paddingBottom: SPACE.small }}>
+    <Column fill gap="none">
       <Pinned>{!shortOfRoom && <ThreadHeader thread={thread} withBack={withBack} />}</Pinned>
       <MessageList lines={lines} side="agent">
         {thread.urgent && thread.status === 'open' && (
@@ -112,17 +115,24 @@ export function ThreadPane({ threadId, withBack = false }: { threadId: string; w
         )}
       </MessageList>
       <Pinned>
-        <Composer threadId={threadId} label={t('inbox.reply')}>
-          <Button
-            pill
-            kind="secondary"
-            label={t('inbox.saved.short')}
-            spokenLabel={t('inbox.saved.title')}
-            onPress={() => setPicking(true)}
-          />
-        </Composer>
+        <Column style={styles.composer}>
+          <Composer threadId={threadId} label={t('inbox.reply')}>
+            <Button
+              pill
+              kind="secondary"
+              label={t('inbox.saved.short')}
+              spokenLabel={t('inbox.saved.title')}
+              onPress={() => setPicking(true)}
+            />
+          </Composer>
+        </Column>
       </Pinned>
       {picking && <SavedReplyPicker threadId={threadId} onClose={() => setPicking(false)} />}
     </Column>
   );
 }
+
+const useStyles = stylesFrom(({ colors }) => ({
+  header: { paddingBottom: SPACE.small, borderBottomWidth: 1, borderColor: colors.controlOutline },
+  composer: { paddingVertical: SPACE.small, borderTopWidth: 1, borderColor: colors.controlOutline },
+}));

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AutomaticAnswer } from '@/components/help/AutomaticAnswer';
 import { Button } from '@/components/ui/Button';
+import { Disclosure } from '@/components/ui/Disclosure';
 import { FieldError } from '@/components/ui/FieldError';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
@@ -46,6 +47,21 @@ function DeliveryNote({ delivery, unsent }: Pick<ChatLine, 'unsent'> & { deliver
   );
 }
 
+/** An agent knows the articles, and needs the room for what the member wrote. */
+function FoldedAnswer({ topic, text }: ChatLine): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <Column style={styles.message}>
+      <Disclosure label={t('inbox.automatic', { topic: topic?.replace(/-/g, ' ') ?? t('inbox.unsure') })}>
+        <Text variant="small" color="quiet">
+          {text}
+        </Text>
+      </Disclosure>
+    </Column>
+  );
+}
+
 /** One message. `side` is the reader's, whose own messages stand at the right. */
 export function Bubble({ line, side }: { line: ChatLine; side: Side }): ReactNode {
   const { t } = useTranslation();
@@ -56,7 +72,8 @@ export function Bubble({ line, side }: { line: ChatLine; side: Side }): ReactNod
   const from = senderName(line, side);
   // The member needs no label on their own words, though a screen reader does.
   const labelled = !own || side === 'agent';
-  const automatic = sender === 'auto' && side === 'member';
+  const automatic = sender === 'auto';
+  if (automatic && side === 'agent') return <FoldedAnswer {...line} />;
   return (
     <Column
       gap="tiny"

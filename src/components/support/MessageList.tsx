@@ -119,6 +119,7 @@ export function MessageList({ lines, side, children }: MessageListProps): ReactN
           keyboardShouldPersistTaps: 'handled',
           removeClippedSubviews: false,
           onLayout: ({ nativeEvent }) => reveal.onListHeight(nativeEvent.layout.height),
+          onScroll: ({ nativeEvent }) => reveal.onScroll(nativeEvent.contentOffset.y),
           // The library types its list's items as arrays, which they are not.
           CellRendererComponent: MessageRow as never,
           renderScrollComponent: (props) => <SharedScrollView {...props} />,

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,6 +10,7 @@ import type { Conversation } from '@/hooks/support/conversation';
 import { useAskToNotify } from '@/hooks/support/memberThreads';
 import { announce } from '@/services/screenReader';
 import { enqueue } from '@/stores/support/outbox';
+import { useLook } from '@/theme/look';
 
 import { TeamStatus } from './TeamStatus';
 
@@ -31,6 +33,7 @@ function Standing({ status, stalled, incomplete, failure }: Conversation): React
 /** Under the last message: who is waited for, and what the member can do. */
 export function NextSteps({ threadId, conversation, onNewQuestion, onShowEarlier }: NextStepsProps): ReactNode {
   const { t } = useTranslation();
+  const { cramped } = useLook();
   const unreadElsewhere = useUnreadReplies(threadId);
   const askToNotify = useAskToNotify();
   const { status, lines } = conversation;
@@ -44,7 +47,9 @@ export function NextSteps({ threadId, conversation, onNewQuestion, onShowEarlier
   };
   return (
     <>
-      {answered && status !== 'closed' && <Button icon="checkmark" label={t('support.solved')} onPress={solve} />}
+      {answered && status !== 'closed' && (
+        <Button kind="secondary" icon="checkmark" label={t('support.solved')} onPress={solve} />
+      )}
       <Standing {...conversation} />
       {status === 'open' && askToNotify && (
         <Button kind="secondary" icon="notifications-outline" label={t('support.notify.ask')} onPress={askToNotify} />
@@ -57,8 +62,11 @@ export function NextSteps({ threadId, conversation, onNewQuestion, onShowEarlier
         />
       )}
       <Row wrap>
-        <Button pill grow kind="secondary" label={t('support.newQuestion')} onPress={onNewQuestion} />
-        <Button pill grow kind="secondary" label={t('support.earlier.title')} onPress={onShowEarlier} />
+        <Button pill grow kind="quiet" label={t('support.newQuestion')} onPress={onNewQuestion} />
+        <Button pill grow kind="quiet" label={t('support.earlier.title')} onPress={onShowEarlier} />
+        {cramped && (
+          <Button pill grow kind="quiet" label={t('support.articles')} onPress={() => router.push('/help')} />
+        )}
       </Row>
     </>
   );

@@ -12,7 +12,7 @@ import { Text } from '@/components/ui/Text';
 import { useConversation } from '@/hooks/support/conversation';
 import { useShortOfRoom } from '@/hooks/support/keyboard';
 import { useShownThread } from '@/hooks/support/memberThreads';
-import { stylesFrom } from '@/theme/look';
+import { stylesFrom, useLook } from '@/theme/look';
 import { CORNER, SPACE } from '@/theme/tokens';
 
 import { ChatIntro } from './ChatIntro';
@@ -23,6 +23,7 @@ import { NextSteps } from './NextSteps';
 
 function ChatHeader(): ReactNode {
   const { t } = useTranslation();
+  const { cramped } = useLook();
   const styles = useStyles();
   const shortOfRoom = useShortOfRoom();
   return (
@@ -33,7 +34,10 @@ function ChatHeader(): ReactNode {
           <Text variant="title" level={1}>
             {t('support.title')}
           </Text>
-          <Button pill kind="secondary" label={t('support.articlesShort')} onPress={() => router.push('/help')} />
+          {/* In large type it would need a row of its own, so it moves under the messages. */}
+          {!cramped && (
+            <Button pill kind="secondary" label={t('support.articlesShort')} onPress={() => router.push('/help')} />
+          )}
         </Row>
       )}
       <Text variant="small" strong centered color="amber" style={styles.emergency}>

@@ -28,8 +28,6 @@ async function send(text: string, label = 'Your message') {
   await press('Send');
 }
 
-afterEach(() => outboxQueue.stopRetrying());
-
 describe("the member's chat", () => {
   beforeEach(() => {
     server = fakeSupportServer();
@@ -57,7 +55,7 @@ describe("the member's chat", () => {
     expect(screen.getByLabelText('You: I have chest pain')).toBeOnTheScreen();
     expect(screen.getByText('Sending')).toBeOnTheScreen();
     expect(screen.getByTestId('message-auto')).toHaveTextContent(/Automatic answer.*911/s);
-    expect(await screen.findByText(/Your message is saved on this device/)).toBeOnTheScreen();
+    expect(await screen.findByText(/It is saved on this device/)).toBeOnTheScreen();
 
     server.fault = () => undefined;
     await act(outboxQueue.run);
@@ -84,7 +82,7 @@ describe("the member's chat", () => {
     await act(outboxQueue.run);
     expect(server.threads.get(THREAD)).toMatchObject({ status: 'closed', member_seen_seq: 2 });
     expect(screen.getByText('Answer')).toBeOnTheScreen();
-    await press('Ask a new question');
+    await press('New question');
     expect(screen.getByRole('heading', { name: 'How can we help?' })).toBeOnTheScreen();
   });
 
@@ -135,8 +133,8 @@ describe('the inbox', () => {
     server.answers['GET /support/inbox'] = { threads: [thread], next: null, counts: { open: 1, urgent: 1 } };
     const onOpen = jest.fn();
     await render(<ThreadList onOpen={onOpen} />);
-    expect(await screen.findByText('1 urgent conversation is waiting.')).toBeOnTheScreen();
-    expect(screen.getByRole('radio', { name: 'Open (1)' })).toBeChecked();
+    expect(await screen.findByText('1 is urgent.')).toBeOnTheScreen();
+    expect(screen.getByRole('radio', { name: 'Open' })).toBeChecked();
     await press('Urgent. ann@example.com. I fainted. Open · Waiting 45 minutes');
     expect(onOpen).toHaveBeenCalledWith(THREAD);
   });

@@ -1,7 +1,9 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
+import { chatLines, threadToResume, unreadReplies } from '../conversation';
 import { charactersOverLimit, excerptOf, tidyMessage } from '../messageText';
+import type { Outgoing } from '../outgoing';
 import { newMessageSchema, type Thread } from '../thread';
 import { fitForStorage, lacksMessages, mergeThread } from '../threadCopies';
 import { afterAgentReplies, afterMemberWrites, afterReopening, shouldAnswerAutomatically } from '../threadRules';
@@ -107,6 +109,39 @@ describe("the phone's copy of a thread", () => {
     const older = { ...whole, id: exampleId(99), updated_at: 0 };
     const room = JSON.stringify(whole).length + 400;
     expect(fitForStorage([older, whole], room)).toEqual([whole, { ...older, messages: [] }]);
+  });
+});
+
+describe("the member's view", () => {
+  const answered = exampleThread(['member', 'auto', 'agent', 'agent'], { status: 'answered', unread: 2 });
+  const read = { ...answered, unread: 0, member_seen_seq: 4 };
+  const queued = { id: exampleId(50), thread_id: answered.id, written_at: 0 };
+  const unsent: Outgoing = { ...queued, kind: 'message', text: 'Later', photo_id: null, refusal: null };
+  const daysLater = (days: number): number => answered.updated_at + days * 86_400_000;
+
+  it('counts a reply as read before the server has heard so', () => {
+    expect([3, 4].map((seq) => unreadReplies(answered, [{ ...queued, kind: 'seen', seq }]))).toEqual([1, 0]);
+    expect(unreadReplies({ ...answered, messages: [] }, [])).toBe(2);
+  });
+
+  it('keeps an unsent message last, even from a slow clock', () => {
+    expect(chatLines(answered, [unsent], 'member').at(-1)).toMatchObject({
+      text: 'Later',
+      at: answered.messages[3].at,
+    });
+  });
+
+  it('opens at an unread reply or an unsent message, however old', () => {
+    const newer = { ...read, id: exampleId(9), updated_at: daysLater(30) };
+    expect(threadToResume([newer, { ...answered, status: 'closed' }], [], daysLater(30))).toBe(answered.id);
+    expect(threadToResume([newer], [unsent], daysLater(30))).toBe(answered.id);
+  });
+
+  it('starts afresh once a talk is solved or has long been answered, but not while the member waits', () => {
+    expect(threadToResume([read], [], daysLater(1))).toBe(read.id);
+    expect(threadToResume([read], [{ ...queued, kind: 'solved' }], daysLater(1))).toBeUndefined();
+    expect(threadToResume([read], [], daysLater(3))).toBeUndefined();
+    expect(threadToResume([{ ...read, status: 'open' }], [], daysLater(30))).toBe(read.id);
   });
 });
 
