@@ -17,9 +17,12 @@ export const mealWord = (meal: MealType): string => t(`meals.mealWord.${meal}`);
 export const joinSentences = (sentences: readonly (string | false | undefined)[]): string =>
   sentences.filter(Boolean).join(' ');
 
+/** A line may break between the two dates, and not inside one. */
 export function formatWeekRange(start: LocalDate): string {
-  const last = shiftDate(start, DAYS_IN_WEEK - 1);
-  return t('meals.week.range', { first: formatDate(start, 'dayOfMonth'), last: formatDate(last, 'dayOfMonth') });
+  const [first, last] = [start, shiftDate(start, DAYS_IN_WEEK - 1)].map((date) =>
+    formatDate(date, 'dayOfMonth').replaceAll(' ', '\u00a0'),
+  );
+  return t('meals.week.range', { first, last });
 }
 
 /** "12 g over your carb limit of 182 g". A miss is rounded up, so that it never reads as 0. */

@@ -2,15 +2,16 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCardStyles } from '@/components/ui/Card';
-import { FoodPicture } from '@/components/ui/FoodPicture';
 import { Column, Row } from '@/components/ui/Layout';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import type { SwapOption } from '@/domain/plans/planViews';
 import { formatServings } from '@/i18n/format';
 import { formatEffects, formatMisses, formatMoves, joinSentences, mealName } from '@/i18n/mealsFormat';
-import { stylesFrom, useLook } from '@/theme/look';
+import { stylesFrom } from '@/theme/look';
 import { SPACE } from '@/theme/tokens';
+
+import { DishPicture } from './DishPicture';
 
 export type ChoicePurpose = 'swap' | 'closer';
 
@@ -22,7 +23,6 @@ interface ChoiceRowProps {
 
 export function ChoiceRow({ option, purpose, onPress }: ChoiceRowProps): ReactNode {
   const { t } = useTranslation();
-  const { cramped } = useLook();
   const { card } = useCardStyles();
   const styles = useStyles();
   const { recipe, misses } = option;
@@ -42,14 +42,16 @@ export function ChoiceRow({ option, purpose, onPress }: ChoiceRowProps): ReactNo
       onPress={onPress}
     >
       <Row gap="medium" style={styles.top}>
-        {!cramped && <FoodPicture name={recipe.title} imageUrl={recipe.image_url} size={64} />}
+        <DishPicture recipe={recipe} />
         <Column fill gap="none">
           {meal && (
             <Text variant="small" strong color="spruce">
               {meal}
             </Text>
           )}
-          <Text variant="heading">{recipe.title}</Text>
+          <Text variant="heading" style={styles.name}>
+            {recipe.title}
+          </Text>
           <Text variant="small" strong>
             {servings}
           </Text>
@@ -69,5 +71,6 @@ export function ChoiceRow({ option, purpose, onPress }: ChoiceRowProps): ReactNo
 
 const useStyles = stylesFrom(({ colors }) => ({
   row: { gap: SPACE.small, padding: SPACE.medium, borderWidth: 1.5, borderColor: colors.controlOutline },
+  name: { marginBottom: SPACE.tiny },
   top: { alignItems: 'flex-start' },
 }));

@@ -38,7 +38,7 @@ interface Entry {
 
 export function ChoiceSheet({ date, purpose, title, intro, options, whenEmpty, onClose }: ChoiceSheetProps): ReactNode {
   const { t } = useTranslation();
-  const { reducedMotion } = useLook();
+  const { reducedMotion, cramped } = useLook();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
@@ -103,7 +103,7 @@ export function ChoiceSheet({ date, purpose, title, intro, options, whenEmpty, o
             {list.searchable && (
               <Field
                 label={t('meals.swap.search', { total: formatNumber(options.length) })}
-                placeholder={t('meals.swap.searchHint')}
+                placeholder={cramped ? undefined : t('meals.swap.searchHint')}
                 hint={list.outcome}
                 value={list.query}
                 maxLength={80}

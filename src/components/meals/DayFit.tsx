@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import type { DayView } from '@/domain/plans/planViews';
-import { formatShortfall, joinSentences } from '@/i18n/mealsFormat';
+import { useTargets } from '@/hooks/profile';
+import { formatDayTotals, formatShortfall, joinSentences } from '@/i18n/mealsFormat';
 
 import { RestOfTodaySheet } from './RestOfTodaySheet';
 import { CloserSheet } from './SwapSheets';
@@ -24,6 +25,7 @@ export function DayFit({ day }: { day: DayView }): ReactNode {
 
 function Verdict({ day, open }: { day: DayView; open: (sheet: 'closer' | 'rest') => void }): ReactNode {
   const { t } = useTranslation();
+  const targets = useTargets();
   const { verdict } = day;
   if (day.canFitRest) {
     return (
@@ -32,7 +34,10 @@ function Verdict({ day, open }: { day: DayView; open: (sheet: 'closer' | 'rest')
       </Banner>
     );
   }
-  if (verdict.fits) return <Banner tone="good" message={t('meals.fit.fits')} />;
+  if (verdict.fits) {
+    const [calories] = formatDayTotals(day.totals, targets);
+    return <Banner tone="good" title={t('meals.fit.fitsBriefly')} message={calories} />;
+  }
   if (!day.meals.some((meal) => meal.changeable)) return <Banner message={formatShortfall(verdict)} />;
 
   const worst = verdict.misses.at(0);

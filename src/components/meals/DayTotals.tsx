@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Bar } from '@/components/ui/Bar';
 import { Card } from '@/components/ui/Card';
 import { Disclosure } from '@/components/ui/Disclosure';
-import { FigureRow } from '@/components/ui/FigureRow';
+import { FigureBar } from '@/components/ui/FigureBar';
 import { Column } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import type { Nutrients } from '@/domain/nutrition/nutrients';
@@ -48,10 +47,12 @@ function AgainstTargets({ figures, totals }: AgainstTargetsProps): ReactNode {
   return (
     <Column>
       {figures.map((key) => (
-        <Column key={key} gap="tiny">
-          <FigureRow name={t(`common.nutrient.${key}`)} amount={formatOfTarget(key, totals[key], targets[key])} />
-          <Bar share={totals[key] / targets[key]} />
-        </Column>
+        <FigureBar
+          key={key}
+          name={t(`common.nutrient.${key}`)}
+          amount={formatOfTarget(key, totals[key], targets[key])}
+          share={totals[key] / targets[key]}
+        />
       ))}
     </Column>
   );

@@ -56,7 +56,6 @@ export const BARE_FRAME = StyleSheet.create({
 export class LibrarySheet extends Sheet {
   constructor(props: LibrarySheetProps) {
     super(props);
-    this.state.sheetAnim.setValue(props.travel);
     this.scrollEnabled = true;
     // The library takes its height from this, and would work it out again from the fixed rows for new props.
     this.translateY = undefined;
@@ -65,6 +64,11 @@ export class LibrarySheet extends Sheet {
 
   componentDidMount(): void {
     this.show();
+  }
+
+  /** Where the slide starts. */
+  _calculateHeight({ travel }: LibrarySheetProps): number {
+    return travel;
   }
 
   _showSheet = (): void => this.slideTo(0);

@@ -4,7 +4,6 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { FoodPicture } from '@/components/ui/FoodPicture';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { Tappable } from '@/components/ui/Tappable';
@@ -18,6 +17,7 @@ import { mealName, mealNotes, mealSentence, mealWord } from '@/i18n/mealsFormat'
 import { stylesFrom, useLook } from '@/theme/look';
 import { CORNER, SPACE } from '@/theme/tokens';
 
+import { DishPicture } from './DishPicture';
 import { openDislikes, openPlannedRecipe } from './links';
 import { MealButtons } from './MealButtons';
 import { MealOptions } from './MealOptions';
@@ -41,9 +41,14 @@ export function MealCard({ date, meal, isNext, onSwap }: MealCardProps): ReactNo
       <MealSummary date={date} meal={meal} isNext={isNext} />
       <Row wrap style={styles.actions}>
         <MealButtons date={date} meal={meal} onEatenPress={toggle} onSwap={() => onSwap(meal.meal)} />
-        <Tappable label={t('meals.card.moreFor', word)} aria-expanded={unfolded} style={styles.more} onPress={toggle}>
+        <Tappable
+          label={t(unfolded ? 'meals.card.hideFor' : 'meals.card.moreFor', word)}
+          aria-expanded={unfolded}
+          style={styles.more}
+          onPress={toggle}
+        >
           <Text variant="small" strong color="spruce">
-            {t('meals.card.more')}
+            {t(unfolded ? 'meals.card.hide' : 'meals.card.more')}
           </Text>
           <Icon name={unfolded ? 'chevron-up' : 'chevron-down'} size={18} />
         </Tappable>
@@ -63,6 +68,14 @@ function MealSummary({ date, meal, isNext }: Omit<MealCardProps, 'onSwap'>): Rea
   const styles = useStyles();
   const { recipe, nutrients } = meal;
   const sentence = mealSentence(meal);
+  const recipeLink = (
+    <Row gap="none">
+      <Text variant="small" strong color="spruce">
+        {t('meals.recipe.title')}
+      </Text>
+      <Icon name="chevron-forward" size={18} />
+    </Row>
+  );
   return (
     <Tappable
       label={isNext ? t('meals.card.nextSentence', { sentence }) : sentence}
@@ -71,9 +84,9 @@ function MealSummary({ date, meal, isNext }: Omit<MealCardProps, 'onSwap'>): Rea
       onPress={() => openPlannedRecipe(date, meal)}
     >
       <Row gap="medium">
-        {!cramped && <FoodPicture name={recipe.title} imageUrl={recipe.image_url} />}
+        <DishPicture recipe={recipe} />
         <Column fill gap="none">
-          <Row wrap style={styles.tight}>
+          <View style={styles.words}>
             <Text variant="small" strong color="spruce">
               {mealName(meal.meal)}
             </Text>
@@ -84,18 +97,21 @@ function MealSummary({ date, meal, isNext }: Omit<MealCardProps, 'onSwap'>): Rea
                 </Text>
               </View>
             )}
-          </Row>
+          </View>
           <Text variant="heading">{recipe.title}</Text>
         </Column>
-        {!cramped && <Icon name="chevron-forward" size={20} />}
       </Row>
-      <Column gap="none">
-        <Text strong>{formatServings(meal.servings)}</Text>
-        <Row wrap gap="large" style={styles.tight}>
+      <View>
+        <View style={[styles.words, styles.spread]}>
+          <Text strong>{formatServings(meal.servings)}</Text>
+          {!cramped && recipeLink}
+        </View>
+        <View style={[styles.words, styles.figures]}>
           <Text color="quiet">{formatCalories(nutrients.kcal)}</Text>
           <Text color="quiet">{t('meals.card.netCarbs', { amount: formatNumber(netCarbs(nutrients)) })}</Text>
-        </Row>
-      </Column>
+        </View>
+        {cramped && recipeLink}
+      </View>
       <MealNotes meal={meal} />
     </Tappable>
   );
@@ -141,7 +157,9 @@ const useStyles = stylesFrom(({ colors }) => ({
   card: { padding: SPACE.medium, borderLeftWidth: 5, borderLeftColor: colors.spruce },
   empty: { borderStyle: 'dashed', borderColor: colors.controlOutline },
   summary: { gap: SPACE.small },
-  tight: { rowGap: 0 },
+  words: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.small },
+  spread: { justifyContent: 'space-between' },
+  figures: { columnGap: SPACE.large },
   badge: { flexShrink: 1, paddingHorizontal: 10, borderRadius: CORNER.control, backgroundColor: colors.spruce },
   note: {
     paddingVertical: SPACE.tiny,
@@ -150,6 +168,6 @@ const useStyles = stylesFrom(({ colors }) => ({
     backgroundColor: colors.soft,
   },
   actions: { alignItems: 'stretch', justifyContent: 'center' },
-  more: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: SPACE.tiny },
+  more: { minWidth: 54, alignItems: 'center', justifyContent: 'center', paddingHorizontal: SPACE.tiny },
   options: { paddingTop: SPACE.medium, borderTopWidth: 1, borderColor: colors.cardOutline },
 }));

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Disclosure } from '@/components/ui/Disclosure';
+import { Column } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
 import { useTargetsChange } from '@/hooks/meals/targetsNotice';
 import { usePlanNotice } from '@/hooks/plans/planUpkeep';
 import { formatDate } from '@/i18n/format';
 import { formatReplacement, joinSentences, mealName } from '@/i18n/mealsFormat';
-
-import { ChangeLine } from './ChangeLine';
 
 /** Tells of what changed without the member's asking: the targets, the meals, or both. It stays until dismissed. */
 export function PlanNotices(): ReactNode {
@@ -28,11 +28,12 @@ export function PlanNotices(): ReactNode {
       {notice && (
         <Disclosure label={t('meals.changed.see')}>
           {notice.meals.map(({ date, meal, from, to, servings }) => (
-            <ChangeLine
-              key={`${date} ${meal}`}
-              meal={t('meals.changed.when', { meal: mealName(meal), day: formatDate(date, 'long') })}
-              change={formatReplacement(from, to, servings)}
-            />
+            <Column key={`${date} ${meal}`} accessible gap="none">
+              <Text variant="small" strong>
+                {t('meals.changed.when', { meal: mealName(meal), day: formatDate(date, 'long') })}
+              </Text>
+              <Text variant="small">{formatReplacement(from, to, servings)}</Text>
+            </Column>
           ))}
         </Disclosure>
       )}

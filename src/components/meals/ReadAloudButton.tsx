@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { useReadAloud } from '@/hooks/meals/readAloud';
+import { SPACE } from '@/theme/tokens';
 
 interface ReadAloudButtonProps {
   /** The voice stops when this changes. */
@@ -21,6 +22,7 @@ export function ReadAloudButton({ subject, lines, grow }: ReadAloudButtonProps):
       kind={reading ? 'primary' : 'secondary'}
       icon={reading ? 'stop' : 'volume-high-outline'}
       label={t(reading ? 'meals.readAloud.stop' : 'meals.readAloud.start')}
+      style={grow && { paddingHorizontal: SPACE.small }}
       onPress={reading ? stop : () => read(lines())}
     />
   );

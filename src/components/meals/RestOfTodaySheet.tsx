@@ -10,9 +10,7 @@ import { useMealEdits } from '@/hooks/meals/mealEdits';
 import { useRestOfToday } from '@/hooks/plans/planChoices';
 import { t as translate } from '@/i18n';
 import { formatCalories, formatServings } from '@/i18n/format';
-import { formatMisses, formatReplacement, mealName } from '@/i18n/mealsFormat';
-
-import { ChangeLine } from './ChangeLine';
+import { formatMisses, mealName } from '@/i18n/mealsFormat';
 
 function outcomeOf(preview: RestOfToday): string {
   if (!('changes' in preview)) return translate(`meals.rest.${preview.outcome}`);
@@ -48,18 +46,24 @@ export function RestOfTodaySheet({ onClose }: { onClose: () => void }): ReactNod
 
 function ChangeCard({ change: { meal, from, to } }: { change: MealChange }): ReactNode {
   const { t } = useTranslation();
+  const before = from && (from.recipe.id === to?.recipe.id ? formatServings(from.servings) : from.recipe.title);
   return (
-    <Card>
-      <ChangeLine
-        meal={mealName(meal)}
-        change={formatReplacement(from?.recipe.title, to?.recipe.title, to?.servings)}
-      />
+    <Card accessible style={{ gap: 0 }}>
+      <Text variant="small" strong color="spruce">
+        {mealName(meal)}
+      </Text>
+      <Text variant="heading">{to?.recipe.title ?? t('meals.empty.none')}</Text>
       {to && (
-        <Text variant="small" color="quiet">
+        <Text strong>
           {t('meals.rest.portion', {
             servings: formatServings(to.servings),
             calories: formatCalories(to.recipe.kcal * to.servings),
           })}
+        </Text>
+      )}
+      {before && (
+        <Text variant="small" color="quiet">
+          {t('meals.rest.inPlaceOf', { before })}
         </Text>
       )}
     </Card>

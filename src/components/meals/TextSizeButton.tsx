@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { TextSizeChoice } from '@/components/ui/TextSizeChoice';
+import { SPACE } from '@/theme/tokens';
 
 export function TextSizeButton(): ReactNode {
   const { t } = useTranslation();
@@ -11,7 +12,15 @@ export function TextSizeButton(): ReactNode {
   const title = t('common.textSize.title');
   return (
     <>
-      <Button pill grow kind="secondary" icon="text" label={title} onPress={() => setOpen(true)} />
+      <Button
+        pill
+        grow
+        kind="secondary"
+        icon="text"
+        label={title}
+        style={{ paddingHorizontal: SPACE.small }}
+        onPress={() => setOpen(true)}
+      />
       {open && (
         <Sheet title={title} onClose={() => setOpen(false)}>
           <TextSizeChoice />

@@ -52,49 +52,76 @@ export function WeekScreen(): ReactNode {
         </Pinned>
         {status !== 'ready' && <RecipesUnavailable status={status} reload={reload} />}
         {hasMeals &&
-          days.filter(({ planned }) => planned).map((day) => <DayCard key={day.date} day={day} today={today} />)}
+          days
+            .filter(({ planned }) => planned)
+            .map((day) => <DayCard key={day.date} day={day} isToday={day.date === today} />)}
         {status === 'ready' && (open || !hasMeals) && <UnplannedDay date={open?.date ?? start} />}
       </Locked>
     </Screen>
   );
 }
 
-function DayCard({ day: { date, meals, totals, verdict }, today }: { day: DayView; today: LocalDate }): ReactNode {
+function DayCard({ day, isToday }: { day: DayView; isToday: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { date } = day;
+  const name = formatDate(date, 'long');
+  const dayOfMonth = formatDate(date, 'dayOfMonth');
+  const ink = isToday ? 'onSpruce' : 'spruce';
+  return (
+    <Card testID={`day-${date}`} style={styles.card}>
+      <Row
+        wrap
+        spread
+        accessible
+        gap="none"
+        role="heading"
+        {...{ 'aria-level': 2 }}
+        aria-label={isToday ? t('meals.strip.today', { day: name }) : name}
+        style={[styles.band, isToday && styles.today]}
+      >
+        <Text variant="heading" color={ink} style={styles.weekday}>
+          {isToday ? t('common.day.today') : formatDate(date, 'weekday')}
+        </Text>
+        <Text variant="small" strong color={ink}>
+          {dayOfMonth}
+        </Text>
+      </Row>
+      {day.meals.map((meal) => (
+        <MealLine key={meal.meal} date={date} meal={meal} />
+      ))}
+      <TotalsLine day={day} />
+    </Card>
+  );
+}
+
+/** Also the way to that day on Meals, where it can be changed. */
+function TotalsLine({ day: { date, totals, verdict } }: { day: DayView }): ReactNode {
   const { t } = useTranslation();
   const { cramped } = useLook();
   const styles = useStyles();
-  const targets = useTargets();
-  const name = formatDate(date, 'long');
-  const day = date === today ? t('meals.strip.today', { day: name }) : name;
+  const figures = formatDayTotals(totals, useTargets());
+  const standing = verdict.fits ? t('meals.fit.fitsBriefly') : formatShortfall(verdict);
   return (
-    <Card testID={`day-${date}`} style={[styles.card, date === today && styles.today]}>
-      <Text variant="heading" level={2} style={styles.heading}>
-        {day}
-      </Text>
-      {meals.map((meal) => (
-        <MealLine key={meal.meal} date={date} meal={meal} />
-      ))}
-      <Tappable
-        label={[
-          ...formatDayTotals(totals, targets),
-          verdict.fits ? t('meals.week.fits') : formatShortfall(verdict),
-          t('meals.week.openDay', { day: name }),
-        ].join(', ')}
-        style={[styles.totals, !verdict.fits && styles.outside]}
-        onPress={() => router.dismissTo({ pathname: '/meals', params: { date } })}
-      >
-        <Column fill gap="none">
-          <Row>
-            {!cramped && verdict.fits && <Icon name="checkmark-circle" size={22} />}
-            <Text variant="small" strong color={verdict.fits ? 'spruce' : 'amber'}>
-              {verdict.fits ? t('meals.week.fits') : formatShortfall(verdict)}
-            </Text>
-          </Row>
-          <Text variant="small">{formatDayTotals(totals, targets).join('\n')}</Text>
-        </Column>
-        {!cramped && <Icon name="chevron-forward" size={20} />}
-      </Tappable>
-    </Card>
+    <Tappable
+      label={[standing, ...figures, t('meals.week.openDay', { day: formatDate(date, 'long') })].join(', ')}
+      style={[styles.totals, !verdict.fits && styles.outside]}
+      onPress={() => router.dismissTo({ pathname: '/meals', params: { date } })}
+    >
+      {!cramped && (
+        <Icon
+          name={verdict.fits ? 'checkmark-circle' : 'alert-circle-outline'}
+          color={verdict.fits ? 'spruce' : 'amber'}
+        />
+      )}
+      <Column fill gap="none">
+        <Text variant="small" strong color={verdict.fits ? 'spruce' : 'amber'}>
+          {standing}
+        </Text>
+        <Text variant="small">{figures.join('\n')}</Text>
+      </Column>
+      {!cramped && <Icon name="chevron-forward" size={20} />}
+    </Tappable>
   );
 }
 
@@ -122,22 +149,30 @@ function MealLine({ date, meal }: { date: LocalDate; meal: MealView }): ReactNod
       <Text variant="small" color="quiet">
         {meal.leftover ? t('meals.week.leftover', { line }) : line}
       </Text>
-      <Text strong>{meal.recipe.title}</Text>
+      <Text variant="heading">{meal.recipe.title}</Text>
     </Tappable>
   );
 }
 
-const useStyles = stylesFrom(({ colors }) => ({
-  card: { gap: SPACE.tiny },
-  today: { borderWidth: 3, borderColor: colors.spruce },
-  heading: { marginBottom: SPACE.tiny },
-  line: { paddingVertical: 6, borderTopWidth: 1, borderColor: colors.cardOutline },
-  totals: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    padding: SPACE.medium,
-    borderRadius: CORNER.control,
-    backgroundColor: colors.soft,
-  },
-  outside: { backgroundColor: colors.amberFill },
-}));
+const useStyles = stylesFrom(({ colors, cramped }) => {
+  const inset = { paddingHorizontal: cramped ? SPACE.medium : SPACE.large, paddingVertical: SPACE.small + 2 };
+  // Rounded themselves, since clipping the card would cut off the keyboard's focus ring.
+  const inner = CORNER.card - 1;
+  return {
+    card: { gap: 0, padding: 0 },
+    band: { ...inset, borderTopLeftRadius: inner, borderTopRightRadius: inner, backgroundColor: colors.soft },
+    today: { backgroundColor: colors.spruce },
+    weekday: { marginRight: SPACE.small },
+    line: { ...inset, borderBottomWidth: 1, borderColor: colors.cardOutline },
+    totals: {
+      ...inset,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: SPACE.medium,
+      borderBottomLeftRadius: inner,
+      borderBottomRightRadius: inner,
+      backgroundColor: colors.nested,
+    },
+    outside: { backgroundColor: colors.amberFill },
+  };
+});

@@ -29,7 +29,7 @@ export function WeekStrip({ date, onChoose }: WeekStripProps): ReactNode {
       <Pinned>
         <WeekArrows title={formatDate(date, 'month')} date={date} onChoose={onChoose} />
       </Pinned>
-      <View role="tablist" aria-label={t('meals.strip.label')} style={styles.days}>
+      <View role="radiogroup" aria-label={t('meals.strip.label')} style={styles.days}>
         {days.map((day, weekday) => (
           <DayTile key={weekday} date={day} chosen={day === date} isToday={day === today} onChoose={onChoose} />
         ))}
@@ -49,9 +49,9 @@ function DayTile({
   const day = formatDate(date, 'long');
   return (
     <Tappable
-      role="tab"
+      role="radio"
       label={isToday ? t('meals.strip.today', { day }) : day}
-      aria-selected={chosen}
+      aria-checked={chosen}
       style={[styles.tile, isToday && styles.today, chosen && styles.chosen]}
       onPress={() => onChoose(date)}
     >

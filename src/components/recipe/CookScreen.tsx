@@ -11,7 +11,7 @@ import { Bar } from '@/components/ui/Bar';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Disclosure } from '@/components/ui/Disclosure';
-import { Column, Row } from '@/components/ui/Layout';
+import { Column, Pinned, Row } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import type { Recipe } from '@/domain/recipes/recipe';
@@ -42,7 +42,8 @@ export function CookScreen(): ReactNode {
 }
 
 /** Page 0 lists the ingredients. Each page after it is one step. */
-function CookingView({ recipe: { title, steps }, recipe, servings }: { recipe: Recipe; servings: number }): ReactNode {
+function CookingView({ recipe, servings }: { recipe: Recipe; servings: number }): ReactNode {
+  const { title, steps } = recipe;
   const { t } = useTranslation();
   const styles = useStyles();
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
@@ -96,9 +97,11 @@ function CookingView({ recipe: { title, steps }, recipe, servings }: { recipe: R
       }
     >
       <Column gap="small">
-        <Text strong level={1} color="quiet">
-          {title}
-        </Text>
+        <Pinned>
+          <Text strong level={1} color="quiet">
+            {title}
+          </Text>
+        </Pinned>
         <Text variant="title" level={2} color="spruce">
           {headingOf(page)}
         </Text>

@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { multiplyNutrients, netCarbs, type Nutrients } from '@/domain/nutrition/nutrients';
 import type { Recipe } from '@/domain/recipes/recipe';
 import { formatGrams, formatNumber, formatNutrient, formatServings } from '@/i18n/format';
+import { useLook } from '@/theme/look';
 import { SPACE } from '@/theme/tokens';
 
 interface NutritionCardProps {
@@ -53,8 +54,13 @@ function Figures({ nutrients }: { nutrients: Nutrients }): ReactNode {
 }
 
 function Headline({ figure, name }: { figure: string; name: string }): ReactNode {
+  const { textScale } = useLook();
   return (
-    <Card nested accessible style={{ flexGrow: 1, alignItems: 'center', gap: 0, paddingVertical: SPACE.small }}>
+    <Card
+      nested
+      accessible
+      style={{ flexGrow: 1, flexBasis: 120 * textScale, alignItems: 'center', gap: 0, paddingVertical: SPACE.small }}
+    >
       <Text variant="figure" color="spruce">
         {figure}
       </Text>
