@@ -167,6 +167,18 @@ test("shopping keeps ticks, items and the cupboard when the week's first day cha
   );
 });
 
+for (const [locale, days] of [
+  ['en-GB', 'March 2 to 8'],
+  ['en-US', 'March 1 to 7'],
+]) {
+  test(`the shopping week starts as ${locale} has it`, async ({ browser, request }) => {
+    const page = await browser.newPage({ locale });
+    await openAs(page, await newMember(request), '/shopping?date=2026-03-04');
+    await expect(page.getByText(days)).toBeVisible();
+    await page.close();
+  });
+}
+
 test('shopping is locked without the general subscription', async ({ page, request }) => {
   await openAs(page, await newMember(request, { subscriptions: ['workouts'] }), '/shopping');
   await expect(page.getByRole('button', { name: /^Buy/ })).toBeVisible();

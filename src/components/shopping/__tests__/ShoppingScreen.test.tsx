@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { printAsync } from 'expo-print';
 import { Share } from 'react-native';
 
 import { readRows, writeRows } from '@/db/rows';
@@ -11,6 +12,8 @@ import { subscribeForTest } from '@/stores/__tests__/subscribed';
 import { recipeCatalog } from '@/stores/catalog';
 
 import { ShoppingScreen } from '../ShoppingScreen';
+
+jest.mock('expo-print', () => ({ printAsync: jest.fn(async () => {}) }));
 
 // Notes every control that is drawn.
 const mockDrawn: string[] = [];
@@ -114,6 +117,14 @@ test("the phone's share sheet gets what is left to buy", async () => {
   await fireEvent.press(box('2 pears'));
   await press('Share');
   expect(share.mock.calls[0][0].message).toMatch(/\d\n\nGrains\n- oats 200 g\n\nPantry\n- salt, a little$/);
+});
+
+test('the printed list keeps what was typed as text', async () => {
+  await addItem('<b>soap');
+  await press('Print');
+  const [{ html }] = jest.mocked(printAsync).mock.calls[0] as [{ html: string }];
+  expect(html).toContain('<li>oats 200 g</li>');
+  expect(html).toContain('<li>&#60;b&#62;soap</li>');
 });
 
 test('without recipes or a connection, it says so and items still work', async () => {
