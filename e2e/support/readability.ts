@@ -34,6 +34,19 @@ function measureFaults(): string[] {
     return stops ?? ((channels(backgroundColor)[3] ?? 1) === 1 ? [backgroundColor] : grounds(element.parentElement));
   };
 
+  // A word of up to 11 letters has room on a line of its own at every size.
+  const splitWords = (element: Element) =>
+    [...element.childNodes]
+      .filter((node) => node.nodeType === Node.TEXT_NODE)
+      .flatMap((node) =>
+        [...node.textContent!.matchAll(/(?<![\w@.-])[a-z]{2,11}(?![\w@-]|\.\w)/gi)].filter(({ 0: word, index }) => {
+          const range = new Range();
+          range.setStart(node, index);
+          range.setEnd(node, index + word.length);
+          return new Set([...range.getClientRects()].filter(({ width }) => width > 0).map(({ top }) => top)).size > 1;
+        }),
+      );
+
   for (const element of [...root.querySelectorAll('*')].filter(inFront)) {
     const style = getComputedStyle(element);
     const box = element.getBoundingClientRect();
@@ -45,6 +58,7 @@ function measureFaults(): string[] {
       const ink = element instanceof SVGElement ? style.fill : style.color;
       const worst = Math.min(...grounds(element).map((ground) => contrast(ink, ground)));
       if (parseFloat(style.fontSize) < 18) faults.add(`${name(element)} is ${style.fontSize}`);
+      if (!typed) splitWords(element).forEach(([word]) => faults.add(`the word "${word}" is split over two lines`));
       if (worst < 7) faults.add(`${name(element)} has a contrast of ${worst.toFixed(1)}`);
       const cutOff =
         element.scrollWidth > element.clientWidth + 1 ||

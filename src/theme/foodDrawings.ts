@@ -65,6 +65,9 @@ import pluralize from 'pluralize';
 
 type Drawing = typeof egg;
 
+// The set's only mushroom is a red toadstool.
+const edibleMushroom: Drawing = { ...mushroom, body: mushroom.body.replace(/#F8312F/gi, '#A56953') };
+
 const DISHES: [Drawing, string][] = [
   [cupWithStraw, 'smoothie shake'],
   [pancakes, 'pancake crepe'],
@@ -112,7 +115,7 @@ const FOODS: [Drawing, string][] = [
   [blueberries, 'blueberry berry'],
   [grapes, 'grape raisin'],
   [coconut, 'coconut'],
-  [mushroom, 'mushroom'],
+  [edibleMushroom, 'mushroom'],
   [broccoli, 'broccoli cauliflower'],
   [leafyGreen, 'spinach cabbage kale celery lettuce'],
   [herb, 'cilantro'],

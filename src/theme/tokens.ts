@@ -18,7 +18,7 @@ export const LIGHT_PALETTE = {
   summaryFrom: '#28502E',
   summaryTo: '#152A18',
   summaryInset: '#1B3620',
-  summaryAccent: '#C3DDA9',
+  summaryAccent: '#D6EBBF',
   onSummary: '#F7FAEF',
   scrim: 'rgba(6, 16, 10, 0.6)',
 };

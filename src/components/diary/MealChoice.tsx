@@ -7,5 +7,5 @@ import { MEAL_TYPES, type MealType } from '@/domain/recipes/recipe';
 export function MealChoice({ value, onChange }: { value: MealType; onChange: (meal: MealType) => void }): ReactNode {
   const { t } = useTranslation();
   const options = MEAL_TYPES.map((meal) => ({ value: meal, label: t(`common.meal.${meal}`) }));
-  return <ChipChoice label={t('diary.meal')} options={options} value={value} onChange={onChange} />;
+  return <ChipChoice paired label={t('diary.meal')} options={options} value={value} onChange={onChange} />;
 }

@@ -43,7 +43,7 @@ export function IdentityFields(): ReactNode {
               name={part}
               label={t(`onboarding.birth.${part}`)}
               inputMode="numeric"
-              autoComplete={`birthdate-${part}`}
+
               style={{ flexGrow: 1, flexBasis: 80 * textScale }}
             />
           ))}

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { ChipChoice } from '@/components/ui/Chip';
 import { FieldError } from '@/components/ui/FieldError';
 import { Column, Row } from '@/components/ui/Layout';
+import { OptionList } from '@/components/ui/OptionRow';
 import { Text } from '@/components/ui/Text';
 import { CM_PER_INCH, weightIn } from '@/domain/profile/bodyUnits';
 import { UNITS, type Units } from '@/domain/profile/profile';
@@ -21,7 +21,7 @@ const USUAL_WEIGHT = { metric: [40, 160], imperial: [90, 350] } as const;
 export function UnitsChoice({ value, onChange }: { value: Units; onChange: (units: Units) => void }): ReactNode {
   const { t } = useTranslation();
   const options = UNITS.map((units) => ({ value: units, label: t(`onboarding.units.${units}`) }));
-  return <ChipChoice label={t('onboarding.units.label')} options={options} value={value} onChange={onChange} />;
+  return <OptionList label={t('onboarding.units.label')} options={options} value={value} onChange={onChange} />;
 }
 
 /** Changing the units converts what was already typed. */

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
 
-import { stylesFrom } from '@/theme/look';
+import { stylesFrom, useLook } from '@/theme/look';
 import { SPACE } from '@/theme/tokens';
 
 import { Icon } from './Icon';
@@ -15,9 +16,10 @@ interface ChipProps {
   /** Shown until the chip is selected, when a tick takes its place. */
   picture?: ReactNode;
   role?: 'checkbox' | 'radio';
+  style?: StyleProp<ViewStyle>;
 }
 
-export function Chip({ label, selected, onPress, picture, role = 'checkbox' }: ChipProps): ReactNode {
+export function Chip({ label, selected, onPress, picture, role = 'checkbox', style }: ChipProps): ReactNode {
   const styles = useStyles();
   return (
     <Tappable
@@ -25,7 +27,7 @@ export function Chip({ label, selected, onPress, picture, role = 'checkbox' }: C
       role={role}
       aria-checked={selected}
       onPress={onPress}
-      style={[styles.chip, selected && styles.selected]}
+      style={[styles.chip, selected && styles.selected, style]}
     >
       {selected ? <Icon name="checkmark" color="onSpruce" /> : picture}
       <Text variant="small" strong color={selected ? 'onSpruce' : 'text'}>
@@ -41,6 +43,8 @@ interface ChipChoiceProps<Value> {
   options: readonly { value: Value; label: string }[];
   value: Value | undefined;
   onChange: (value: Value) => void;
+  /** Two to a line, at equal widths. */
+  paired?: boolean;
 }
 
 /** One of a few short options, side by side. */
@@ -49,13 +53,16 @@ export function ChipChoice<Value extends string | number>({
   options,
   value,
   onChange,
+  paired,
 }: ChipChoiceProps<Value>): ReactNode {
+  const { cramped } = useLook();
   return (
     <Row wrap role="radiogroup" aria-label={label}>
       {options.map((option) => (
         <Chip
           key={option.value}
           role="radio"
+          style={paired && { flexGrow: 1, flexBasis: cramped ? 'auto' : '40%' }}
           label={option.label}
           selected={option.value === value}
           onPress={() => onChange(option.value)}

@@ -58,6 +58,7 @@ export function Field({
           multiline && styles.multiline,
           focused && styles.focused,
           Boolean(error) && styles.invalid,
+          inputStyle,
         ]}
         {...rest}
       />

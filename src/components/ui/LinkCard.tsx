@@ -35,7 +35,7 @@ export function LinkCard({ icon, picture, title, detail, onPress }: LinkCardProp
           </Text>
         ) : null}
       </Column>
-      <Icon name="chevron-forward" size={cramped ? 16 : 24} />
+      {!cramped && <Icon name="chevron-forward" />}
     </Tappable>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { stylesFrom } from '@/theme/look';
+import { stylesFrom, useLook } from '@/theme/look';
 import { CORNER, SPACE } from '@/theme/tokens';
 
 import { Icon, type IconName } from './Icon';
@@ -23,6 +23,7 @@ const MARKS: Record<'checkbox' | 'radio', [off: IconName, on: IconName]> = {
 
 /** A whole-row checkbox or radio button. It also serves for on and off: a tick is plainer than a switch. */
 export function OptionRow({ label, detail, role = 'checkbox', checked, onPress }: OptionRowProps): ReactNode {
+  const { cramped } = useLook();
   const styles = useStyles();
   return (
     <Tappable
@@ -32,7 +33,7 @@ export function OptionRow({ label, detail, role = 'checkbox', checked, onPress }
       onPress={onPress}
       style={[styles.row, checked && styles.checked]}
     >
-      <Icon name={MARKS[role][Number(checked)]} size={28} />
+      <Icon name={MARKS[role][Number(checked)]} size={cramped ? 18 : 28} />
       <Column fill gap="none">
         <Text strong>{label}</Text>
         {detail ? (
@@ -75,13 +76,13 @@ export function OptionList<Value extends string | number>({
   );
 }
 
-const useStyles = stylesFrom(({ colors }) => ({
+const useStyles = stylesFrom(({ colors, cramped }) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACE.medium,
+    gap: cramped ? SPACE.tiny + 2 : SPACE.medium,
     minHeight: 60,
-    padding: SPACE.medium,
+    padding: cramped ? SPACE.small : SPACE.medium,
     borderRadius: CORNER.control,
     borderWidth: 1.5,
     borderColor: colors.controlOutline,

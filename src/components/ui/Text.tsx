@@ -56,7 +56,7 @@ export function Text({
 
 const useStyles = stylesFrom(({ textScale }) => ({
   base: { flexShrink: 1, maxWidth: '100%', minWidth: 0 },
-  figure: typeStyle('figure', textScale),
+  figure: { ...typeStyle('figure', textScale), fontVariant: ['tabular-nums'] },
   title: typeStyle('title', textScale),
   heading: typeStyle('heading', textScale),
   body: typeStyle('body', textScale),

@@ -7,8 +7,10 @@ import { api } from '@/services/api';
 // Past this, typing the figures in is quicker than waiting.
 const PATIENCE_MS = 8000;
 
-export async function lookUpFood(text: string): Promise<LookupReply> {
-  return lookupReplySchema.parse((await api.post('/nutrition/lookup', { text }, { timeout: PATIENCE_MS })).data);
+async function lookUpFood(text: string): Promise<LookupReply> {
+  return lookupReplySchema.parse(
+    (await api.post('/nutrition/lookup', { text, as: 'diary' }, { timeout: PATIENCE_MS })).data,
+  );
 }
 
 export interface FoodSearch {
