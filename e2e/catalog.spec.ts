@@ -22,6 +22,7 @@ async function freePort() {
 // These tests change the catalog, so they have a server of their own, which starts with none.
 const test = base.extend<object, { emptyServer: string }>({
   emptyServer: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
     async ({}, use) => {
       const port = await freePort();
       const command = ['--import', 'tsx', 'server/cli.ts', 'demo', '--in-memory', '--empty-catalog'];
@@ -210,6 +211,7 @@ test('an editor searches, meets a change made meanwhile, deletes and restores, i
   await put({ title: 'Crème soup, theirs' }, 1);
   await button(page, 'Save changes').click();
   await expect(shown(page, /was changed after you opened it/)).toBeVisible();
+  await expectReadable(page, 'catalog-conflict-largest');
   await button(page, 'Save mine over theirs').click();
   await button(page, /^Crème soup, mine\. Published/).click();
 

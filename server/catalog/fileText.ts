@@ -36,6 +36,7 @@ export function parseFileBytes(bytes: Buffer): unknown {
   }
   if (errors.length === 0) return content;
   const [{ error, offset }] = errors;
+  if (text.slice(0, offset).trim() === '') throw unreadable('The file is not JSON, which starts with { or [.');
   const lines = text.slice(0, offset).split(/\r\n?|\n/);
   const cause = CAUSES[printParseErrorCode(error)] ?? 'this is not JSON';
   throw unreadable(`At line ${lines.length}, column ${lines[lines.length - 1].length + 1}, ${cause}.`);

@@ -183,6 +183,7 @@ describe('import and export', () => {
   it.each([
     ['', /empty/],
     ['{}', /no recipes/],
+    ['title;servings\nSoup;4', /not JSON/],
     ['{\n"recipes": [\n{"title": "A" "servings": 2}]}', /line 3, column 15, a comma is missing/],
     ['{“recipes”: []}', /straight double quotation marks/],
     ['{"recipies": []}', /no field "recipies"/],

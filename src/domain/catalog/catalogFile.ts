@@ -27,6 +27,8 @@ const namesSchema = z.looseObject({ title: z.string().catch(''), name: z.string(
 
 /** The same title always gives the same id, so importing a file twice adds nothing. */
 export function idFromTitle(title: string): string {
+  // Titles in other scripts would shrink to the same few digits, so those entries need an id of their own.
+  if (/[\u0370-\u1dff\u3040-\ud7af]/.test(title)) return '';
   return plainWords(title)
     .replace(/[^a-z\d]+/g, '-')
     .replace(/^-|-$/g, '')

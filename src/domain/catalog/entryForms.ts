@@ -92,7 +92,7 @@ function recipeValues({ archived: _archived, ...recipe }: Recipe): RecipeValues 
     kind: 'recipes',
     servings: String(recipe.servings),
     ingredients: recipe.ingredients.map((line) => ({ ...line, qty: line.qty === 0 ? '' : amountAsTyped(line.qty) })),
-    steps: recipe.steps.join('\n'),
+    steps: recipe.steps.join('\n\n'),
     photo_id: null,
   };
 }
