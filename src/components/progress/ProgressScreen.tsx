@@ -1,0 +1,41 @@
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Locked } from '@/components/paywall/Locked';
+import { TabScreen } from '@/components/shell/TabScreen';
+import { Button } from '@/components/ui/Button';
+import { ChipChoice } from '@/components/ui/Chip';
+import { FREE_PERIOD_LENGTH, PERIOD_LENGTHS, periodUpTo, type PeriodLength } from '@/domain/progress/period';
+import { useToday } from '@/hooks/today';
+
+import { FoodCard, StepsCard, WaterCard } from './DailyCards';
+import { WeightCard } from './WeightCard';
+import { WorkoutsCard } from './WorkoutsCard';
+
+export function ProgressScreen(): ReactNode {
+  const { t } = useTranslation();
+  const [length, setLength] = useState<PeriodLength>(FREE_PERIOD_LENGTH);
+  const period = periodUpTo(useToday(), length);
+  const cards = (
+    <>
+      <WeightCard period={period} />
+      <FoodCard period={period} />
+      <WaterCard period={period} />
+      <StepsCard period={period} />
+      <WorkoutsCard period={period} />
+    </>
+  );
+  return (
+    <TabScreen title={t('common.tab.progress')}>
+      <Button icon="scale-outline" label={t('progress.log.title')} onPress={() => router.push('/log-weight')} />
+      <ChipChoice
+        label={t('progress.period')}
+        options={PERIOD_LENGTHS.map((days) => ({ value: days, label: t('progress.days', { days }) }))}
+        value={length}
+        onChange={setLength}
+      />
+      {length === FREE_PERIOD_LENGTH ? cards : <Locked needs="general">{cards}</Locked>}
+    </TabScreen>
+  );
+}
