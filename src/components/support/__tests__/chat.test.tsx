@@ -18,6 +18,9 @@ import { catchUp } from '@/stores/support/threads';
 
 import { SupportScreen } from '../SupportScreen';
 
+// The list draws later rows on a timer, which must not fire between a test's steps.
+jest.useFakeTimers();
+
 const THREAD = exampleId(1);
 let server: ReturnType<typeof fakeSupportServer>;
 
