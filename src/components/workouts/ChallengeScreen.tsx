@@ -1,0 +1,161 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/components/ui/Banner';
+import { Bar } from '@/components/ui/Bar';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Disclosure } from '@/components/ui/Disclosure';
+import { Column, Row } from '@/components/ui/Layout';
+import { Screen } from '@/components/ui/Screen';
+import { EmptyState } from '@/components/ui/States';
+import { Text } from '@/components/ui/Text';
+import type { ChallengeDay, ChallengeStanding } from '@/domain/workouts/challenges';
+import { isOffered } from '@/domain/workouts/effort';
+import type { Challenge } from '@/domain/workouts/exercise';
+import { useToday } from '@/hooks/today';
+import { offerUndo } from '@/hooks/undo';
+import { joinChallenge, leaveChallenge, useChallengeViews, type ChallengeView } from '@/hooks/workouts/challenges';
+import { formatDate } from '@/i18n/format';
+import { formatOutline, formatStanding } from '@/i18n/workoutsFormat';
+
+import { SetList } from './SetList';
+import { StartButton } from './StartButton';
+import { NothingHere, WorkoutsGate } from './WorkoutsGate';
+
+function DayWorkout({ day: { day, sets }, children }: { day: ChallengeDay; children?: ReactNode }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Column>
+      <Column gap="none">
+        <Text variant="heading" level={2}>
+          {t('workouts.challenge.day', { day })}
+        </Text>
+        <Text color="quiet">{formatOutline(sets)}</Text>
+      </Column>
+      {children}
+      <SetList sets={sets} />
+    </Column>
+  );
+}
+
+function EveryDay({ days }: { days: readonly ChallengeDay[] }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Card>
+      {days.map(({ day, sets, done }) => (
+        <Column key={day} accessible gap="none">
+          <Row wrap spread>
+            <Text strong>{t('workouts.challenge.day', { day })}</Text>
+            {done && (
+              <Text strong color="spruce">
+                {t('workouts.challenge.dayDone')}
+              </Text>
+            )}
+          </Row>
+          <Text variant="small" color="quiet">
+            {sets.map(({ exercise }) => exercise.name).join(', ') || t('workouts.challenge.rest')}
+          </Text>
+        </Column>
+      ))}
+    </Card>
+  );
+}
+
+interface UnderWayProps {
+  challenge: Challenge;
+  standing: Extract<ChallengeStanding, { status: 'active' }>;
+}
+
+function UnderWay({ challenge: { id, title }, standing }: UnderWayProps): ReactNode {
+  const { t } = useTranslation();
+  const { next, dueOn, attempt, workouts, workoutsDone } = standing;
+  const { day, sets } = next;
+  const early = dueOn > useToday();
+  return (
+    <>
+      <Column gap="small">
+        <Text strong>{formatStanding(standing)}</Text>
+        <Bar share={workoutsDone / workouts} />
+      </Column>
+      {early && (
+        <Banner
+          tone="good"
+          title={t('workouts.challenge.waitTitle')}
+          message={t('workouts.challenge.waitMessage', { day, date: formatDate(dueOn, 'long') })}
+        />
+      )}
+      <DayWorkout day={next}>
+        <StartButton
+          kind={early ? 'secondary' : 'primary'}
+          label={t(early ? 'workouts.challenge.startEarly' : 'workouts.challenge.start', { day })}
+          workout={{
+            title: t('workouts.challenge.sessionTitle', { title, day }),
+            sets,
+            challengeDay: { challenge_id: id, attempt, day },
+          }}
+        />
+      </DayWorkout>
+    </>
+  );
+}
+
+function ChallengeDetail({ challenge, standing }: ChallengeView): ReactNode {
+  const { t } = useTranslation();
+  const { id, title } = challenge;
+  const firstDay = standing.days.find(({ sets }) => sets.length > 0);
+  const join =
+    isOffered(challenge) && firstDay ? (
+      <Button
+        label={t(standing.status === 'done' ? 'workouts.challenge.joinAgain' : 'workouts.challenge.join')}
+        onPress={() => offerUndo(t('workouts.challenge.joined', { title }), joinChallenge(id))}
+      />
+    ) : (
+      <Banner message={t('workouts.challenge.retired')} />
+    );
+  return (
+    <>
+      {standing.status === 'active' && <UnderWay challenge={challenge} standing={standing} />}
+      {standing.status === 'open' && (
+        <>
+          <Text>
+            {t('workouts.challenge.about', { length: formatStanding(standing), workouts: standing.workouts })}
+          </Text>
+          {join}
+          {firstDay && <DayWorkout day={firstDay} />}
+        </>
+      )}
+      {standing.status === 'done' && (
+        <EmptyState
+          icon="trophy"
+          title={t('workouts.challenge.finishedTitle')}
+          message={t('workouts.challenge.finishedMessage')}
+        >
+          {join}
+        </EmptyState>
+      )}
+      <Disclosure label={t('workouts.challenge.everyDay')}>
+        <EveryDay days={standing.days} />
+      </Disclosure>
+      {standing.status === 'active' && (
+        <Button
+          kind="secondary"
+          label={t('workouts.challenge.leave')}
+          onPress={() => offerUndo(t('workouts.challenge.left', { title }), leaveChallenge(id))}
+        />
+      )}
+    </>
+  );
+}
+
+export function ChallengeScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const view = useChallengeViews().find(({ challenge }) => challenge.id === id);
+  return (
+    <Screen title={view?.challenge.title ?? t('workouts.challenge.heading')}>
+      <WorkoutsGate>{view ? <ChallengeDetail {...view} /> : <NothingHere />}</WorkoutsGate>
+    </Screen>
+  );
+}

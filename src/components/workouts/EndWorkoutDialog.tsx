@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { Dialog } from '@/components/ui/Dialog';
+
+interface EndWorkoutDialogProps {
+  setsDone: number;
+  onSave: () => void;
+  onDiscard: () => void;
+  onCancel: () => void;
+}
+
+export function EndWorkoutDialog({ setsDone, onSave, onDiscard, onCancel }: EndWorkoutDialogProps): ReactNode {
+  const { t } = useTranslation();
+  const anyDone = setsDone > 0;
+  return (
+    <Dialog
+      title={t('workouts.session.endTitle')}
+      message={anyDone ? t('workouts.session.endMessage', { count: setsDone }) : t('workouts.session.endNothing')}
+      confirmLabel={t(anyDone ? 'workouts.session.endSave' : 'workouts.session.endDiscard')}
+      cancelLabel={t('workouts.session.keepGoing')}
+      onConfirm={anyDone ? onSave : onDiscard}
+      onCancel={onCancel}
+    >
+      {anyDone && <Button kind="danger" label={t('workouts.session.endDiscard')} onPress={onDiscard} />}
+    </Dialog>
+  );
+}

@@ -1,0 +1,53 @@
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, type ButtonKind } from '@/components/ui/Button';
+import { Dialog } from '@/components/ui/Dialog';
+import type { WorkoutToStart } from '@/domain/workouts/session';
+import { startWorkout, useOpenWorkout } from '@/hooks/workouts/session';
+
+export function showSession(): void {
+  router.navigate('/workout/session');
+}
+
+interface StartButtonProps {
+  workout: WorkoutToStart;
+  label?: string;
+  kind?: ButtonKind;
+}
+
+/** Never replaces a workout that is under way: it leads back to that one. */
+export function StartButton({ workout, label, kind }: StartButtonProps): ReactNode {
+  const { t } = useTranslation();
+  const open = useOpenWorkout();
+  const [asking, setAsking] = useState(false);
+  const underWay = open?.title === workout.title;
+  const start = (): void => {
+    if (open && !underWay) return setAsking(true);
+    if (!open) startWorkout(workout);
+    showSession();
+  };
+  return (
+    <>
+      <Button
+        icon="play"
+        kind={kind}
+        label={underWay ? t('workouts.session.continue') : (label ?? t('workouts.session.start'))}
+        onPress={start}
+      />
+      {asking && open && (
+        <Dialog
+          title={t('workouts.session.otherTitle')}
+          message={t('workouts.session.otherMessage', { title: open.title })}
+          confirmLabel={t('workouts.session.otherOpen')}
+          onConfirm={() => {
+            setAsking(false);
+            showSession();
+          }}
+          onCancel={() => setAsking(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,90 @@
+import { DAYS_IN_WEEK, type Weekday } from '@/domain/dates/localDate';
+
+import { isOffered, REST_SECONDS, secondsFor, setWithin, type ExerciseSet } from './effort';
+import { FOCUS_AREAS, type Exercise } from './exercise';
+import { SETS_A_DAY, type WorkoutPlan, type WorkoutPreferences } from './workoutRows';
+
+/** Few enough to remember. A longer workout repeats them in rounds. */
+const EXERCISES_A_DAY = 8;
+
+/** The sets of each workout day. A weekday that it lacks is a rest day. */
+export type WorkoutWeek = Map<Weekday, ExerciseSet[]>;
+
+function suits(exercise: Exercise, { focus, gentle_only }: WorkoutPreferences): boolean {
+  return isOffered(exercise) && focus.includes(exercise.focus) && (exercise.gentle || !gentle_only);
+}
+
+export function workoutWeekdays(count: number, first: Weekday): Weekday[] {
+  return Array.from({ length: count }, (_, turn) => (first + Math.floor((turn * DAYS_IN_WEEK) / count)) % DAYS_IN_WEEK);
+}
+
+/** The focus areas take turns, so that one part of the body rests while another works. */
+function inTurns(exercises: readonly Exercise[]): Exercise[] {
+  const areas = FOCUS_AREAS.map((area) => exercises.filter(({ focus }) => focus === area));
+  const longest = Math.max(...areas.map((area) => area.length));
+  return Array.from({ length: longest }, (_, place) => areas.flatMap((area) => area[place] ?? [])).flat();
+}
+
+function fillDay(circuit: readonly Exercise[], minutes: number): ExerciseSet[] {
+  const sets: ExerciseSet[] = [];
+  // The last set needs no rest after it.
+  let secondsLeft = minutes * 60 + REST_SECONDS;
+  for (let turn = 0, misses = 0; misses < circuit.length && sets.length < SETS_A_DAY; turn += 1) {
+    const set = setWithin(circuit[turn % circuit.length], minutes * 60);
+    if (secondsFor(set) > secondsLeft) misses += 1;
+    else {
+      sets.push(set);
+      secondsLeft -= secondsFor(set);
+      misses = 0;
+    }
+  }
+  return sets;
+}
+
+/** Empty when no exercise suits the preferences. */
+function buildWeek(preferences: WorkoutPreferences, exercises: readonly Exercise[], first: Weekday): WorkoutWeek {
+  const suitable = exercises.filter((exercise) => suits(exercise, preferences));
+  const pool = inTurns(suitable.sort((a, b) => Number(b.gentle) - Number(a.gentle) || (a.id < b.id ? -1 : 1)));
+  const week: WorkoutWeek = new Map();
+  if (pool.length === 0) return week;
+  let next = 0;
+  for (const weekday of workoutWeekdays(preferences.days_per_week, first)) {
+    const circuit = [...pool.slice(next), ...pool.slice(0, next)].slice(0, EXERCISES_A_DAY);
+    const sets = fillDay(circuit, preferences.minutes);
+    week.set(weekday, sets);
+    // The next day carries on through the pool, for variety.
+    next = (next + Math.min(sets.length, circuit.length)) % pool.length;
+  }
+  return week;
+}
+
+/** Undefined when no exercise suits the preferences. */
+export function makeWorkoutPlan(
+  preferences: WorkoutPreferences,
+  exercises: readonly Exercise[],
+  first: Weekday,
+): WorkoutPlan | undefined {
+  const schedule = [...buildWeek(preferences, exercises, first)].flatMap(([weekday, sets]) =>
+    sets.map(({ exercise, amount }) => ({ weekday, exercise_id: exercise.id, amount })),
+  );
+  return schedule.length > 0 ? { ...preferences, schedule } : undefined;
+}
+
+/** A day that holds an exercise since withdrawn, or no longer gentle, is filled afresh. The others stay as stored. */
+export function weekOf(plan: WorkoutPlan, byId: ReadonlyMap<string, Exercise>): WorkoutWeek {
+  const week: WorkoutWeek = new Map();
+  const spoiled = new Set<Weekday>();
+  for (const { weekday, exercise_id, amount } of plan.schedule) {
+    const exercise = byId.get(exercise_id);
+    if (exercise && suits(exercise, plan)) week.set(weekday, [...(week.get(weekday) ?? []), { exercise, amount }]);
+    else spoiled.add(weekday);
+  }
+  if (spoiled.size === 0) return week;
+  const fresh = buildWeek(plan, [...byId.values()], plan.schedule[0].weekday);
+  for (const [weekday, sets] of fresh) if (spoiled.has(weekday)) week.set(weekday, sets);
+  return week;
+}
+
+export function weekdaysFrom(first: Weekday): Weekday[] {
+  return workoutWeekdays(DAYS_IN_WEEK, first);
+}
