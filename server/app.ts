@@ -7,6 +7,7 @@ import { accountRoutes } from './accounts/routes';
 import { signInRoutes } from './accounts/signInRoutes';
 import { catalogRoutes } from './catalog/routes';
 import type { ServerContext } from './context';
+import { helpRoutes } from './help/routes';
 import { forgetExpiredRows } from './housekeeping';
 import { enforceAccess } from './http/access';
 import { setBrowserRules } from './http/browserRules';
@@ -31,6 +32,7 @@ const SUBJECTS: Routes[] = [
   supportRoutes,
   catalogRoutes,
   nutritionRoutes,
+  helpRoutes,
 ];
 
 // A phone that lost its signal never answers a close, and must not hold up a shutdown.

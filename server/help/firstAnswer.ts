@@ -1,5 +1,10 @@
+import { answerTextOf, articlesOf } from '@/domain/help/article';
+import { HELP_LIBRARY } from '@/domain/help/library';
 import type { HelpTopic } from '@/domain/help/topics';
-import { EMERGENCY_GUIDANCE, soundsUrgent } from '@/domain/help/urgent';
+import { soundsUrgent } from '@/domain/help/urgent';
+
+import { bareCourtesy, withoutCourtesies } from './courtesies';
+import { buildMatcher, readPhrasings, type Intent, type Matcher } from './matching';
 
 export interface FirstAnswer {
   /** Null when no article is a sure match. */
@@ -9,12 +14,48 @@ export interface FirstAnswer {
   nearest: HelpTopic[];
 }
 
+const SURE_FROM = 0.3;
+const NEAR_FROM = 0.04;
+const MOST_NEAREST = 3;
+
+const WITHOUT_ARTICLE = {
+  unsure: 'No help article is a sure match for this. A person from our team will read your message and reply here.',
+  photo: 'An automatic answer can’t look at photos, but a person from our team will. A few words about it will help.',
+  person: 'This answer is automatic. A person from our team will read your message and reply here.',
+  greeting: 'Hello. Write your question here in your own words. A person from our team reads your messages too.',
+  thanks: 'You are welcome. If anything else comes up, write here at any hour.',
+};
+
+const ANSWER_TEXTS = new Map(articlesOf(HELP_LIBRARY).map((article) => [article.topic, answerTextOf(article)]));
+
+let matcher: Matcher | undefined;
+
+/** Learns the phrasings, once. The server does so as it starts, so that no member waits for it. */
+export function prepareMatcher(): Matcher {
+  return (matcher ??= buildMatcher(readPhrasings()));
+}
+
+const isTopic = (intent: Intent): intent is HelpTopic => ANSWER_TEXTS.has(intent);
+
+function fromArticle(topic: HelpTopic): FirstAnswer {
+  return { topic, text: ANSWER_TEXTS.get(topic) ?? '', nearest: [] };
+}
+
+function withoutArticle(reason: keyof typeof WITHOUT_ARTICLE, nearest: HelpTopic[] = []): FirstAnswer {
+  return { topic: null, text: WITHOUT_ARTICLE[reason], nearest };
+}
+
 /** `text` is empty when the member sent only a photo. */
 export function firstAnswer(text: string): FirstAnswer {
-  if (soundsUrgent(text)) return { topic: 'urgent', text: EMERGENCY_GUIDANCE, nearest: [] };
-  return {
-    topic: null,
-    text: 'No help article is a sure match for this. A person from our team will read your message and reply here.',
-    nearest: [],
-  };
+  if (soundsUrgent(text)) return fromArticle('urgent');
+  if (!text.trim()) return withoutArticle('photo');
+  const courtesy = bareCourtesy(text);
+  if (courtesy) return withoutArticle(courtesy);
+
+  const guesses = prepareMatcher()(withoutCourtesies(text));
+  const [{ label, chance }] = guesses;
+  if (chance >= SURE_FROM && isTopic(label)) return fromArticle(label);
+  if (chance >= SURE_FROM && label === 'person') return withoutArticle('person');
+  const near = guesses.filter((guess) => guess.chance >= NEAR_FROM).map((guess) => guess.label);
+  return withoutArticle('unsure', near.filter(isTopic).slice(0, MOST_NEAREST));
 }

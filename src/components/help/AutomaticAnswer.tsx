@@ -1,6 +1,15 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { Button } from '@/components/ui/Button';
+import { Column } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
+import { answerTextOf } from '@/domain/help/article';
+import { useArticle, useHelpLibrary } from '@/hooks/help/library';
+
+import { ArticleAction, openArticle } from './ArticleAction';
+import { ShortAnswer } from './ArticleText';
+import { OwnFigures } from './OwnFigures';
 
 interface AutomaticAnswerProps {
   /** As the server stored it. */
@@ -10,7 +19,46 @@ interface AutomaticAnswerProps {
   nearest: string[];
 }
 
+function NearestArticles({ topics }: { topics: string[] }): ReactNode {
+  const { t } = useTranslation();
+  const { articles } = useHelpLibrary();
+  const offered = topics.flatMap((topic) => articles.filter((article) => article.topic === topic));
+  if (offered.length === 0) return null;
+  return (
+    <Column gap="small">
+      <Text>{t('help.nearest')}</Text>
+      {offered.map(({ topic, title }) => (
+        <Button key={topic} kind="secondary" label={title} onPress={() => openArticle(topic)} />
+      ))}
+    </Column>
+  );
+}
+
 /** The inside of an automatic answer's bubble in the member's chat. */
-export function AutomaticAnswer({ text, topic }: AutomaticAnswerProps): ReactNode {
-  return <Text strong={topic === 'urgent'}>{text}</Text>;
+export function AutomaticAnswer({ text, topic, nearest }: AutomaticAnswerProps): ReactNode {
+  const { t } = useTranslation();
+  const article = useArticle(topic);
+  // Member and agent must read the same words, even after the article was rewritten.
+  const unchanged = article && answerTextOf(article) === text;
+  return (
+    <Column>
+      {unchanged ? <ShortAnswer article={article} /> : <Text strong={topic === 'urgent'}>{text}</Text>}
+      {article ? (
+        <>
+          <OwnFigures topic={article.topic} />
+          <Column gap="tiny">
+            <ArticleAction article={article} />
+            <Button
+              kind="quiet"
+              label={t('help.readMore')}
+              spokenLabel={t('help.readMoreSpoken', { title: article.title })}
+              onPress={() => openArticle(article.topic)}
+            />
+          </Column>
+        </>
+      ) : (
+        <NearestArticles topics={nearest} />
+      )}
+    </Column>
+  );
 }

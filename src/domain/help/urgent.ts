@@ -1,20 +1,58 @@
+import { isOneSlipFrom, plainWords } from './plainWords';
+import { HARMLESS_PHRASES, URGENT_SIGNS } from './urgentSigns';
+
 export const EMERGENCY_GUIDANCE =
   'If you or someone else may be in danger, call 911 or your local emergency number now. Do not wait for a reply here. ' +
-  'If you are thinking of harming yourself, or are struggling with eating, call or text 988 in the United States.';
+  'If you are thinking of harming yourself, or are struggling with eating, you are not alone: call or text 988 in the United States, at any hour.';
 
-const URGENT_SIGNS = [
-  /\bchest\b.*\b(pain|hurt|tight)|\b(pain|tight)\w*\b.*\bchest\b|heart attack|stroke/,
-  /\b(cant|cannot|trouble|hard to|short of) breath/,
-  /\bfaint|passed out|collapsed/,
-  /suicid|(kill|hurt|harm)\w* myself|self harm|want to die/,
-  /starv\w* myself|(make|making) myself (sick|throw up|vomit)|anorexi|bulimi/,
-];
+/** Worth reading through a typing slip. */
+const TELLING_WORDS = (
+  'chest breath breathe breathing breathless fainted fainting collapsed unconscious suicide suicidal overdose overdosed ' +
+  'ambulance anorexia anorexic bulimia bulimic laxatives seizure swollen swelling throat tongue myself slurred attack ' +
+  'stroke starving vomiting purging choking anaphylaxis anaphylactic disorder dizzy'
+).split(' ');
 
-/** Whether a message may describe an emergency. It runs on the phone too, so that guidance shows offline. */
+/** Real words that are one slip from a telling word. */
+const LOOKALIKES = new Set(
+  (
+    'cheat chess crest chests chefs breadth wreath painted painting tainted smelling spelling selling dwelling ' +
+    'shelling swilling threat blurred attach strike stoke store stoked strode stroked strokes starting staring ' +
+    'starring urging cooking fizzy'
+  ).split(' '),
+);
+
+const SPELLINGS: Record<string, string> = {
+  cannot: 'cant',
+  couldnt: 'cant',
+  breth: 'breath',
+  breeth: 'breathe',
+  breething: 'breathing',
+  hart: 'heart',
+  pian: 'pain',
+  pane: 'pain',
+  feint: 'faint',
+  wanna: 'want to',
+  gonna: 'going to',
+};
+
+function mended(word: string): string {
+  if (typeof SPELLINGS[word] === 'string') return SPELLINGS[word];
+  if (word.length < 4 || LOOKALIKES.has(word) || TELLING_WORDS.includes(word)) return word;
+  return TELLING_WORDS.find((telling) => isOneSlipFrom(word, telling)) ?? word;
+}
+
+/**
+ * Whether a message may describe an emergency. It runs on the phone too, so that guidance shows offline. A needless
+ * warning costs little, so "no chest pain" counts.
+ */
 export function soundsUrgent(text: string): boolean {
-  const plain = text
-    .toLowerCase()
-    .replace(/['’]/g, '')
-    .replace(/[^a-z0-9]+/g, ' ');
-  return URGENT_SIGNS.some((sign) => sign.test(plain));
+  const sentence = plainWords(text)
+    .map(mended)
+    .join(' ')
+    .replace(/\b(can|could) not\b/g, 'cant')
+    .replace(/\b(do|did|does|have|has|is|was) not\b/g, '$1nt')
+    .replace(/\bwill not\b/g, 'wont')
+    .replace(/\bmy self\b/g, 'myself')
+    .replace(HARMLESS_PHRASES, '_');
+  return URGENT_SIGNS.some((sign) => sign.test(sentence));
 }

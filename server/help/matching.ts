@@ -1,0 +1,30 @@
+import { articlesOf, paragraphsOf } from '@/domain/help/article';
+import { HELP_LIBRARY } from '@/domain/help/library';
+import { HELP_TOPICS, type HelpTopic } from '@/domain/help/topics';
+
+import { Classifier, type Guess } from './classifier';
+import { FeatureReader, readLines } from './features';
+
+/** `person` asks for a human. `other` is anything that no article covers. */
+export type Intent = HelpTopic | 'person' | 'other';
+export const INTENTS: readonly Intent[] = [...HELP_TOPICS, 'person', 'other'];
+
+export interface Phrasing {
+  intent: Intent;
+  text: string;
+}
+
+export type Matcher = (text: string) => Guess<Intent>[];
+
+export function readPhrasings(): Phrasing[] {
+  return INTENTS.flatMap((intent) => readLines(`phrasings/${intent}.txt`).map((text) => ({ intent, text })));
+}
+
+export function buildMatcher(phrasings: readonly Phrasing[]): Matcher {
+  const articles = articlesOf(HELP_LIBRARY);
+  const reader = new FeatureReader([...phrasings.map(({ text }) => text), ...articles.flatMap(paragraphsOf)]);
+  const classifier = new Classifier(
+    phrasings.map(({ intent, text }) => ({ label: intent, features: reader.read(text) })),
+  );
+  return (text) => classifier.rank(reader.read(text));
+}
