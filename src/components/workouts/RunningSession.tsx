@@ -119,7 +119,12 @@ export function RunningSession({ session, set, onFinish, onDiscard }: RunningSes
       </Text>
       <ExercisePicture large exercise={exercise} />
       <Text>{exercise.description}</Text>
-      <Button kind="secondary" label={t('workouts.session.end')} onPress={() => setEnding(true)} />
+      <Column gap="small">
+        {number > 1 && (
+          <Button kind="secondary" label={t('workouts.session.previous')} onPress={() => takeWorkoutStep('previous')} />
+        )}
+        <Button kind="secondary" label={t('workouts.session.end')} onPress={() => setEnding(true)} />
+      </Column>
       {ending && (
         <EndWorkoutDialog
           setsDone={setsDone(session).length}

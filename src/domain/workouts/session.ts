@@ -67,7 +67,7 @@ export function readTimer(session: WorkoutSession, now: number): TimerReading {
   return { elapsedMs, state, secondsLeft: Math.max(0, Math.ceil(set.amount - (elapsedMs - countdownFromMs) / 1000)) };
 }
 
-export type SessionStep = 'pause' | 'resume' | 'countDown' | WorkoutSession['outcomes'][number];
+export type SessionStep = 'pause' | 'resume' | 'countDown' | 'previous' | WorkoutSession['outcomes'][number];
 
 export function afterStep(session: WorkoutSession, step: SessionStep, now: number): WorkoutSession {
   const countedMs = readTimer(session, now).elapsedMs;
@@ -75,7 +75,8 @@ export function afterStep(session: WorkoutSession, step: SessionStep, now: numbe
   if (step === 'resume') return running;
   if (step === 'pause') return { ...running, runningSince: null };
   if (step === 'countDown') return { ...running, countdownFromMs: countedMs };
-  return { ...running, countdownFromMs: null, outcomes: [...session.outcomes, step] };
+  const outcomes = step === 'previous' ? session.outcomes.slice(0, -1) : [...session.outcomes, step];
+  return { ...running, countdownFromMs: null, outcomes };
 }
 
 export function setsDone({ sets, outcomes }: WorkoutSession): ExerciseSet[] {
