@@ -144,6 +144,7 @@ const TABLES = [byWord(DISHES), byWord(FOODS)];
 export function foodDrawingFor(name: string): string {
   const words = name
     .toLowerCase()
+    .replace(/\w+-(crusted|glazed|free)/g, '')
     .split(/[^a-z]+/)
     .map((word) => pluralize.singular(word));
   const found = TABLES.flatMap((table) => words.map((word) => table.get(word))).find(Boolean);

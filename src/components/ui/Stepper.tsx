@@ -15,11 +15,13 @@ interface StepperProps {
   /** Leave a handler out at the end of the range. */
   onLess?: () => void;
   onMore?: () => void;
+  /** In place of Less and More. */
+  words?: { less: string; more: string };
 }
 
 const NOTHING = (): void => {};
 
-export function Stepper({ label, value, onLess, onMore }: StepperProps): ReactNode {
+export function Stepper({ label, value, onLess, onMore, words }: StepperProps): ReactNode {
   const { t } = useTranslation();
   const { windowWidth, textScale } = useLook();
   const spoken = useRef(value);
@@ -28,6 +30,7 @@ export function Stepper({ label, value, onLess, onMore }: StepperProps): ReactNo
     spoken.current = value;
   }, [value]);
 
+  const { less, more } = words ?? { less: t('common.less'), more: t('common.more') };
   const stacked = windowWidth / textScale < 480;
   const amount = (
     <Text variant="heading" centered style={!stacked && { flex: 1 }}>
@@ -42,8 +45,8 @@ export function Stepper({ label, value, onLess, onMore }: StepperProps): ReactNo
           kind="secondary"
           icon="remove"
           grow={stacked}
-          label={t('common.less')}
-          spokenLabel={t('common.lessOf', { what: label })}
+          label={less}
+          spokenLabel={t('common.stepOf', { step: less, what: label })}
           disabled={!onLess}
           onPress={onLess ?? NOTHING}
         />
@@ -52,8 +55,8 @@ export function Stepper({ label, value, onLess, onMore }: StepperProps): ReactNo
           kind="secondary"
           icon="add"
           grow={stacked}
-          label={t('common.more')}
-          spokenLabel={t('common.moreOf', { what: label })}
+          label={more}
+          spokenLabel={t('common.stepOf', { step: more, what: label })}
           disabled={!onMore}
           onPress={onMore ?? NOTHING}
         />
