@@ -32,7 +32,11 @@ export function withGentle(about: string, { gentle }: Exercise): string {
 
 /** "4 exercises, about 15 minutes". */
 export function formatOutline(sets: readonly ExerciseSet[]): string {
-  return t('workouts.amount.outline', { count: inRounds(sets).length, minutes: formatMinutes(minutesFor(sets)) });
+  const count = inRounds(sets).length;
+  return t(count < sets.length ? 'workouts.amount.outlineRounds' : 'workouts.amount.outline', {
+    count,
+    minutes: formatMinutes(minutesFor(sets)),
+  });
 }
 
 export function formatPlanSummary({ days_per_week, minutes }: WorkoutPreferences): string {

@@ -20,8 +20,6 @@ interface ChartProps extends Pick<PlotProps, 'shape' | 'figures' | 'color'> {
 }
 
 const HEIGHT = 160;
-/** The library draws its top rule this far down. */
-const HEADROOM = 10;
 
 /** The picture is hidden from screen readers: put a sentence that says the same beside it. */
 export function Chart({ shape, figures, color, period, aim }: ChartProps): ReactNode {
@@ -37,7 +35,7 @@ export function Chart({ shape, figures, color, period, aim }: ChartProps): React
     <Column gap="small">
       <Pinned>
         <Row aria-hidden testID="chart" style={styles.chart}>
-          <View style={{ marginTop: HEADROOM - gap / 2, marginBottom: -gap / 2 }}>
+          <View style={{ marginVertical: -gap / 2 }}>
             {marks.map((mark) => (
               <View key={mark} style={[styles.mark, { height: gap }]}>
                 <Text variant="small" color="quiet">
@@ -46,7 +44,7 @@ export function Chart({ shape, figures, color, period, aim }: ChartProps): React
               </View>
             ))}
           </View>
-          <Column fill gap="tiny">
+          <Column fill gap="small">
             <View testID="plot" style={styles.plot} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
               <Suspense>
                 {width > 0 && (
@@ -80,8 +78,8 @@ export function Chart({ shape, figures, color, period, aim }: ChartProps): React
 }
 
 const useStyles = stylesFrom(({ colors }) => ({
-  chart: { alignItems: 'flex-start', marginTop: SPACE.tiny },
+  chart: { alignItems: 'flex-start', marginTop: SPACE.medium },
   mark: { alignItems: 'flex-end', justifyContent: 'center' },
-  plot: { height: HEADROOM + HEIGHT + 2, overflow: 'hidden', pointerEvents: 'none' },
+  plot: { height: HEIGHT + 2, overflow: 'hidden', pointerEvents: 'none' },
   dash: { width: 6, height: 2, backgroundColor: colors.text },
 }));

@@ -6,10 +6,11 @@ import { TargetBars } from '@/components/carbs/TargetBars';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
+import { SAMPLE_READER } from '@/domain/health/healthRows';
 import { multiplyNutrients, totalNutrients } from '@/domain/nutrition/nutrients';
 import { ML_PER_FLUID_OUNCE } from '@/domain/profile/bodyUnits';
 import { averageBeforeToday, dailyTotals, type DailyFigures, type Period } from '@/domain/progress/period';
-import { useProfile, useTargets, useUnits } from '@/hooks/profile';
+import { useTargets, useUnits } from '@/hooks/profile';
 import { useRowsBetween } from '@/hooks/rows';
 import { formatCalories, formatNumber, formatWater } from '@/i18n/format';
 import type { ColorName } from '@/theme/tokens';
@@ -98,7 +99,6 @@ export function WaterCard({ period }: { period: Period }): ReactNode {
 
 export function StepsCard({ period }: { period: Period }): ReactNode {
   const { t } = useTranslation();
-  const { health_sync } = useProfile();
   const samples = useRowsBetween('health_sample', period.first, period.last).filter(({ kind }) => kind === 'steps');
   return (
     <Card title={t('progress.steps.title')}>
@@ -108,7 +108,12 @@ export function StepsCard({ period }: { period: Period }): ReactNode {
         format={(steps) => t('progress.steps.amount', { count: Math.round(steps), amount: formatNumber(steps) })}
         empty={t('progress.steps.empty')}
       />
-      {(samples.length === 0 || !health_sync) && (
+      {samples.some(({ read_by }) => read_by === SAMPLE_READER) && (
+        <Text variant="small" color="quiet">
+          {t('health.sampleNote')}
+        </Text>
+      )}
+      {samples.length === 0 && (
         <Button
           kind="secondary"
           icon="heart-outline"

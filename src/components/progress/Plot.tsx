@@ -40,7 +40,7 @@ export function Plot({ shape, figures, scale, aim, color, width, height }: PlotP
     rulesColor: colors.soft,
     showReferenceLine1: aim !== undefined,
     referenceLine1Position: (aim ?? 0) - scale.low,
-    referenceLine1Config: { color: colors.text, thickness: 2, dashWidth: 6, dashGap: 5, width },
+    referenceLine1Config: { type: 'dashed', color: colors.text, thickness: 2, dashWidth: 6, dashGap: 5, width },
   };
   if (shape === 'bars') {
     const [barWidth, spacing] = [slot * BAR_SHARE, slot * (1 - BAR_SHARE)];
@@ -51,13 +51,14 @@ export function Plot({ shape, figures, scale, aim, color, width, height }: PlotP
         data={figures.map((figure) => ({ value: figure ?? 0, frontColor: figure ? colors[color] : 'transparent' }))}
         barWidth={barWidth}
         spacing={spacing}
-        initialSpacing={spacing / 2}
+        // The library applies it twice.
+        initialSpacing={spacing / 4}
         barBorderTopLeftRadius={barWidth / 4}
         barBorderTopRightRadius={barWidth / 4}
       />
     );
   }
-  const radius = Math.min(6, Math.max(3, slot / 2));
+  const radius = Math.min(6, Math.max(4, slot / 2));
   const inset = Math.max(slot / 2, radius + 1);
   return (
     <LineChart

@@ -20,7 +20,12 @@ import { saveWorkoutPlan, useWorkoutPlan } from '@/hooks/workouts/plan';
 
 import { WorkoutsGate } from './WorkoutsGate';
 
-const FIRST_PREFERENCES: WorkoutPreferences = { days_per_week: 3, minutes: 15, focus: ['full'], gentle_only: true };
+const FIRST_PREFERENCES: WorkoutPreferences = {
+  days_per_week: 3,
+  minutes: 15,
+  focus: ['full', 'legs', 'upper'],
+  gentle_only: true,
+};
 
 const NUMBER_QUESTIONS = [
   { name: 'days_per_week', question: 'workouts.plan.days', choices: [1, 2, 3, 4, 5, 6, 7] },

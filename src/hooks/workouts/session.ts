@@ -16,6 +16,7 @@ import {
 } from '@/domain/workouts/session';
 import type { WorkoutLog } from '@/domain/workouts/workoutRows';
 import { useUserValue } from '@/hooks/rows';
+import { dismissNotice } from '@/hooks/undo';
 import { watchForeground } from '@/services/connectivity';
 import { newId } from '@/services/ids';
 
@@ -29,6 +30,7 @@ export function useOpenWorkout(): WorkoutSession | null {
 }
 
 export function startWorkout(workout: WorkoutToStart): void {
+  dismissNotice();
   openSession.write(beginSession(workout, newId(), Date.now()));
 }
 
