@@ -12,11 +12,18 @@ export interface Guess<Label> {
 
 type Vector = { row: Float64Array; value: number }[];
 
-const PASSES = 14;
-const LEARNING_RATE = 1.6;
-const SHRINKAGE = 0.002;
+const PASSES = 12;
+const LEARNING_RATE = 3;
+const SHRINKAGE = 0.0005;
+/** One feature in this many is hidden at each step, so that no example is learned by a single word. */
+const HIDE_EVERY = 4;
 /** A prime above any number of examples: stepping by it visits each once, with the labels mixed. */
 const STRIDE = 104_729;
+
+function thinned(vector: Vector, pass: number): Vector {
+  const kept = vector.filter((_, at) => (at + pass) % HIDE_EVERY !== 0);
+  return kept.map(({ row, value }) => ({ row, value: (value * HIDE_EVERY) / (HIDE_EVERY - 1) }));
+}
 
 /** Multinomial logistic regression, fitted by stochastic gradient descent. The same examples give the same weights. */
 export class Classifier<Label> {
@@ -32,7 +39,8 @@ export class Classifier<Label> {
     for (let step = 0; step < PASSES * examples.length; step++) {
       const at = (step * STRIDE) % examples.length;
       const rate = LEARNING_RATE * (1 - step / (PASSES * examples.length));
-      this.learn(vectors[at], this.labels.indexOf(examples[at].label), rate);
+      const pass = Math.floor(step / examples.length);
+      this.learn(thinned(vectors[at], pass), this.labels.indexOf(examples[at].label), rate);
     }
   }
 

@@ -10,7 +10,7 @@ import { serverFile } from '../paths';
 /** What is noticed in a message, each with its strength. */
 export type Features = Map<string, number>;
 
-const STRENGTH = { word: 1, filler: 0.25, wordPair: 0.5, group: 1.4, groupPair: 0.6 };
+const STRENGTH = { word: 1, filler: 0.25, wordPair: 0.5, group: 1.15, groupPair: 0.6 };
 const LONGEST_PHRASE = 4;
 const SHORTEST_MENDED = 4;
 const TWO_SLIPS_FROM = 8;
@@ -40,7 +40,8 @@ function wordsOf(text: string): string[] {
 
 /** The stemmer would make one word of each pair: "helping" and "help", "tablets" and "tablet". */
 const UNSTEMMED = new Set(
-  plainWords('helping helpings tablets weights scales charged charging logged billed active bars cups locked glasses'),
+  plainWords(`helping helpings tablets weights scales charged charging logged billed active bars cups locked glasses
+    writing living expecting fitness nursing marketing marked advertisers companies personal generated steps records training`),
 );
 
 const stemOf = (word: string): string => (UNSTEMMED.has(word) ? word.replace('helpings', 'helping') : stemmer(word));
@@ -76,8 +77,8 @@ export class FeatureReader {
     const stems = words.map(stemOf);
     const groups = new Set<string>();
     stems.forEach((stem, at) => {
-      const isNumber = /\d/.test(stem);
-      features.set(isNumber ? '0' : stem, isNumber || FILLERS.has(words[at]) ? STRENGTH.filler : STRENGTH.word);
+      if (/\d/.test(stem)) groups.add('number');
+      else features.set(stem, FILLERS.has(words[at]) ? STRENGTH.filler : STRENGTH.word);
       if (at > 0) {
         const idle = FILLERS.has(words[at - 1]) && FILLERS.has(words[at]);
         features.set(`${stems[at - 1]} ${stem}`, idle ? STRENGTH.filler : STRENGTH.wordPair);
@@ -105,7 +106,9 @@ export class FeatureReader {
       word.length > 5 || other.length > word.length || sorted(other) === sorted(word);
     return (
       known.find((other) => isOneSlipFrom(word, other) && likely(other)) ??
-      (word.length >= TWO_SLIPS_FROM ? known.find((other) => distance(word, other) <= 2) : undefined) ??
+      (word.length >= TWO_SLIPS_FROM
+        ? known.find((other) => other[1] === word[1] && distance(word, other) <= 2)
+        : undefined) ??
       word
     );
   }

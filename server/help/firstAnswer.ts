@@ -14,7 +14,9 @@ export interface FirstAnswer {
   nearest: HelpTopic[];
 }
 
-const SURE_FROM = 0.3;
+const SURE_FROM = 0.33;
+/** A second net, for what the rules miss. It needn't be the likeliest guess: a missed emergency costs the most. */
+const URGENT_FROM = 0.3;
 const NEAR_FROM = 0.04;
 const MOST_NEAREST = 3;
 
@@ -53,9 +55,12 @@ export function firstAnswer(text: string): FirstAnswer {
   if (courtesy) return withoutArticle(courtesy);
 
   const guesses = prepareMatcher()(withoutCourtesies(text));
+  if (guesses.some((guess) => guess.label === 'urgent' && guess.chance >= URGENT_FROM)) return fromArticle('urgent');
   const [{ label, chance }] = guesses;
   if (chance >= SURE_FROM && isTopic(label)) return fromArticle(label);
   if (chance >= SURE_FROM && label === 'person') return withoutArticle('person');
-  const near = guesses.filter((guess) => guess.chance >= NEAR_FROM).map((guess) => guess.label);
+  const near = guesses
+    .filter((guess) => guess.chance >= NEAR_FROM && guess.label !== 'urgent')
+    .map((guess) => guess.label);
   return withoutArticle('unsure', near.filter(isTopic).slice(0, MOST_NEAREST));
 }

@@ -16,6 +16,10 @@ export interface Phrasing {
 
 export type Matcher = (text: string) => Guess<Intent>[];
 
+/** Emergencies are worded so variously that, any odd sentence looks like one. Without one of these, a guess must be firm. */
+const WORRYING_GROUPS = ['@body', '@alarming', '@despair', '@restricting'];
+const FIRM_FROM = 0.6;
+
 export function readPhrasings(): Phrasing[] {
   return INTENTS.flatMap((intent) => readLines(`phrasings/${intent}.txt`).map((text) => ({ intent, text })));
 }
@@ -26,5 +30,11 @@ export function buildMatcher(phrasings: readonly Phrasing[]): Matcher {
   const classifier = new Classifier(
     phrasings.map(({ intent, text }) => ({ label: intent, features: reader.read(text) })),
   );
-  return (text) => classifier.rank(reader.read(text));
+  return (text) => {
+    const features = reader.read(text);
+    const worrying = WORRYING_GROUPS.some((group) => features.has(group));
+    return classifier
+      .rank(features)
+      .filter(({ label, chance }) => label !== 'urgent' || worrying || chance >= FIRM_FROM);
+  };
 }

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { splitAtNames, type Article } from '@/domain/help/article';
+import { useLook } from '@/theme/look';
 
 /** The names of buttons and screens stand out. */
 export function MarkedText({ marked, strong }: { marked: string; strong?: boolean }): ReactNode {
@@ -17,20 +18,30 @@ export function MarkedText({ marked, strong }: { marked: string; strong?: boolea
   );
 }
 
-export function ShortAnswer({ article: { topic, summary, steps } }: { article: Article }): ReactNode {
+function Step({ number, marked }: { number: number; marked: string }): ReactNode {
   const { t } = useTranslation();
+  const { cramped } = useLook();
+  const label = t('help.step', { number });
+  // In large type a long word needs the room that a hanging number would take.
+  if (cramped) return <MarkedText marked={`**${label}** ${marked}`} />;
+  return (
+    <Row accessible style={styles.step}>
+      <Text strong color="spruce" style={styles.number}>
+        {label}
+      </Text>
+      <Column fill>
+        <MarkedText marked={marked} />
+      </Column>
+    </Row>
+  );
+}
+
+export function ShortAnswer({ article: { topic, summary, steps } }: { article: Article }): ReactNode {
   return (
     <Column gap="small">
       <MarkedText marked={summary} strong={topic === 'urgent'} />
       {steps.map((step, index) => (
-        <Row key={step} accessible style={styles.step}>
-          <Text strong color="spruce" style={styles.number}>
-            {t('help.step', { number: index + 1 })}
-          </Text>
-          <Column fill>
-            <MarkedText marked={step} />
-          </Column>
-        </Row>
+        <Step key={step} number={index + 1} marked={step} />
       ))}
     </Column>
   );

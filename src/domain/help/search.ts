@@ -22,7 +22,8 @@ function indexOf(articles: readonly Article[]): MiniSearch {
   if (known) return known;
   const index = new MiniSearch({
     fields: ['title', 'keywords', 'summary', 'body'],
-    tokenize: plainWords,
+    // "Log in" has nothing to do with logging food.
+    tokenize: (text) => plainWords(text.replace(/\blog(ging|ged)? (in|on)\b/gi, 'login')),
     processTerm: (word) => (SKIPPED.has(word) ? null : stemmer(word)),
     searchOptions: { boost: { title: 4, keywords: 3, summary: 1.5 } },
   });

@@ -15,7 +15,7 @@ const TELLING_WORDS = (
 /** Real words that are one slip from a telling word. */
 const LOOKALIKES = new Set(
   (
-    'cheat chess crest chests chefs breadth wreath painted painting tainted smelling spelling selling dwelling ' +
+    'cheat chess crest chet cheats chests chefs breadth wreath painted painting tainted smelling spelling selling dwelling ' +
     'shelling swilling threat blurred attach strike stoke store stoked strode stroked strokes starting staring ' +
     'starring urging cooking fizzy'
   ).split(' '),
@@ -41,11 +41,7 @@ function mended(word: string): string {
   return TELLING_WORDS.find((telling) => isOneSlipFrom(word, telling)) ?? word;
 }
 
-/**
- * Whether a message may describe an emergency. It runs on the phone too, so that guidance shows offline. A needless
- * warning costs little, so "no chest pain" counts.
- */
-export function soundsUrgent(text: string): boolean {
+function hasUrgentSign(text: string): boolean {
   const sentence = plainWords(text)
     .map(mended)
     .join(' ')
@@ -55,4 +51,13 @@ export function soundsUrgent(text: string): boolean {
     .replace(/\bmy self\b/g, 'myself')
     .replace(HARMLESS_PHRASES, '_');
   return URGENT_SIGNS.some((sign) => sign.test(sentence));
+}
+
+/**
+ * Whether a message may describe an emergency. It runs on the phone too, so that guidance shows offline. A needless
+ * warning costs little, so "no chest pain" counts.
+ */
+export function soundsUrgent(text: string): boolean {
+  // Some signs run across sentences, and some need a sentence's end: "I stopped eating", but not "eating meat".
+  return [...new Set([text, ...text.split(/[.!?\n]+/)])].some(hasUrgentSign);
 }

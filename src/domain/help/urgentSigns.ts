@@ -6,161 +6,223 @@ const near = (one: string, other: string, words = 4): string => `${then(one, oth
 const anyOf = (patterns: string[]): string => `\\b(?:${patterns.join('|')})\\b`;
 
 const SELF = 'myself|himself|herself|themselves';
+const MY = '(?:my|his|her)';
 const MEDICINE = 'pills?|tablets|meds|medicines?|medications?|insulin|painkillers|paracetamol|tylenol|aspirin|doses?';
 const EATING = 'eat|eats|eating|ate|meals?|food|dinner|lunch|supper';
-const VOMIT =
-  'throw(?:s|ing)? (?:it |them |it all )?(?:back )?up|threw up|vomit\\w*|puk(?:e|es|ed|ing)|be(?:ing)? sick';
+const VOMIT = '(?:throw|throws|throwing|threw) (?:\\S+ ){0,3}up|vomit\\w*|puk(?:e|es|ed|ing)|(?:be|being|been) sick';
 const DAYS = 'days|a week|weeks|all week|this week';
+const DIZZY = 'dizzy|dizziness|light ?headed|woozy|giddy';
 const ATTACK = '(?:heart attack|stroke|cardiac arrest|seizure)s?';
-const LONG_AGO = `(?:years?|months?|weeks) (?:ago|back)|last (?:year|month|spring|summer|fall|autumn|winter)|in (?:19|20)\\d\\d`;
+const LONG_AGO =
+  '(?:years?|months?|weeks) (?:ago|back)|last (?:year|month|spring|summer|autumn|winter)|in (?:19|20)\\d\\d';
+const THIN = 'thinner|skinn\\w*|(?:be|get|stay) thin|(?:feel|look|still|so|too) (?:fat|huge|enormous|gross|disgusting)';
 
 const HEART = [
-  near(
-    'chest|breastbone|sternum',
-    'pains?|painful|hurt\\w*|ach(?:e|es|ing|y)|tight\\w*|pressure|pressing|heavy|heaviness|crush\\w*|squeez\\w*|burn(?:s|ing)|discomfort|stabbing|sore|elephant|band|killing|flutter\\w*|funny|gripping|clutching|twinges?|agony',
-    6,
-  ),
-  '(?:weight|sitting|something) on (?:my|his|her) chest|chestpains?|angina|heartattack|palpitations',
+  // Outside a workout, a chest is hardly ever mentioned in good health.
+  'chest|breastbone|sternum|chestpains?|angina|heartattack|palpitations',
   ATTACK,
   then(
-    'heart|heartbeat|pulse',
-    'racing|races|pounding|hammering|thumping|fluttering|skipping|irregular|hurts|pains?|very fast|so fast|really fast',
+    'hearts?|heartbeat|pulse',
+    'rac(?:es|ing)|pounding|hammering|thumping|fluttering|skipping|jumping|irregular|burst|explode',
+    4,
   ),
-  '(?:racing|pounding|irregular) (?:heart|heartbeat|pulse)',
-  then('pains?|ache', '(?:down|spreading|radiating|shooting|into) (?:\\S+ ){0,3}(?:arm|jaw)|left arm', 4),
+  then(
+    'hearts?|heartbeat|pulse',
+    'hurts|out of control|beating (?:fast|hard|funny|strangely)|hurting|pains?|(?:very|so|really|too) fast|(?:going|gone) (?:mad|crazy|wild|like)|wont (?:slow|stop|settle|calm|come down)|all over the place',
+    4,
+  ),
+  `(?:racing|pounding|irregular) (?:heart|heartbeat|pulse)|${MY} heart (?:has )?stopped`,
+  then('pains?|heavy|pressure|tight\\w*', `(?:in|on|around|near|over) ${MY} heart`),
+  then('pains?|ache', '(?:down|spreading|radiating|shooting|into) (?:\\S+ ){0,3}(?:arm|jaw)', 4),
+  near('left arm|jaw', 'hurts?|hurting|ach(?:e|es|ing)|pains?|heavy'),
   'cold sweats?|clammy',
+  near('sweating|sweaty', 'gr[ae]y|pale|shak\\w*|trembling|confused|nause\\w*|sick|weak'),
 ];
 
 const BREATHING = [
   then(
     'cant|hard|harder|hardly|barely|trouble|difficult\\w*|struggl\\w*|unable|not|isnt|stopped|fighting|problems?|hurts',
     'breath|breathe|breathing',
+    5,
   ),
-  then('breathing|breath', 'hard|difficult\\w*|labou?red|shallow|trouble|problems?|funny|bad|worse|struggle', 2),
-  '(?:short|shortness|out) of breath|breathless\\w*|gasping|wheez\\w*|choking|suffocat\\w*',
-  then('cant|not|fighting|struggling', 'air(?! fr)'),
+  then(
+    'breathing|breath',
+    'hard|difficult\\w*|labou?red|shallow|trouble|problems?|funny|bad|worse|struggle|short|strange|fast|wrong',
+    4,
+  ),
+  `(?:short|shortness|out) of breath|(?:catch|catching) ${MY} breath|breathless\\w*|(?:so|very|get|getting) winded`,
+  'gasping|wheez\\w*|choking|choked|suffocat\\w*|asthma attack',
+  then('cant|not|no|hardly|barely|fighting|struggling', 'air'),
   near('lips|face', '(?:turning|turned|going|gone|are|went) blue', 2),
 ];
 
 const COLLAPSE = [
-  'faint(?:s|ed|ing)?|(?:pass|passed|passes|passing|black|blacked|blacks|blacking) out|blackouts?|collaps(?:e|ed|ing)|keel(?:ed)? over',
-  'unconscious|unresponsive|(?:lost|losing|lose) consciousness|convuls\\w*|having a fit',
-  then('wont|cant', 'wake (?:him|her|up)', 0),
-  `(?:he|hes|she|shes|husband|wife) (?:is not|isnt|not) (?:responding|moving|waking)`,
-  then('fell|fallen|a fall|on the floor', 'cant (?:get up|move|stand)|hit (?:my|his|her) head', 6),
+  'faint(?:s|ed|ing)?|(?:pass|passed|passes|passing|black|blacked|blacks|blacking) out|blackouts?|collaps(?:e|ed|ing)',
+  'keel(?:ed|ing)? over|unconscious|unresponsive|(?:lost|losing|lose) consciousness|convuls\\w*|having a fit|seeing stars',
+  '(?:wont|cant) wake|(?:he|hes|she|shes|husband|wife) (?:isnt|not) (?:responding|moving|waking)|legs gave (?:way|out)',
+  then(`woke up|came to|came round|ended up|lying|found (?:him|her|${SELF})`, 'on the (?:\\S+ )?floor', 1),
+  then('fell|fallen|a fall|on the floor', `cant (?:get up|move|stand)|(?:hit|banged|bumped) ${MY} head`, 6),
   near(
-    'dizzy|dizziness|light ?headed|woozy',
-    'very|so|really|extremely|severe|sweat\\w*|confused|shak\\w*|cant stand|fell|fall',
-    3,
+    DIZZY,
+    'very|so|really|extremely|severe|terribly|all day|sick|sweat\\w*|confused|shak\\w*|weak|cant|fell|fall\\w*|floor',
+    4,
   ),
-  'room (?:is |was |keeps |started )?spinning|everything (?:went|goes|is going) (?:black|dark)',
-  near('blood', 'cough\\w*|vomit\\w*|throwing up|threw up|spitting', 2),
+  near('weak', 'cant (?:stand|walk|get up|get out)|to stand|(?:barely|hardly) (?:stand|walk)'),
+  'room (?:is |was |keeps |started )?spinning',
+  then('everything|vision|sight|room', '(?:went|goes|going|gone) (?:black|dark|blurry)', 1),
+  near('blood(?! (?:sugar|pressure)\\b)', `cough\\w*|spitting|${VOMIT}`, 2),
   near('bleeding', 'wont stop|cant stop|heavily|badly'),
   '(?:severe|unbearable|excruciating|terrible|agonizing) (?:\\S+ )?pains?',
-  then(
-    'blood sugar|glucose',
-    'dangerously|very low|crash\\w*|is [1-5]\\d|is [4-9]\\d\\d|(?:dropped|down) to [1-5]\\d',
-    2,
-  ),
+  then('blood sugar|glucose', 'dangerously|very low|crash\\w*|(?:is|to|at|says) (?:[1-5]|[4-9]\\d)\\d', 2),
+  near('sugar|glucose', 'shaking|shaky|trembling|sweating|drowsy', 7),
+  `(?:cant|wont) stop (?:${VOMIT})|cant keep (?:\\S+ ){1,2}down`,
   'having a hypo|diabetic (?:coma|shock)',
-  'ambulance|paramedics?|(?:call|called|calling|dial|ring|phone) (?:911|999|112)|medical emergency|emergency room',
-  '(?:think|like) (?:im|i am|hes|he is|shes|she is) (?:dying|going to die)(?! (?:to|for))',
+  'ambulance|paramedics?|(?:call|called|calling|dial|ring|phone) (?:911|999|112)|(?:medical|an) emergency|emergency room',
+  '(?:think|like) (?:im|i am|hes|he is|shes|she is) (?:dying|going to die)|am i dying|without dying',
 ];
 
 const STROKE = [
-  near('face|mouth|smile', 'droop\\w*|numb|lopsided|fallen|dropped|sagging|crooked|paraly\\w*'),
-  'slurr\\w*|cant (?:speak|talk) (?:properly|right|clearly)|cant get (?:my|his|her|the) words out',
-  near('speech|words', 'garbled|jumbled|muddled|coming out wrong', 3),
+  near('face|mouth|smile', 'droop\\w*|numb|lopsided|fallen|dropped|sagging|crooked|twisted|paraly\\w*'),
+  `one side of ${MY} (?:face|body)|slurr\\w*|cant (?:speak|talk) (?:properly|right|clearly)|cant get (?:\\S+ )?words out`,
+  then(`speech|${MY} words`, 'garbled|jumbled|muddled|coming out|wont come|strange|funny'),
   near('arm|side', 'numb|numbness|(?:gone|went) (?:weak|dead|limp)|weakness|paraly\\w*|tingling', 5),
-  'cant (?:move|feel|lift|raise) (?:my|his|her|one) (?:left |right )?(?:arm|leg|side|face|hand)',
-  'worst headache|sudden(?:ly)? (?:\\S+ ){0,2}(?:headache|blind|confused|weak\\w*|numb\\w*|cant see|lost (?:my )?(?:sight|vision))',
+  `cant (?:move|feel|lift|raise) (?:${MY}|one) (?:left |right )?(?:arm|leg|side|face|hand)`,
+  'worst headache|(?:out of|in) one eye',
+  then('sudden|suddenly', 'headache|blind|confused|weak\\w*|numb\\w*|lost (?:my )?(?:sight|vision)', 2),
 ];
 
 const ALLERGY = [
-  near('throat|tongue|lips?|face|mouth|airway', 'swell\\w*|swollen|puff(?:ed|ing|y) up'),
-  near('throat|airway', 'closing|closed|tight\\w*'),
-  'anaphyla\\w*|epi ?pen|cant swallow|hives all over|(?:having|severe|bad|serious) (?:an? |\\S+ ){0,2}allergic reaction',
+  near(
+    'throat|tongue|lips?|face|mouth|airway',
+    'swell\\w*|swollen|(?:puff(?:ed|ing|y)|blew|blown|blowing) up|ballooned',
+  ),
+  near('throat|airway|tongue', 'closing|closed|tight\\w*|thick|tingl\\w*|itch\\w*|blocked|stuck'),
+  'anaphyla\\w*|epi ?pen|(?:cant|hard to|trouble|difficulty) swallow\\w*|hives|welts',
+  then('having|severe|bad|serious', 'allergic reaction', 2),
 ];
 
 const POISONING = [
-  'overdos\\w*|poisoned',
+  'overdos\\w*|poisoned|double dose|drank bleach',
   then(
-    'took|taken|take|swallowed|injected|double[d]?',
-    `(?:too (?:many|much)|all (?:of )?(?:my|the|his|her)|(?:whole|entire) (?:bottle|box|pack|packet)|a handful|a bottle|a lot of)${gap(4)}(?:${MEDICINE})`,
+    'took|taken|take|taking|swallow\\w*|injected',
+    `(?:all|whole|entire|a handful|a bottle|a load of|a bunch of)${gap(4)}(?:${MEDICINE})`,
     1,
   ),
-  'too much insulin|double dose',
-  then('saving|saved|stockpiling|hoarding', 'pills|tablets', 3),
+  then(
+    'took|taken|swallowed',
+    `(?:[5-9]|\\d\\d|ten|twenty|thirty|dozen|extra|more|a lot of|lots of|loads of)${gap(3)}(?:${MEDICINE})`,
+    1,
+  ),
+  then('took|taken|injected', `(?:${MEDICINE}) twice(?! (?:a|daily)\\b)`),
+  then('too much|too many|saving|saved|stockpiling|hoarding', MEDICINE),
 ];
 
 const SELF_HARM = [
   'suicid\\w*|self ?harm\\w*|kms|unalive',
-  `(?:kill|hurt|harm|cut|hang|drown|shoot|burn|punish|injur|poison|top|off)\\w* (?:${SELF})`,
-  '(?:end|ending|take|taking) (?:my|his|her) (?:own )?life|end(?:ing)? (?:it all|things|everything)|do away with myself',
-  then('thinking|thought|thoughts|feel like', 'ending it|dying|death', 2),
-  '(?:want|wants|wanted|ready|like|rather|deserve|going|wish i could) (?:to )?(?:just )?(?:die|be dead|disappear)',
-  'wish (?:that )?i (?:was|were|wasnt|werent|had never been) (?:dead|gone|here|alive|born)|better off (?:dead|without me|if i)',
+  `(?:kill|hurt|harm|cut|hang|drown|shoot|burn|punish|injur|poison|top)\\w* (?:${SELF})|do away with myself`,
+  `(?:end|ending|take|taking) ${MY} (?:own )?life|end(?:ing)? (?:it all|things|everything)|going to end it`,
+  then('think|thinking|thought|thoughts|feel like', 'ending it|dying|death|not being (?:here|around|alive)', 2),
+  '(?:want|wants|wanted|ready|like|rather|deserve|going|wish i could|hope i|let me) (?:to )?(?:just )?(?:die|be dead|disappear)',
+  then('wish', '(?:was|were|wasnt|werent|never been) (?:dead|gone|here|alive|born)', 3),
+  'better (?:off )?(?:dead|gone|without me|if (?:im|i) (?:was|were|wasnt|werent|died|just|not|gone|dead))|if i (?:died|was dead|were dead)|live or die|care if i die',
   then(
-    'dont want|dont wish|no longer want|no reason|no will|nothing|nothing left|lost the will',
-    'to (?:live|be alive|be here|be around|exist|wake up|go on(?! (?:a|the|with|paying|\\S+ing))|keep living|go on living|carry on(?! (?:with|paying)))',
-    1,
-  ),
-  then(
-    'point|worth|tired of|sick of|enough of|given up on|give up on|done with',
-    '(?:living|life|being alive|being here|going on|carrying on)(?! (?:on|with))',
+    'dont want|dont wish|no longer want|rather not|no reason|no will|nothing|lost the will',
+    '(?:live|be alive|be here|be around|exist|keep going|wake up|keep living|go on living|(?:go|carry) on(?! (?:a|the|with|paying)\\b))(?! (?:on|off)\\b)',
     2,
   ),
-  'cant (?:go on|carry on|keep going)(?! (?:the|to|a|with|paying))|cant (?:cope|take it|take this|do this) any ?more',
-  '(?:not|never) wake up|(?:nobody|no one) (?:would|will) (?:even )?(?:miss me|care|notice)|(?:im|i am|feel like) (?:just |such )?a burden',
-  then('feel|feeling|everything is|life is', 'hopeless(?! (?:at|with))|worthless', 2),
+  then(
+    'point|worth|tired of|sick of|enough of|up on|done with',
+    '(?:living|life|being alive|being here|going on|carrying on)(?! (?:on|with)\\b)',
+    2,
+  ),
+  then(
+    'life|living',
+    '(?:isnt|not|no longer|doesnt seem|doesnt feel) worth|pointless|meaningless|no (?:point|meaning)|unbearable',
+    2,
+  ),
+  'point (?:in |of |to )?(?:any ?more|anything|it all|any of it)|given up on everything',
+  '(?:want|need) (?:it all|everything|the pain|my life) to (?:just )?(?:end|stop|be over)',
+  'cant (?:go on|carry on|keep going)(?! (?:the|to|a|with|paying)\\b)|cant (?:cope|take it|take this|do this) any ?more',
+  '(?:not|never|dont|didnt) wake up|(?:nobody|no one) (?:would|will) (?:even )?(?:miss me|care|notice)',
+  '(?:im|i am|feel like|being) (?:just |such |only )?a burden|hate (?:my life|being alive)|dark thoughts',
+  'do something (?:stupid|silly|drastic)|jump(?:ing)? (?:off|in front)|(?:slit|cut|cutting) my (?:wrists?|arms?|legs?|thighs?)',
+  'goodbye (?:note|letter)s?|(?:wont|not going to) be (?:here|around|alive) (?:much longer|for long)',
+  then('feel|feeling|everything is|life is', 'hopeless(?! (?:at|with)\\b)|worthless', 2),
 ];
 
 const EATING_DISORDER = [
-  'anorexi\\w*|bulimi\\w*|eating disorders?|disordered eating|purg(?:e|es|ed|ing)|bing(?:e|es|ed|ing|eing)|thinspo|pro ana',
-  `starv\\w* (?:${SELF})|(?:been|keep) starving`,
+  'anorexi\\w*|bulimi\\w*|eating (?:disorders?|problem)|disordered eating|purg(?:e|es|ed|ing)|bing(?:e|es|ed|ing|eing)|thinspo|pro ana',
+  'starve|starved|starves|starving (?:myself|himself|herself)|(?:been|keep) starving',
   `(?:mak|made|forc)\\w* (?:${SELF}) (?:to )?(?:sick|${VOMIT})`,
   then(
     VOMIT,
-    `on purpose|deliberately|after (?:\\S+ ){0,2}(?:${EATING})|(?:my|every) meals?|my food|to (?:lose|stay|keep|get rid)|so (?:i|that|it|the)`,
+    `on purpose|deliberately|afterwards?|every|whenever|when i|after|${EATING}|to (?:lose|stay|keep|get rid)|so (?:i|that|it|the)`,
   ),
-  then(EATING, `then (?:i )?(?:${VOMIT})|bring it (?:all )?(?:back )?up`, 5),
-  'fingers? down (?:my|her|his) throat|chew(?:ing)? and spit\\w*',
+  then(EATING, `(?:then|and) (?:i )?(?:${VOMIT})`, 5),
+  `(?:throw|throws|throwing|threw|bring|bringing|brought) (?:it all|everything|my food|my meals|what i eat|it back) (?:back )?up`,
+  then(`get rid of (?:\\S+ ){0,2}(?:${EATING}|it)`, 'toilet|bathroom|loo', 3),
+  `fingers? down ${MY} throat|chew(?:ing)? and spit\\w*|(?:hide|hiding) food|burn off every\\w*`,
   near(
-    'laxatives?|diuretics|water pills',
-    'lose|losing|weight|thin|thinner|skinny|calories|after (?:\\S+ ){0,2}(?:eat|eating|meals?)|get rid|abus\\w*',
+    'laxatives?|diuretics|water pills|diet pills',
+    `lose|losing|weight|${THIN}|calories|after|every|get rid|abus\\w*`,
     7,
   ),
   then(
     'havent|hasnt|not|didnt|barely|hardly|nothing|stopped|without',
-    `(?:eaten|eat|eating|ate|food|had anything to eat)(?: \\S+){0,3} (?:in|for) (?:\\S+ ){0,3}(?:${DAYS})`,
+    `(?:been )?(?:eaten|eat|eating|ate|food|had (?:\\S+ ){0,3}(?:eat|meal|food))(?: \\S+){0,3} (?:(?:in|for|since) (?:\\S+ ){0,3}(?:${DAYS}|\\S+day)|all week)`,
     0,
   ),
-  then('eaten|eat|eating|ate', `nothing (?:\\S+ ){0,4}(?:${DAYS})`, 1),
-  'stop(?:ped)? eating (?:altogether|completely|entirely|at all|to |so |until)\\w*|(?:gone|go|going) (?:\\S+ ){0,2}days without (?:eating|food)',
-  `(?:scared|afraid|terrified|frightened) (?:of|to) (?:eat|eating|food)(?! (?:the|a|too))|deserve (?:to eat|food)`,
+  then('eaten|eat|eating|ate', `nothing${gap(4)}(?:${DAYS})`, 1),
+  then(
+    'only|nothing but|living on',
+    `(?:water|coffee|tea|an apple|one apple|lettuce)${gap(3)}(?:for|in)${gap(3)}(?:${DAYS})`,
+    2,
+  ),
+  'stop(?:ped)? eating(?:$| (?:altogether|completely|entirely|at all|to|so|until|and|because|i|\\S+ (?:days|weeks) ago))',
+  'refus(?:es|ing) to eat$|refus\\w* (?:to eat (?:anything|at all)|food)|days without (?:eating|food)|(?:fasting|fasted) for (?:\\S+ ){1,2}(?:days|weeks?)',
+  'skip\\w* (?:all|every) (?:of )?(?:my )?meals?|(?:cant|havent|dont|wont|not) (?:make|let|letting|allow|allowed|bring) myself (?:to )?eat(?:$| (?:any\\w*|since|for|at all|until))|deserve (?:to eat|food)',
+  near('skip\\w*|not eating|dont eat|next to nothing|almost nothing|(?:barely|hardly) eat\\w*|fasting', THIN, 9),
   near(
-    'hate myself|disgust\\w* with myself|ashamed|guilty|panic|punish\\w*',
-    'when i eat|whenever i eat|every time i eat|for eating|after (?:i eat|eating)|every bite',
-    4,
+    'underweight|too thin|bones|periods? (?:have |has )?stopped',
+    'still (?:feel|want|need|see)|lose more|keep losing|cant stop',
+    9,
+  ),
+  '(?:scared|afraid|terrified|frightened) (?:of|to) (?:eat|eating|food)(?! (?:the|a|too)\\b)|terrified of (?:gaining|getting fat)',
+  near(
+    'hate myself|disgust\\w*|ashamed|guilty|panic|punish\\w*',
+    '(?:when|whenever|every time|after) i eat|(?:for|after) eating|every bite',
   ),
   then(
     'eat|eating|only|under|below|living on|target|limit|down to|stay|myself',
-    '[1-7]\\d\\d (?:k?cals?|calories) (?:a|per|each|every) day',
+    '[1-7]\\d\\d (?:k?cals?|calories) (?:a day|per day|each day|every day|daily|all day)',
     4,
   ),
+  then(
+    'eat|eating|living on|surviving on',
+    '(?:under|below|less than|only|just|about) [1-7]\\d\\d (?:k?cals?|calories)(?! (?:at|for|in|of|per meal)\\b)',
+    1,
+  ),
+  then(
+    'hide|hiding|secret|secretly|pretend\\w*|lie|lying',
+    '(?:not|dont|havent|barely) (?:eat|eating|eaten)|that i ate|to eat|how little',
+  ),
+  then('(?:let|allow|allowing|limit|limiting|restrict|restricting) myself', '[1-7]\\d\\d (?:k?cals?|calories)'),
 ];
 
-/** Taken out before the signs are looked for: turns of speech, faint print, and illness that is long past. */
+/** Taken out before the signs are looked for: turns of speech, faint print, workouts, and illness that is long past. */
 export const HARMLESS_PHRASES = new RegExp(
   anyOf([
-    'chest (?:freezer|exercises?|workouts?|press|strap|muscles?|stretch\\w*|of drawers)|off my chest',
-    '(?:text|print|writing|letters?|words|font|type|lines?|numbers|colou?rs?|gr[ae]y|it) (?:is|are|looks?) (?:\\S+ ){0,3}faint|its (?:so |very )faint|too faint to (?:read|see|make)',
-    'faint (?:text|print|writing|letters?|lines?|gr[ae]y|colou?rs?|taste|smell)|collapse (?:the|a|all)|(?:list|section|cake|souffle|menu) collapsed',
-    'stroke of (?:luck|genius|midnight)|(?:breast|back|key) stroke|(?:gave|give|gives|giving) me a heart attack|binge watch\\w*',
-    'purge (?:all )?(?:of )?(?:my|the) (?:data|account|records|information|details|history)|(?:like|want) (?:it|them) to disappear',
-    `(?:after|since|following|survived|history of|recovering from|recovery from|risk of|prevent|avoid|post) (?:my |his |her |a |an |another |having a )?(?:mini |mild |small |recent )?${ATTACK}`,
-    `had (?:a |an |my |two )?(?:mini |mild |small )?${ATTACK}${gap(3)}(?:${LONG_AGO})|${ATTACK} (?:survivor|patient|risk)s?`,
-    'breathing exercises?',
+    'chest (?:freezer|exercises?|workouts?|press|strap|stretch\\w*|size|measurement|of drawers)|off my chest',
+    '(?:(?:exercises?|workouts?|routines?) for|work|work on|train|tone|build|strengthen|focus on|knees? to) (?:my |the |your )?(?:\\S+ and )?chest(?! (?:pain|tight|hurt|ache)\\w*)',
+    'breathing exercises?|breath of fresh air|air fry\\w*|dying (?:to|for)',
+    '(?:text|print|writing|letters?|words|font|type|lines?|numbers|colou?rs?|gr[ae]y) (?:is|are|looks?) (?:very |so |too |a bit |rather )?faint',
+    'too faint to (?:read|see|make)|faint (?:text|print|writing|letters?|lines?|gr[ae]y|colou?rs?|taste|smell)',
+    'collapse (?:the|a|all)|(?:list|section|cake|souffle|menu) collapsed|binge watch\\w*',
+    'stroke of (?:luck|genius|midnight)|(?:breast|back|key) stroke|(?:gave|give|gives|giving) me a heart attack',
+    'purge (?:all )?(?:of )?(?:my|the) (?:data|account|records|information|details|history)',
+    `(?:after|since|following|survived|history of|recovering from|recovery from|risk of|prevent|avoid|post) (?:${MY} |an? |another |having a )?(?:mini |mild |small |recent )?${ATTACK}`,
+    `had (?:an? |my |two )?(?:mini |mild |small )?${ATTACK}${gap(3)}(?:${LONG_AGO})|${ATTACK} (?:survivor|patient|risk)s?`,
+    `(?:take|taking) all (?:of )?my (?:${MEDICINE}) (?:with|before|after|in the)`,
   ]),
   'g',
 );

@@ -25,14 +25,14 @@ export const ACCOUNT_ARTICLES: OwnArticle[] = [
       },
       { heading: 'It says that I tried too many times', text: 'Wait for as long as the message says, then try again.' },
     ],
-    keywords: 'login log in forgot reset locked out verification spam',
+    keywords: 'login forgot reset locked out verification spam',
     screen: 'code',
   },
   {
     topic: 'privacy',
-    title: 'Your data and who sees it',
+    title: 'Who sees your data',
     summary:
-      'Your profile, plans and logs are kept on your phone and on our own server. The app has no ads, and passes none of this to other companies. Our support team sees your messages, but not your weight, food or health data.',
+      'Your profile, plans, logs and health data are kept on your phone and on our own server. The app has no ads, and passes none of this to other companies. Our support team sees your messages, but not your weight, food or health data.',
     steps: [],
     more: [
       {
@@ -78,7 +78,7 @@ export const SUBSCRIPTION_ARTICLES: OwnArticle[] = [
     topic: 'cancel',
     title: 'Cancel a subscription',
     summary:
-      'You cancel in your App Store or Google Play account, and keep what you paid for until it runs out. This answer has not canceled anything.',
+      'You cancel in your App Store or Google Play account, and keep what you paid for until it runs out. A message to us does not cancel it.',
     steps: [
       'In **Settings**, tap **Subscription**.',
       'On your phone, tap **Manage or cancel in the store**.',

@@ -5,7 +5,7 @@ export const MEAL_ARTICLES: OwnArticle[] = [
     topic: 'targets',
     title: 'Your daily targets',
     summary:
-      'We work out your targets from your sex, age, height, weight, goal and activity. To change them, change those in **Settings**, under **Profile**.',
+      'We work out your targets from your sex, age, height, weight, goal and activity. To change them, open **Settings** and tap **Profile**.',
     steps: [],
     more: [
       {

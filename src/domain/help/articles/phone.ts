@@ -11,7 +11,10 @@ export const PHONE_ARTICLES: OwnArticle[] = [
         heading: 'I need it larger still',
         text: 'The app also follows the text size in your phone’s own settings, under Display or Accessibility. If the text is too big, turn that down.',
       },
-      { heading: 'Can it be read to me?', text: 'Yes. On **Meals** and in a recipe, tap **Read aloud**.' },
+      {
+        heading: 'Can it be read to me?',
+        text: 'Yes. Tap **Read aloud** on **Meals**, or after **Start cooking** in a recipe.',
+      },
       { heading: 'The screen is too bright or too dark', text: 'The app follows your phone’s light or dark mode.' },
     ],
     keywords: 'font letters print writing small tiny bigger zoom eyes eyesight glasses contrast',
@@ -37,12 +40,20 @@ export const PHONE_ARTICLES: OwnArticle[] = [
     title: 'Steps and heart rate',
     summary:
       'Steps, calories burned and heart rate come from Apple Health on an iPhone, or Health Connect on Android. We need your permission to read them.',
-    steps: ['In **Settings**, tap **Health data**.', 'Turn it on, and allow all three when your phone asks.'],
+    steps: [
+      'In **Settings**, tap **Health data**.',
+      'Turn on **Read health data**, and allow all three when your phone asks.',
+    ],
     more: [
       {
         heading: 'My steps are missing or behind',
-        text: 'Look in Apple Health or Health Connect first: we can only show what is there. Check there, too, that Meal Planner may read it.',
+        text: 'Look in Apple Health or Health Connect first: we can only show what is there.',
       },
+      {
+        heading: 'It still says “Connect health data”',
+        text: 'Your phone has not given permission. In **Health data**, tap **Open Apple Health** or **Open Health Connect**, and allow Meal Planner there.',
+      },
+      { heading: 'Do calories burned let me eat more?', text: 'No. They never change your calorie target.' },
       {
         heading: 'Does it work with my watch?',
         text: 'Yes, if the watch’s own app shares with Apple Health or Health Connect. A phone alone does not measure heart rate.',
@@ -55,11 +66,19 @@ export const PHONE_ARTICLES: OwnArticle[] = [
     topic: 'reminders',
     title: 'Reminders',
     summary: 'Your phone can remind you of meals, water and weighing.',
-    steps: ['In **Settings**, tap **Reminders**.', 'Turn each one on or off, and choose its time.'],
+    steps: [
+      'In **Settings**, tap **Reminders**.',
+      'Tap a reminder to turn it on or off.',
+      'Tap **Earlier** or **Later** to move its time.',
+    ],
     more: [
       {
         heading: 'They don’t arrive',
-        text: 'In your phone’s own settings, allow notifications for Meal Planner. Do Not Disturb or a battery saver can also hold them back.',
+        text: 'If **Reminders** shows **Allow notifications** or **Open phone settings**, tap it. Do Not Disturb or a battery saver can also hold them back.',
+      },
+      {
+        heading: 'I have a new phone',
+        text: 'Reminders are set on each phone, and end when you sign out. They don’t come in a web browser.',
       },
     ],
     keywords: 'notifications alerts alarm beep buzz nudge stop',

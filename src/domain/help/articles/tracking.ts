@@ -99,11 +99,15 @@ export const TRACKING_ARTICLES: OwnArticle[] = [
     topic: 'weight',
     title: 'Log your weight',
     summary: 'We keep one weight for each day. To correct it, log it again: the new one replaces the old.',
-    steps: ['On **Today** or **Progress**, tap **Log weight**.', 'Type your weight and tap **Save**.'],
+    steps: ['On **Today** or **Progress**, tap **Log weight**.', 'Type your weight and tap **Save weight**.'],
     more: [
       {
         heading: 'Where is my chart?',
         text: 'On **Progress**. Charts longer than 7 days come with the **Meal plan** subscription.',
+      },
+      {
+        heading: 'An earlier weight is wrong',
+        text: 'Tap **Log weight**, then tap it under **Your weights** to change or delete it.',
       },
       {
         heading: 'How often should I weigh myself?',
@@ -128,6 +132,18 @@ export const TRACKING_ARTICLES: OwnArticle[] = [
       {
         heading: 'I subscribed, and Workouts is locked',
         text: 'The **Meal plan** subscription does not include workouts. **Subscription**, in **Settings**, shows which you have.',
+      },
+      {
+        heading: 'How do I get my own plan?',
+        text: 'Tap **Make my plan**, choose your days, your minutes and what to work on, then tap **Save my plan**. On a workout day, tap **Start workout**.',
+      },
+      {
+        heading: 'How do challenges work?',
+        text: 'Open one under **Challenges** and tap **Join this challenge**. If you miss a day, you carry on where you stopped. **Leave this challenge** ends it.',
+      },
+      {
+        heading: 'They are too hard',
+        text: 'Under **My plan**, tap **Change my plan** and turn on **Gentle exercises only**. In a workout you can **Skip** any exercise.',
       },
       {
         heading: 'Is it safe for me?',
