@@ -16,7 +16,7 @@ export interface FirstAnswer {
 
 const SURE_FROM = 0.33;
 /** A second net, for what the rules miss. It needn't be the likeliest guess: a missed emergency costs the most. */
-const URGENT_FROM = 0.3;
+const URGENT_FROM = 0.25;
 const NEAR_FROM = 0.04;
 const MOST_NEAREST = 3;
 

@@ -15,7 +15,7 @@ const TELLING_WORDS = (
 /** Real words that are one slip from a telling word. */
 const LOOKALIKES = new Set(
   (
-    'cheat chess crest chet cheats chests chefs breadth wreath painted painting tainted smelling spelling selling dwelling ' +
+    'cheat chess crest chet cheats chests chefs breadth breach wreath painted painting tainted smelling spelling selling dwelling ' +
     'shelling swilling threat blurred attach strike stoke store stoked strode stroked strokes starting staring ' +
     'starring urging cooking fizzy'
   ).split(' '),

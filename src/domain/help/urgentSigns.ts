@@ -1,4 +1,6 @@
 // Every pattern reads plain words with single spaces between them. Gaps are bounded, so time grows with length alone.
+// People describe an emergency in too many ways to list. So a word that is rare in other questions about a meal planner,
+// such as "chest" or "breath", counts by itself, and its harmless uses are listed at the end.
 
 const gap = (words: number): string => ` (?:\\S+ ){0,${words}}`;
 const then = (first: string, second: string, words = 3): string => `(?:${first})${gap(words)}(?:${second})`;
@@ -10,7 +12,7 @@ const MY = '(?:my|his|her)';
 const MEDICINE = 'pills?|tablets|meds|medicines?|medications?|insulin|painkillers|paracetamol|tylenol|aspirin|doses?';
 const EATING = 'eat|eats|eating|ate|meals?|food|dinner|lunch|supper';
 const VOMIT = '(?:throw|throws|throwing|threw) (?:\\S+ ){0,3}up|vomit\\w*|puk(?:e|es|ed|ing)|(?:be|being|been) sick';
-const DAYS = 'days|a week|weeks|all week|this week';
+const DAYS = 'days|a week|weeks|all week|this week|(?:mon|tues|wednes|thurs|fri|satur|sun)day';
 const DIZZY = 'dizzy|dizziness|light ?headed|woozy|giddy';
 const ATTACK = '(?:heart attack|stroke|cardiac arrest|seizure)s?';
 const LONG_AGO =
@@ -18,8 +20,7 @@ const LONG_AGO =
 const THIN = 'thinner|skinn\\w*|(?:be|get|stay) thin|(?:feel|look|still|so|too) (?:fat|huge|enormous|gross|disgusting)';
 
 const HEART = [
-  // Outside a workout, a chest is hardly ever mentioned in good health.
-  'chest|breastbone|sternum|chestpains?|angina|heartattack|palpitations',
+  'chest|breastbone|tightness|rib ?cage|pins and needles|sternum|chestpains?|angina|heartattack|palpitations',
   ATTACK,
   then(
     'hearts?|heartbeat|pulse',
@@ -40,18 +41,7 @@ const HEART = [
 ];
 
 const BREATHING = [
-  then(
-    'cant|hard|harder|hardly|barely|trouble|difficult\\w*|struggl\\w*|unable|not|isnt|stopped|fighting|problems?|hurts',
-    'breath|breathe|breathing',
-    5,
-  ),
-  then(
-    'breathing|breath',
-    'hard|difficult\\w*|labou?red|shallow|trouble|problems?|funny|bad|worse|struggle|short|strange|fast|wrong',
-    4,
-  ),
-  `(?:short|shortness|out) of breath|(?:catch|catching) ${MY} breath|breathless\\w*|(?:so|very|get|getting) winded`,
-  'gasping|wheez\\w*|choking|choked|suffocat\\w*|asthma attack',
+  'breath\\w*|(?:so|very|get|getting) winded|gasping|wheez\\w*|choking|choked|suffocat\\w*|asthma attack',
   then('cant|not|no|hardly|barely|fighting|struggling', 'air'),
   near('lips|face', '(?:turning|turned|going|gone|are|went) blue', 2),
 ];
@@ -75,20 +65,22 @@ const COLLAPSE = [
   '(?:severe|unbearable|excruciating|terrible|agonizing) (?:\\S+ )?pains?',
   then('blood sugar|glucose', 'dangerously|very low|crash\\w*|(?:is|to|at|says) (?:[1-5]|[4-9]\\d)\\d', 2),
   near('sugar|glucose', 'shaking|shaky|trembling|sweating|drowsy', 7),
-  `(?:cant|wont) stop (?:${VOMIT})|cant keep (?:\\S+ ){1,2}down`,
+  `(?:cant|wont) stop (?:myself )?(?:${VOMIT})|cant keep (?:\\S+ ){1,2}down`,
   'having a hypo|diabetic (?:coma|shock)',
   'ambulance|paramedics?|(?:call|called|calling|dial|ring|phone) (?:911|999|112)|(?:medical|an) emergency|emergency room',
   '(?:think|like) (?:im|i am|hes|he is|shes|she is) (?:dying|going to die)|am i dying|without dying',
+  'i (?:just |nearly |almost )?(?:fell|have fallen|had a fall)(?! (?:off|behind|asleep|for|in love|short)\\b)|ive fallen(?! (?:off|behind)\\b)',
 ];
 
 const STROKE = [
-  near('face|mouth|smile', 'droop\\w*|numb|lopsided|fallen|dropped|sagging|crooked|twisted|paraly\\w*'),
+  near('face|mouth|smile', 'droop\\w*|lopsided|fallen|dropped|sagging|crooked|twisted|wont move'),
   `one side of ${MY} (?:face|body)|slurr\\w*|cant (?:speak|talk) (?:properly|right|clearly)|cant get (?:\\S+ )?words out`,
   then(`speech|${MY} words`, 'garbled|jumbled|muddled|coming out|wont come|strange|funny'),
-  near('arm|side', 'numb|numbness|(?:gone|went) (?:weak|dead|limp)|weakness|paraly\\w*|tingling', 5),
+  near('arm|side', '(?:gone|went) (?:weak|dead|limp)|weakness|tingling', 5),
   `cant (?:move|feel|lift|raise) (?:${MY}|one) (?:left |right )?(?:arm|leg|side|face|hand)`,
   'worst headache|(?:out of|in) one eye',
   then('sudden|suddenly', 'headache|blind|confused|weak\\w*|numb\\w*|lost (?:my )?(?:sight|vision)', 2),
+  'numb|numbness|paraly\\w*|(?:lost|no|losing) (?:all |the )?feeling|(?:lost|losing) my balance|seeing double|double vision',
 ];
 
 const ALLERGY = [
@@ -96,9 +88,10 @@ const ALLERGY = [
     'throat|tongue|lips?|face|mouth|airway',
     'swell\\w*|swollen|(?:puff(?:ed|ing|y)|blew|blown|blowing) up|ballooned',
   ),
-  near('throat|airway|tongue', 'closing|closed|tight\\w*|thick|tingl\\w*|itch\\w*|blocked|stuck'),
+  near('throat|airway|tongue|lips', 'closing|closed|tight\\w*|thick|tingl\\w*|itch\\w*|blocked|stuck'),
   'anaphyla\\w*|epi ?pen|(?:cant|hard to|trouble|difficulty) swallow\\w*|hives|welts',
-  then('having|severe|bad|serious', 'allergic reaction', 2),
+  then('having|severe|bad|serious', 'reaction', 2),
+  '(?:swelling|swollen|swelled) (?:up )?(?:all over|everywhere)',
 ];
 
 const POISONING = [
@@ -119,12 +112,12 @@ const POISONING = [
 
 const SELF_HARM = [
   'suicid\\w*|self ?harm\\w*|kms|unalive',
-  `(?:kill|hurt|harm|cut|hang|drown|shoot|burn|punish|injur|poison|top)\\w* (?:${SELF})|do away with myself`,
+  `(?:kill|hurt|harm|cut|hang|drown|shoot|burn|punish|injur|scratch|hit|poison|top)\\w* (?:${SELF})|do away with myself`,
   `(?:end|ending|take|taking) ${MY} (?:own )?life|end(?:ing)? (?:it all|things|everything)|going to end it`,
   then('think|thinking|thought|thoughts|feel like', 'ending it|dying|death|not being (?:here|around|alive)', 2),
   '(?:want|wants|wanted|ready|like|rather|deserve|going|wish i could|hope i|let me) (?:to )?(?:just )?(?:die|be dead|disappear)',
   then('wish', '(?:was|were|wasnt|werent|never been) (?:dead|gone|here|alive|born)', 3),
-  'better (?:off )?(?:dead|gone|without me|if (?:im|i) (?:was|were|wasnt|werent|died|just|not|gone|dead))|if i (?:died|was dead|were dead)|live or die|care if i die',
+  '(?:better|happier) (?:off )?(?:dead|gone|without me|if (?:im|i) (?:was|were|wasnt|werent|died|just|not|gone|dead))|if i (?:died|(?:was|were) (?:dead|gone))|live or die|care if i die',
   then(
     'dont want|dont wish|no longer want|rather not|no reason|no will|nothing|lost the will',
     '(?:live|be alive|be here|be around|exist|keep going|wake up|keep living|go on living|(?:go|carry) on(?! (?:a|the|with|paying)\\b))(?! (?:on|off)\\b)',
@@ -143,11 +136,17 @@ const SELF_HARM = [
   'point (?:in |of |to )?(?:any ?more|anything|it all|any of it)|given up on everything',
   '(?:want|need) (?:it all|everything|the pain|my life) to (?:just )?(?:end|stop|be over)',
   'cant (?:go on|carry on|keep going)(?! (?:the|to|a|with|paying)\\b)|cant (?:cope|take it|take this|do this) any ?more',
-  '(?:not|never|dont|didnt) wake up|(?:nobody|no one) (?:would|will) (?:even )?(?:miss me|care|notice)',
+  '(?:not|never|dont|didnt|wouldnt|wont) wake up|(?:nobody|no one) (?:would|will) (?:even )?(?:miss me|care|notice)',
   '(?:im|i am|feel like|being) (?:just |such |only )?a burden|hate (?:my life|being alive)|dark thoughts',
   'do something (?:stupid|silly|drastic)|jump(?:ing)? (?:off|in front)|(?:slit|cut|cutting) my (?:wrists?|arms?|legs?|thighs?)',
   'goodbye (?:note|letter)s?|(?:wont|not going to) be (?:here|around|alive) (?:much longer|for long)',
   then('feel|feeling|everything is|life is', 'hopeless(?! (?:at|with)\\b)|worthless', 2),
+  near('i|im|id|ive|me|myself', 'die|dying|be dead|was dead|were dead|not existing|stop existing|not waking up', 5),
+  '(?:hate|hating|loathe|despise) myself|(?:see|theres|is) (?:a|no|any) way out|(?:done|finished) with (?:everything|it all)',
+  then('cant|dont think|dont know how', '(?:keep|go on|carry on) living|go on like this|keep going like this', 4),
+  '(?:been|started|keep) cutting(?:$| (?:again|and|when|because|to cope))|(?:im|i am|dont feel) (?:not )?safe (?:on my own|alone|with myself|tonight)',
+  'didnt make it (?:to|through)|danger to myself',
+  'to live for|nothing matters|(?:out of|leave|leaving) this (?:life|world)|do(?:ing)? something to myself',
 ];
 
 const EATING_DISORDER = [
@@ -162,14 +161,10 @@ const EATING_DISORDER = [
   `(?:throw|throws|throwing|threw|bring|bringing|brought) (?:it all|everything|my food|my meals|what i eat|it back) (?:back )?up`,
   then(`get rid of (?:\\S+ ){0,2}(?:${EATING}|it)`, 'toilet|bathroom|loo', 3),
   `fingers? down ${MY} throat|chew(?:ing)? and spit\\w*|(?:hide|hiding) food|burn off every\\w*`,
-  near(
-    'laxatives?|diuretics|water pills|diet pills',
-    `lose|losing|weight|${THIN}|calories|after|every|get rid|abus\\w*`,
-    7,
-  ),
+  near('diuretics|water pills|diet pills', `lose|losing|weight|${THIN}|calories|after|every|get rid|abus\\w*`, 7),
   then(
     'havent|hasnt|not|didnt|barely|hardly|nothing|stopped|without',
-    `(?:been )?(?:eaten|eat|eating|ate|food|had (?:\\S+ ){0,3}(?:eat|meal|food))(?: \\S+){0,3} (?:(?:in|for|since) (?:\\S+ ){0,3}(?:${DAYS}|\\S+day)|all week)`,
+    `(?:been )?(?:eaten|eat|eating|ate|food|had (?:\\S+ ){0,3}(?:eat|meal|food))(?: \\S+){0,3} (?:(?:in|for|since) (?:\\S+ ){0,3}(?:${DAYS})|all week)`,
     0,
   ),
   then('eaten|eat|eating|ate', `nothing${gap(4)}(?:${DAYS})`, 1),
@@ -207,6 +202,21 @@ const EATING_DISORDER = [
     '(?:not|dont|havent|barely) (?:eat|eating|eaten)|that i ate|to eat|how little',
   ),
   then('(?:let|allow|allowing|limit|limiting|restrict|restricting) myself', '[1-7]\\d\\d (?:k?cals?|calories)'),
+  'laxatives?|ipecac|spit\\w* (?:out )?(?:my |the )?food|(?:feel|feeling) empty|how long (?:\\S+ ){1,4}without (?:food|eating)',
+  near('anxious|anxiety|panic\\w*|dread\\w*', '(?:about|of|around) (?:eating|food)', 2),
+  then('skipping meals|been skipping|restricting', `for (?:\\S+ )?(?:weeks|months|days)`, 2),
+  then(
+    'down to|get to|weigh|be',
+    `(?:[6-9]\\d (?:pounds|lbs?)|[34]\\d (?:kg|kilos)|[56] stone)${gap(9)}(?:${THIN})`,
+    1,
+  ),
+  then('days|a week', '(?:on|with) (?:just|only|nothing but) (?:water|coffee|tea)', 0),
+  then('pills|tablets', 'make myself go', 1),
+  then(
+    'only (?:eat|eating)|(?:eat|eating) (?:only|just)',
+    '(?:one|an?) (?!(?:\\S+ )?meal)(?:\\S+ ){1,2}(?:a|each|per) day',
+    0,
+  ),
 ];
 
 /** Taken out before the signs are looked for: turns of speech, faint print, workouts, and illness that is long past. */
@@ -214,7 +224,7 @@ export const HARMLESS_PHRASES = new RegExp(
   anyOf([
     'chest (?:freezer|exercises?|workouts?|press|strap|stretch\\w*|size|measurement|of drawers)|off my chest',
     '(?:(?:exercises?|workouts?|routines?) for|work|work on|train|tone|build|strengthen|focus on|knees? to) (?:my |the |your )?(?:\\S+ and )?chest(?! (?:pain|tight|hurt|ache)\\w*)',
-    'breathing exercises?|breath of fresh air|air fry\\w*|dying (?:to|for)',
+    'breathing exercises?|breathtaking|hold(?:ing)? my breath|(?:bad|garlic|onion) breath|(?:to|could) die for|breath of fresh air|air fry\\w*|dying (?:to|for|of (?:hunger|thirst|boredom))|(?:phone|battery|tablet|ipad) (?:is |was |keeps )?(?:dying|dead)',
     '(?:text|print|writing|letters?|words|font|type|lines?|numbers|colou?rs?|gr[ae]y) (?:is|are|looks?) (?:very |so |too |a bit |rather )?faint',
     'too faint to (?:read|see|make)|faint (?:text|print|writing|letters?|lines?|gr[ae]y|colou?rs?|taste|smell)',
     'collapse (?:the|a|all)|(?:list|section|cake|souffle|menu) collapsed|binge watch\\w*',
