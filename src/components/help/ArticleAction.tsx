@@ -8,6 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Layout';
 import { HELP_SCREENS, isHelpScreen, type Article, type HelpScreen } from '@/domain/help/article';
 import { useReader } from '@/hooks/help/reader';
+import { SPACE } from '@/theme/tokens';
 
 const EMERGENCY_NUMBERS = ['911', '988'];
 const TABS: readonly HelpScreen[] = ['today', 'meals', 'workouts'];
@@ -47,5 +48,8 @@ export function ArticleAction({ article: { topic, screen } }: { article: Article
   const reader = useReader();
   if (topic === 'urgent') return <EmergencyCalls />;
   if (!isHelpScreen(screen) || reader !== (screen === 'code' ? 'signedOut' : 'member')) return null;
-  return <Button label={t(`help.open.${screen}`)} onPress={() => open(screen)} />;
+  // Narrow sides let "Subscription" stay whole at the largest text size.
+  return (
+    <Button label={t(`help.open.${screen}`)} style={{ paddingHorizontal: SPACE.tiny }} onPress={() => open(screen)} />
+  );
 }
