@@ -1,5 +1,14 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
+// Xcode and Gradle bundle with this command. A release without the address would only ever look offline.
+if (
+  process.argv.includes('export:embed') &&
+  process.env.NODE_ENV === 'production' &&
+  !process.env.EXPO_PUBLIC_API_URL
+) {
+  throw new Error("Set EXPO_PUBLIC_API_URL to your server's address for a release build.");
+}
+
 const config = getDefaultConfig(__dirname);
 
 // A module runs when it is first used, so that a start pays only for the first screen.

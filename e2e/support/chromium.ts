@@ -7,7 +7,7 @@ const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 export function chromiumOptions(): { executablePath?: string; channel?: string } {
   const onPath = (process.env.PATH ?? '')
     .split(path.delimiter)
-    .flatMap((folder) => NAMES.map((name) => path.join(folder, name)));
-  const executablePath = process.env.CHROMIUM ?? onPath.find((file) => existsSync(file));
+    .flatMap((folder: string) => NAMES.map((name) => path.join(folder, name)));
+  const executablePath = process.env.CHROMIUM ?? onPath.find((file: string) => existsSync(file));
   return executablePath ? { executablePath } : { channel: 'chrome' };
 }

@@ -41,7 +41,7 @@ export async function storeRows(request: APIRequestContext, session: Session, ro
       .slice(start, start + ROWS_A_CALL)
       .map((row) => ({ ...row, updated_at: Date.now(), device_id: 'e2e' }));
     const { results } = await (await request.post('/api/sync', { ...asUser(session), data: { rows: stamped } })).json();
-    expect(results.filter(({ status }) => status !== 'applied')).toEqual([]);
+    expect(results.filter(({ status }: { status: string }) => status !== 'applied')).toEqual([]);
   }
 }
 

@@ -7,6 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { EmptyState, Loading } from '@/components/ui/States';
 import { useEntitlementUpkeep } from '@/hooks/entitlement';
+import { useHealthUpkeep } from '@/hooks/health/healthSync';
 import { usePlanUpkeep } from '@/hooks/plans/planUpkeep';
 import { useOptionalProfile, useTargetsUpkeep } from '@/hooks/profile';
 import { useSession } from '@/hooks/session';
@@ -16,6 +17,7 @@ function MemberUpkeep(): null {
   useEntitlementUpkeep();
   useTargetsUpkeep();
   usePlanUpkeep();
+  useHealthUpkeep();
   return null;
 }
 

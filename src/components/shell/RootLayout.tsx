@@ -4,6 +4,7 @@ import { useFonts } from 'expo-font';
 import { SplashScreen, Stack } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 
+import { useReminderUpkeep } from '@/hooks/reminders/reminders';
 import { useSession, useSessionLifecycle } from '@/hooks/session';
 import { useSupportLifecycle } from '@/hooks/support';
 import { useClockUpkeep } from '@/hooks/today';
@@ -18,6 +19,7 @@ void SplashScreen.preventAutoHideAsync();
 function AppUpkeep(): null {
   useSessionLifecycle();
   useClockUpkeep();
+  useReminderUpkeep();
   useNoticeEndsWithScreen();
   return null;
 }

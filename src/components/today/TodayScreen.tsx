@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { NetCarbs } from '@/components/carbs/NetCarbs';
 import { TargetBars } from '@/components/carbs/TargetBars';
+import { ActivityCard } from '@/components/health/ActivityCard';
 import { TabScreen } from '@/components/shell/TabScreen';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -70,6 +71,7 @@ export function TodayScreen(): ReactNode {
         <TargetBars eaten={eaten} nutrients={['carbs_g', 'protein_g', 'fat_g', 'sugar_g']} />
       </Card>
       <DrinksCard />
+      <ActivityCard />
       <Column gap="small">
         <ShoppingLink />
         <WeightLink />

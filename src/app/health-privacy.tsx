@@ -1,0 +1,1 @@
+export { HealthPrivacyScreen as default } from '@/components/health/HealthPrivacyScreen';
