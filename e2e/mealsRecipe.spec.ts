@@ -38,7 +38,7 @@ test('1¼ servings of a recipe for 4 show amounts and figures for 1¼, while coo
   await openRecipe(page, 'lunch');
   await expect(ingredient(page, 'Barley')).toContainText('100 g');
   await expect(page.getByRole('heading', { name: 'Nutrition for 1¼ servings' }).locator('..')).toContainText(
-    '500calories',
+    'Calories500',
   );
   await page.getByRole('radio', { name: 'Whole recipe' }).click();
   await expect(ingredient(page, 'Barley')).toContainText('320 g');

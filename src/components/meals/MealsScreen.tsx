@@ -35,9 +35,7 @@ export function MealsScreen(): ReactNode {
 }
 
 function ChosenDay({ scrollToTop }: { scrollToTop: () => void }): ReactNode {
-  const [date, choose] = useChosenDate();
-  const { status, reload, day } = useDayPlan(date);
-  const plannedDay = status === 'ready' && day.planned ? day : undefined;
+  const { date, drawnDate, choose } = useChosenDate();
   const showDay = (shown: LocalDate): void => {
     choose(shown);
     scrollToTop();
@@ -47,20 +45,30 @@ function ChosenDay({ scrollToTop }: { scrollToTop: () => void }): ReactNode {
       <WeekStrip date={date} onChoose={choose} />
       <Column>
         <DayHeading date={date} onChoose={choose} />
-        {plannedDay && <DayFit day={plannedDay} />}
-        <Row wrap>
-          {plannedDay && <ReadAloudButton grow subject={date} lines={() => spokenDay(plannedDay)} />}
-          <TextSizeButton />
-        </Row>
-        <PlanNotices />
-        {plannedDay ? (
-          <DayMeals day={plannedDay} />
-        ) : status === 'ready' ? (
-          <UnplannedDay date={date} />
-        ) : (
-          <RecipesUnavailable status={status} reload={reload} />
-        )}
+        <DayPlan date={drawnDate} showDay={showDay} />
       </Column>
+    </>
+  );
+}
+
+function DayPlan({ date, showDay }: { date: LocalDate; showDay: (date: LocalDate) => void }): ReactNode {
+  const { status, reload, day } = useDayPlan(date);
+  const plannedDay = status === 'ready' && day.planned ? day : undefined;
+  return (
+    <>
+      {plannedDay && <DayFit day={plannedDay} />}
+      <Row wrap>
+        {plannedDay && <ReadAloudButton grow subject={date} lines={() => spokenDay(plannedDay)} />}
+        <TextSizeButton />
+      </Row>
+      <PlanNotices />
+      {plannedDay ? (
+        <DayMeals day={plannedDay} />
+      ) : status === 'ready' ? (
+        <UnplannedDay date={date} />
+      ) : (
+        <RecipesUnavailable status={status} reload={reload} />
+      )}
       <DayLinks date={date} />
       {plannedDay && <DayTotals day={plannedDay} />}
       {plannedDay && <PlanChanges day={plannedDay} showDay={showDay} />}

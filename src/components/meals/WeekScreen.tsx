@@ -14,6 +14,7 @@ import type { LocalDate } from '@/domain/dates/localDate';
 import type { DayView, MealView } from '@/domain/plans/planViews';
 import { useUnlocked } from '@/hooks/entitlement';
 import { useChosenDate } from '@/hooks/meals/chosenDate';
+import { usePastFirstFrame } from '@/hooks/meals/firstFrame';
 import { useWeekPlan } from '@/hooks/plans/planViews';
 import { printPage } from '@/hooks/printing';
 import { useTargets } from '@/hooks/profile';
@@ -30,8 +31,9 @@ import { WeekArrows } from './WeekArrows';
 
 export function WeekScreen(): ReactNode {
   const { t } = useTranslation();
-  const [date, choose] = useChosenDate();
-  const { status, reload, start, days } = useWeekPlan(date);
+  const { date, drawnDate, choose } = useChosenDate();
+  const whole = usePastFirstFrame();
+  const { status, reload, start, days } = useWeekPlan(drawnDate);
   const targets = useTargets();
   const today = useToday();
   const unlocked = useUnlocked('general');
@@ -54,6 +56,7 @@ export function WeekScreen(): ReactNode {
         {hasMeals &&
           days
             .filter(({ planned }) => planned)
+            .slice(0, whole ? undefined : 1)
             .map((day) => <DayCard key={day.date} day={day} isToday={day.date === today} />)}
         {status === 'ready' && (open || !hasMeals) && <UnplannedDay date={open?.date ?? start} />}
       </Locked>

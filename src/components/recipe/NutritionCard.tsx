@@ -6,7 +6,7 @@ import { Disclosure } from '@/components/ui/Disclosure';
 import { FigureRow } from '@/components/ui/FigureRow';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
-import { multiplyNutrients, netCarbs, type Nutrients } from '@/domain/nutrition/nutrients';
+import { netCarbs, type Nutrients } from '@/domain/nutrition/nutrients';
 import type { Recipe } from '@/domain/recipes/recipe';
 import { formatGrams, formatNumber, formatNutrient, formatServings } from '@/i18n/format';
 import { useLook } from '@/theme/look';
@@ -15,18 +15,18 @@ import { SPACE } from '@/theme/tokens';
 interface NutritionCardProps {
   recipe: Recipe;
   servings: number;
-  /** The figures of an eaten meal, which stay as they were logged. */
-  logged: Nutrients | undefined;
+  /** For `servings`. */
+  nutrients: Nutrients;
 }
 
-const LISTED = ['carbs_g', 'fiber_g', 'sugar_g', 'protein_g', 'fat_g', 'cholesterol_mg'] as const;
+const LISTED = ['kcal', 'carbs_g', 'fiber_g', 'sugar_g', 'protein_g', 'fat_g', 'cholesterol_mg'] as const;
 
-export function NutritionCard({ recipe, servings, logged }: NutritionCardProps): ReactNode {
+export function NutritionCard({ recipe, servings, nutrients }: NutritionCardProps): ReactNode {
   const { t } = useTranslation();
   const perServing = t('meals.recipe.perServing');
   return (
     <Card title={servings === 1 ? perServing : t('meals.recipe.nutritionFor', { servings: formatServings(servings) })}>
-      <Figures nutrients={logged ?? multiplyNutrients(recipe, servings)} />
+      <Figures nutrients={nutrients} />
       {servings !== 1 && (
         <Disclosure label={perServing}>
           <Figures nutrients={recipe} />
@@ -39,17 +39,25 @@ export function NutritionCard({ recipe, servings, logged }: NutritionCardProps):
 function Figures({ nutrients }: { nutrients: Nutrients }): ReactNode {
   const { t } = useTranslation();
   return (
-    <>
-      <Row wrap>
-        <Headline figure={formatNumber(nutrients.kcal)} name={t('meals.recipe.calories')} />
-        <Headline figure={formatGrams(netCarbs(nutrients))} name={t('meals.recipe.netCarbs')} />
-      </Row>
-      <Column gap="tiny">
-        {LISTED.map((key) => (
-          <FigureRow key={key} name={t(`common.nutrient.${key}`)} amount={formatNutrient(key, nutrients[key])} />
-        ))}
-      </Column>
-    </>
+    <Column gap="tiny">
+      {LISTED.map((key) => (
+        <FigureRow
+          key={key}
+          name={t(`common.nutrient.${key}`)}
+          amount={key === 'kcal' ? formatNumber(nutrients.kcal) : formatNutrient(key, nutrients[key])}
+        />
+      ))}
+    </Column>
+  );
+}
+
+export function HeadlineFigures({ nutrients }: { nutrients: Nutrients }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Row wrap>
+      <Headline figure={formatNumber(nutrients.kcal)} name={t('meals.recipe.calories')} />
+      <Headline figure={formatGrams(netCarbs(nutrients))} name={t('meals.recipe.netCarbs')} />
+    </Row>
   );
 }
 

@@ -15,8 +15,10 @@ import { Column } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
 import { Stepper } from '@/components/ui/Stepper';
 import { Text } from '@/components/ui/Text';
+import { multiplyNutrients } from '@/domain/nutrition/nutrients';
 import { SERVINGS } from '@/domain/plans/planRows';
 import type { Recipe } from '@/domain/recipes/recipe';
+import { usePastFirstFrame } from '@/hooks/meals/firstFrame';
 import { useRecipeMark } from '@/hooks/plans/planViews';
 import { printPage } from '@/hooks/printing';
 import { useIngredientWords } from '@/hooks/recipe/ingredientWords';
@@ -27,7 +29,7 @@ import { formatCredit, mealName } from '@/i18n/mealsFormat';
 import { recipePage } from '@/i18n/mealsPrint';
 
 import { IngredientList } from './IngredientList';
-import { NutritionCard } from './NutritionCard';
+import { HeadlineFigures, NutritionCard } from './NutritionCard';
 import { LogRecipeButton, PlannedMealActions } from './RecipeActions';
 import { RecipeGate } from './RecipeGate';
 import { StepList } from './StepList';
@@ -52,6 +54,8 @@ function RecipePage({ recipe, place }: RecipePageProps): ReactNode {
   const [ownPortion, setOwnPortion] = useState(1);
   const [batch, setBatch] = useState<'myPortion' | 'whole'>('myPortion');
   const portion = place?.meal.servings ?? ownPortion;
+  const nutrients = place?.meal.nutrients ?? multiplyNutrients(recipe, portion);
+  const drawnWhole = usePastFirstFrame();
   const forLater = place?.meal.cookAhead ?? 0;
   const cooked = batch === 'whole' ? recipe.servings : portion + forLater;
   const ingredients = useIngredientWords(recipe, cooked);
@@ -75,14 +79,18 @@ function RecipePage({ recipe, place }: RecipePageProps): ReactNode {
       }
     >
       <RecipeHeading recipe={recipe} place={place} />
+      <Card aria-label={t('meals.recipe.portion')} role="group">
+        {!place && <FreeServings servings={ownPortion} onChange={setOwnPortion} />}
+        {place?.meal.changeable && <MealServings {...place} />}
+        {place && !place.meal.changeable && (
+          <Text variant="heading" centered>
+            {formatServings(portion)}
+          </Text>
+        )}
+        <HeadlineFigures nutrients={nutrients} />
+      </Card>
       {recipe.steps.length > 0 && (
         <Button kind="secondary" icon="flame-outline" label={t('meals.recipe.cook')} onPress={cook} />
-      )}
-      <NutritionCard recipe={recipe} servings={portion} logged={place?.meal.eaten ? place.meal.nutrients : undefined} />
-      {(!place || place.meal.changeable) && (
-        <Card title={t('meals.recipe.portion')}>
-          {place ? <MealServings {...place} /> : <FreeServings servings={ownPortion} onChange={setOwnPortion} />}
-        </Card>
       )}
       <Column gap="small">
         <Text variant="heading" level={2}>
@@ -97,9 +105,10 @@ function RecipePage({ recipe, place }: RecipePageProps): ReactNode {
           />
         )}
         <Text color="quiet">{note}</Text>
-        <IngredientList ingredients={ingredients} />
+        {drawnWhole && <IngredientList ingredients={ingredients} />}
       </Column>
-      <StepList steps={recipe.steps} />
+      {drawnWhole && <StepList steps={recipe.steps} />}
+      {drawnWhole && <NutritionCard recipe={recipe} servings={portion} nutrients={nutrients} />}
       {credit && (
         <Text variant="small" color="quiet">
           {credit}

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useDeferredValue, useEffect, useState } from 'react';
 
 import { foodWords } from '@/domain/ingredients/foodNames';
 import type { SwapOption } from '@/domain/plans/planViews';
@@ -6,6 +6,7 @@ import type { Recipe } from '@/domain/recipes/recipe';
 import { t } from '@/i18n';
 import { announce } from '@/services/screenReader';
 
+const OPENING_ROWS = 2;
 const FIRST_ROWS = 6;
 const MORE_ROWS = 10;
 const SEARCH_FROM = 8;
@@ -50,6 +51,8 @@ interface ChoiceList {
 export function useChoiceList(options: readonly SwapOption[]): ChoiceList {
   const [query, setQuery] = useState('');
   const [rows, setRows] = useState(FIRST_ROWS);
+  // The sheet opens on its first rows, and the rest follow a frame later.
+  const drawnRows = useDeferredValue(rows, OPENING_ROWS);
   const found = matching(options, query);
   const count = found.length;
   const outcome = query.trim() ? t(count > 0 ? 'meals.swap.found' : 'meals.swap.noMatch', { count }) : undefined;
@@ -61,8 +64,8 @@ export function useChoiceList(options: readonly SwapOption[]): ChoiceList {
   }, [outcome]);
 
   return {
-    shown: found.slice(0, rows),
-    left: Math.max(0, count - rows),
+    shown: found.slice(0, drawnRows),
+    left: Math.max(0, count - drawnRows),
     showMore: () => setRows(rows + MORE_ROWS),
     searchable: options.length >= SEARCH_FROM || query !== '',
     query,

@@ -1,11 +1,36 @@
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
+import { useDeferredValue, useEffect, useState } from 'react';
 
 import type { LocalDate } from '@/domain/dates/localDate';
 import { useRouteDate } from '@/hooks/routeDate';
 import { useToday } from '@/hooks/today';
 
-/** The day in the screen's address. Today is left out of the address, so that the screen follows it past midnight. */
-export function useChosenDate(): [date: LocalDate, choose: (date: LocalDate) => void] {
+interface ChosenDate {
+  /** Changes with the tap. */
+  date: LocalDate;
+  /** Follows a frame later, for the parts that take long to draw. */
+  drawnDate: LocalDate;
+  choose: (date: LocalDate) => void;
+}
+
+/**
+ * The day in the screen's address. A tap shows first and reaches the address last, since that redraws every navigator.
+ * Today is left out of the address, so that the screen follows it past midnight.
+ */
+export function useChosenDate(): ChosenDate {
   const today = useToday();
-  return [useRouteDate(), (chosen) => router.setParams({ date: chosen === today ? undefined : chosen })];
+  const routeDate = useRouteDate();
+  const focused = useIsFocused();
+  const [tapped, choose] = useState<LocalDate>();
+  if (tapped === routeDate) choose(undefined);
+  const date = tapped ?? routeDate;
+  const drawnDate = useDeferredValue(date);
+
+  useEffect(() => {
+    if (!focused || tapped !== drawnDate) return undefined;
+    const timer = setTimeout(() => router.setParams({ date: tapped === today ? undefined : tapped }));
+    return () => clearTimeout(timer);
+  }, [focused, tapped, drawnDate, today]);
+
+  return { date, drawnDate, choose };
 }
