@@ -160,7 +160,7 @@ describe("a member's data", () => {
     await server.call('POST', '/auth/code/request', { body: { email } });
     await server.advance(0);
     await server.call('POST', '/auth/code/request', { body: { email } });
-    await server.context.mail.send({ user_id: id, subject: 'Waiting', text: '' }, { delayMs: 60_000 });
+    await server.context.mail.send({ user_id: id, subject: 'Waiting', text: '' });
     const traces = [id, email, threadId, ...[scene.photoUrl, attachment_url].map((url) => url.slice(-36))];
     const filled = (await tablesThatCascade()).filter((name) => name !== 'support_presence');
     expect(await tablesHolding(traces)).toEqual(

@@ -67,6 +67,7 @@ export const ROUTE_EXAMPLES: Record<string, RouteExample> = {
   'GET /health': { allowed: ANYONE },
   'GET /config': { allowed: ANYONE },
   'GET /openapi.json': { allowed: ANYONE },
+  'GET /help/articles': { allowed: ANYONE },
 
   'POST /auth/register': { allowed: ANYONE, body: credentials },
   'POST /auth/register/confirm': { allowed: ANYONE, body: credentials, mayGive: 'wrong_code' },

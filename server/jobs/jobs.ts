@@ -10,7 +10,6 @@ const BATCH = 20;
 const RETRIES = { retryLimit: 8, retryDelay: 10, retryBackoff: true, expireInMinutes: 2 };
 
 export interface JobOptions {
-  delayMs?: number;
   /** The job then exists only if this transaction commits. */
   tx?: Database;
 }
@@ -95,9 +94,9 @@ export async function createJobs(connection: Connection, log: FastifyBaseLogger)
     async queue(name, work) {
       await connection.exclusively(() => boss.createQueue(name));
       queues.set(name, work);
-      return async (data, { delayMs = 0, tx } = {}) => {
-        await boss.send(name, data, { ...RETRIES, startAfter: delayMs / 1000, db: tx && inTransaction(tx) });
-        if (timers.length > 0 && !tx && delayMs === 0) void runDue();
+      return async (data, { tx } = {}) => {
+        await boss.send(name, data, { ...RETRIES, db: tx && inTransaction(tx) });
+        if (timers.length > 0 && !tx) void runDue();
       };
     },
     repeat(name, everyMs, work) {
