@@ -40,9 +40,9 @@ describe('the samples', () => {
   const catalog = { recipes, exercises: sampleExercises(), challenges: sampleChallenges() };
 
   it('get their nutrition from the food table', () => {
-    // SR28: 121 kcal in 100 g of edamame and 25 in lime juice. A cup is 155 g, and a quarter of a lime gives 11 g.
+    // SR28: 121 kcal in 100 g of edamame and 22 in lemon juice. A cup is 155 g, and a quarter of a lemon gives 12 g.
     const edamame = recipes.find(({ title }) => title.startsWith('Warm edamame'));
-    expect(edamame?.kcal).toBe(Math.round(1.55 * 121 + 0.11 * 25));
+    expect(edamame?.kcal).toBe(Math.round(1.55 * 121 + 0.12 * 22));
   });
 
   it('pass the checks before publishing', () => {
@@ -58,6 +58,10 @@ describe('the samples', () => {
   it('use every food of the pantry', () => {
     const used = new Set(recipes.flatMap(({ ingredients }) => ingredients.map(({ name }) => name)));
     expect([...used].sort()).toEqual(Object.keys(pantry).sort());
+  });
+
+  it('share few enough foods for a short shopping list', () => {
+    expect(Object.keys(pantry).length).toBeLessThanOrEqual(85);
   });
 
   it('give each temperature in both scales, and no amount in a step', () => {
