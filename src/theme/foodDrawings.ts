@@ -49,7 +49,6 @@ import poultryLeg from '@iconify-icons/fluent-emoji-flat/poultry-leg';
 import redApple from '@iconify-icons/fluent-emoji-flat/red-apple';
 import roastedSweetPotato from '@iconify-icons/fluent-emoji-flat/roasted-sweet-potato';
 import sandwich from '@iconify-icons/fluent-emoji-flat/sandwich';
-import seedling from '@iconify-icons/fluent-emoji-flat/seedling';
 import shallowPanOfFood from '@iconify-icons/fluent-emoji-flat/shallow-pan-of-food';
 import sheafOfRice from '@iconify-icons/fluent-emoji-flat/sheaf-of-rice';
 import shrimp from '@iconify-icons/fluent-emoji-flat/shrimp';
@@ -65,26 +64,34 @@ import pluralize from 'pluralize';
 
 type Drawing = typeof egg;
 
+const repainted = (drawing: Drawing, from: RegExp, to: string): Drawing => ({
+  ...drawing,
+  body: drawing.body.replace(from, to),
+});
+
 // The set's only mushroom is a red toadstool.
-const edibleMushroom: Drawing = { ...mushroom, body: mushroom.body.replace(/#F8312F/gi, '#A56953') };
+const edibleMushroom = repainted(mushroom, /#F8312F/gi, '#A56953');
+
+/** Turns the brown pieces of meat green, so that the drawing suits any filling. */
+const meatless = (drawing: Drawing): Drawing => repainted(drawing, /#6D4534|#7D4533/gi, '#44911B');
 
 const DISHES: [Drawing, string][] = [
   [cupWithStraw, 'smoothie shake'],
   [pancakes, 'pancake crepe'],
   [waffle, 'waffle'],
   [greenSalad, 'salad slaw tabbouleh'],
-  [potOfFood, 'soup stew chili chowder casserole dal'],
+  [meatless(potOfFood), 'soup stew chili chowder casserole dal'],
   [curryRice, 'curry'],
   [steamingBowl, 'noodle ramen'],
-  [spaghetti, 'pasta spaghetti penne lasagna bolognese'],
-  [taco, 'taco fajita'],
-  [burrito, 'wrap burrito quesadilla'],
-  [stuffedFlatbread, 'pita'],
+  [meatless(spaghetti), 'pasta spaghetti penne lasagna bolognese'],
+  [meatless(taco), 'taco fajita'],
+  [meatless(burrito), 'wrap burrito quesadilla'],
+  [meatless(stuffedFlatbread), 'pita'],
   [sandwich, 'sandwich melt'],
   [hamburger, 'burger'],
   [pizza, 'pizza'],
   [cooking, 'omelet omelette frittata scramble scrambled shakshuka'],
-  [bowlWithSpoon, 'oat oatmeal porridge yogurt muesli granola pudding cereal parfait hummus dip'],
+  [bowlWithSpoon, 'oat oatmeal porridge yogurt muesli granola pudding cereal parfait hummus dip tzatziki trail'],
   [shallowPanOfFood, 'stir skillet hash paella risotto'],
   [bread, 'toast bread muffin'],
   [popcorn, 'popcorn'],
@@ -95,14 +102,14 @@ const FOODS: [Drawing, string][] = [
   [fish, 'fish salmon tuna cod tilapia sardine mackerel trout haddock'],
   [shrimp, 'shrimp prawn shellfish'],
   [poultryLeg, 'chicken turkey poultry'],
-  [cutOfMeat, 'beef steak'],
+  [cutOfMeat, 'beef steak pork'],
   [meatOnBone, 'meat lamb'],
-  [bacon, 'pork bacon ham'],
+  [bacon, 'bacon ham'],
   [egg, 'egg'],
   [cheeseWedge, 'cheese feta mozzarella ricotta cheddar'],
   [glassOfMilk, 'dairy milk'],
+  [bowlWithSpoon, 'cottage'],
   [beans, 'bean lentil chickpea edamame'],
-  [seedling, 'soy tofu tempeh sesame seed'],
   [peanuts, 'peanut'],
   [chestnut, 'nut almond walnut cashew pistachio pecan'],
   [avocado, 'avocado guacamole'],
@@ -124,7 +131,7 @@ const FOODS: [Drawing, string][] = [
   [eggplant, 'eggplant'],
   [cucumber, 'cucumber zucchini squash'],
   [carrot, 'carrot'],
-  [roastedSweetPotato, 'beet'],
+  [roastedSweetPotato, 'beet yam'],
   [potato, 'potato'],
   [tomato, 'tomato'],
   [onion, 'onion'],
@@ -138,15 +145,39 @@ const FOODS: [Drawing, string][] = [
 const byWord = (table: [Drawing, string][]): Map<string, Drawing> =>
   new Map(table.flatMap(([drawing, words]) => words.split(' ').map((word) => [word, drawing] as const)));
 
-const TABLES = [byWord(DISHES), byWord(FOODS)];
+const [DISH_BY_WORD, FOOD_BY_WORD] = [DISHES, FOODS].map(byWord);
 
-/** The kind of dish if the name gives one, else the first food that it names, else a plate. As SVG, 32 by 32. */
-export function foodDrawingFor(name: string): string {
-  const words = name
-    .toLowerCase()
-    .replace(/\w+-(crusted|glazed|free)/g, '')
+const ANIMAL_FOODS = [fish, shrimp, poultryLeg, cutOfMeat, meatOnBone, bacon, egg, cheeseWedge, glassOfMilk];
+const SHOWING_ANIMAL_FOOD = new Set([...ANIMAL_FOODS, cooking, sandwich, hamburger, pizza]);
+const PLANT_PROTEIN = /\b(veggie|tofu|tempeh|seitan|bean|lentil|chickpea|hummus|falafel|peanut)/;
+
+function wordsOf(name: string): string[] {
+  return name
+    .replace(/\w+-(crusted|glazed|free)|green beans?/g, '')
+    .replace(/sweet potato(es)?/g, 'yam')
     .split(/[^a-z]+/)
     .map((word) => pluralize.singular(word));
-  const found = TABLES.flatMap((table) => words.map((word) => table.get(word))).find(Boolean);
+}
+
+const drawingsIn = (name: string, table: Map<string, Drawing>): Drawing[] =>
+  wordsOf(name).flatMap((word) => table.get(word) ?? []);
+
+function isPlantBased(name: string): boolean {
+  if (/\b(vegan|plant-based)\b/.test(name)) return true;
+  return PLANT_PROTEIN.test(name) && !drawingsIn(name, FOOD_BY_WORD).some((food) => ANIMAL_FOODS.includes(food));
+}
+
+/**
+ * The kind of dish if the name gives one, else the first food that it names, else a plate. A side, after "with", comes
+ * second to the dish itself. A plant-based dish never gets an egg, cheese or meat. As SVG, 32 by 32.
+ */
+export function foodDrawingFor(title: string): string {
+  const name = title.toLowerCase();
+  const plantBased = isPlantBased(name);
+  const found = name
+    .split(/ with | on /)
+    // The last word names the dish: oat pancakes are pancakes.
+    .flatMap((part) => [...drawingsIn(part, DISH_BY_WORD).reverse(), ...drawingsIn(part, FOOD_BY_WORD)])
+    .find((drawing) => !(plantBased && SHOWING_ANIMAL_FOOD.has(drawing)));
   return `<svg viewBox="0 0 32 32">${(found ?? forkAndKnifeWithPlate).body}</svg>`;
 }
