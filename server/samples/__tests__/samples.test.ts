@@ -64,6 +64,10 @@ describe('the samples', () => {
     expect(Object.keys(pantry).length).toBeLessThanOrEqual(85);
   });
 
+  it('call only for gluten-free oats', () => {
+    expect(Object.keys(pantry).filter((name) => name.includes('oats'))).toEqual(['gluten-free oats']);
+  });
+
   it('give each temperature in both scales, and no amount in a step', () => {
     for (const step of recipes.flatMap(({ steps }) => steps)) {
       expect(step).not.toMatch(/\d ?(g|ml|cups?|tsp|tbsp|teaspoons?|tablespoons?)\b/);
