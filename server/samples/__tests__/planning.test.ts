@@ -49,10 +49,11 @@ describe('the sample catalog', () => {
     const cooked = saved((week) => toCook(week).filter(({ meal }) => meal === 'lunch' || meal === 'dinner').length);
     const prepared = saved((week) => toCook(week).length);
     const recipes = saved((week) => new Set(mealsOfWeek(week).map(({ recipe }) => recipe)).size);
-    const lines = saved((week) => foodNeedsOf(mealsOfWeek(week)).length);
+    const linesOf = (week: PlanState) => foodNeedsOf(mealsOfWeek(week)).length;
+    const lines = saved(linesOf);
     console.info(
       `Cook less saves ${percent(cooked)} of lunches and dinners, ${percent(prepared)} of all meals, ` +
-        `${percent(recipes)} of recipes and ${percent(lines)} of shopping lines; good days ${percent(meanOf(less, goodShare))}`,
+        `${percent(recipes)} of recipes and ${percent(lines)} of ${meanOf(usual, linesOf).toFixed(0)} shopping lines; good days ${percent(meanOf(less, goodShare))}`,
     );
     expect(cooked).toBeGreaterThanOrEqual(0.35);
     expect(lines).toBeGreaterThanOrEqual(0.25);

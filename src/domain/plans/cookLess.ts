@@ -1,14 +1,13 @@
 import { shiftDate, type LocalDate } from '@/domain/dates/localDate';
 import type { MealType, Recipe } from '@/domain/recipes/recipe';
 
-import { distanceOf, HAIR } from './dayLimits';
 import type { Menu } from './menu';
 import type { PlanDay } from './planRows';
 import { mergeDays, withDays, type PlanState } from './planState';
-import { isPlanned, mealOf, readDay, readWeek } from './readDay';
+import { isMovable, isPlanned, mealOf, readDay, readWeek } from './readDay';
 import type { OpenMeal } from './search/searchRequest';
-import { settleWeek, type OpenDays } from './settleWeek';
-import { dayWith } from './writeDay';
+import { bringsCloser, settleWeek, type OpenDays } from './settleWeek';
+import { dayWithout } from './writeDay';
 
 const COOKED_AHEAD: readonly MealType[] = ['lunch', 'dinner'];
 /** With fewer to choose from, breakfasts and snacks would have to come on two days running. */
@@ -17,6 +16,12 @@ const FEWEST_TO_REUSE = 3;
 function isLeftover(state: PlanState, date: LocalDate, meal: MealType): boolean {
   const view = mealOf(readDay(state, date), meal);
   return isPlanned(view) && view.leftover;
+}
+
+/** A meal that was eaten and then disliked, or one that staff have withdrawn, is not served again. */
+function isBarred(state: PlanState, date: LocalDate, meal: MealType): boolean {
+  const view = mealOf(readDay(state, date), meal);
+  return isPlanned(view) && !isMovable(view) && (view.withdrawn || state.menu.excludes(view.recipe));
 }
 
 /** For each day that will eat leftovers, which of its meals. The day before it is a cooking day. */
@@ -32,7 +37,7 @@ function leftoverMeals(state: PlanState, openDays: OpenDays): Map<LocalDate, Mea
     const meals = (openDays.get(date) ?? [])
       .filter(({ meal, current }) => current?.stance !== 'keep' || isLeftover(state, date, meal))
       .map(({ meal }) => meal)
-      .filter((meal) => COOKED_AHEAD.includes(meal) && isFresh(meal));
+      .filter((meal) => COOKED_AHEAD.includes(meal) && isFresh(meal) && !isBarred(state, cookingDay, meal));
     if (meals.length > 0) leftovers.set(date, meals);
   }
   return leftovers;
@@ -61,9 +66,10 @@ function holdingLeftovers(
   meals: readonly MealType[] = [],
 ): OpenMeal[] {
   const cookingDay = readDay(state, shiftDate(date, -1));
-  return open.map(({ meal, current, held }) => {
+  return open.map((openMeal) => {
+    const { meal, current } = openMeal;
     const cooked = mealOf(cookingDay, meal);
-    if (!meals.includes(meal) || !isPlanned(cooked)) return { meal, current, held };
+    if (!meals.includes(meal) || !isPlanned(cooked)) return openMeal;
     return {
       meal,
       held: cooked.recipe,
@@ -90,16 +96,10 @@ export function settleCookingLess(state: PlanState, openDays: OpenDays, seed: st
   const cookingDays = [...openDays].filter(([date]) => !leftovers.has(date));
   const leftoverDays = [...openDays].filter(([date]) => leftovers.has(date));
 
-  const cleared = leftoverDays.map(([date, open]) =>
-    dayWith(
-      state,
-      date,
-      [],
-      open.map(({ meal }) => meal),
-    ),
-  );
-  const cooking = settleWeek(withDays(state, cleared), new Map(cookingDays), seed, 1);
-  const cooked = withDays(state, [...cleared, ...cooking]);
+  const blanks = leftoverDays.map(([date, open]) => dayWithout(state, date, open));
+  const cleared = withDays(state, blanks);
+  const cooking = settleWeek(cleared, new Map(cookingDays), seed, 1);
+  const cooked = withDays(cleared, cooking);
 
   const holding = new Map(
     leftoverDays.map(([date, open]) => [date, holdingLeftovers(cooked, date, open, leftovers.get(date))]),
@@ -109,15 +109,7 @@ export function settleCookingLess(state: PlanState, openDays: OpenDays, seed: st
   );
 
   const planned = withDays(cooked, eating);
-  const distanceOn = (date: LocalDate): number => distanceOf(readDay(planned, date).verdict.misses);
-  const spoiled = leftoverDays.filter(([date]) => distanceOn(date) > distanceOn(shiftDate(date, -1)) + HAIR);
-  const afresh = settleWeek(
-    withDays(
-      planned,
-      cleared.filter((day) => spoiled.some(([date]) => date === day.date)),
-    ),
-    new Map(spoiled),
-    seed,
-  );
+  const misfits = leftoverDays.filter(([date]) => readDay(planned, date).verdict.misses.length > 0);
+  const afresh = settleWeek(planned, new Map(misfits), seed).filter((day) => bringsCloser(planned, day));
   return mergeDays([...cooking, ...eating], afresh);
 }

@@ -1,14 +1,14 @@
 import type { LocalDate } from '@/domain/dates/localDate';
 import { multiplyNutrients, totalNutrients } from '@/domain/nutrition/nutrients';
-import type { MealType, Recipe } from '@/domain/recipes/recipe';
+import type { MealType } from '@/domain/recipes/recipe';
 
-import { distanceOf, goodShareOf, HAIR, missedLimits } from './dayLimits';
-import { planSlotSchema, SERVINGS, type PlanDay } from './planRows';
+import { distanceOf, HAIR, missedLimits } from './dayLimits';
+import { planSlotSchema, type PlanDay } from './planRows';
 import { planOn, withDays, type PlanState } from './planState';
 import type { RestOfToday, ServingsStep } from './planViews';
 import { isMovable, isPlanned, mealOf, readDay, slotOf, totalsWithout } from './readDay';
 import type { OpenMeal } from './search/searchRequest';
-import { openMealsOf, settleWeek } from './settleWeek';
+import { bringsCloser, openMealsOf, settleWeek } from './settleWeek';
 import { changesTo, dayWith, slotFor } from './writeDay';
 
 /** A day that fits must go on fitting. One that doesn't may come closer, without breaking another limit. */
@@ -59,11 +59,8 @@ export function copiedDay(state: PlanState, from: LocalDate, to: LocalDate): Pla
     recipe,
     servings: slotOf(planOn(state, from), meal)?.servings ?? 1,
   }));
-  const exact = dayWith(
-    state,
-    to,
-    portions.map((portion) => slotFor(portion.meal, portion)),
-  );
+  const slots = portions.map((portion) => slotFor(portion.meal, portion));
+  const exact = dayWith(state, to, slots);
   if (fits(exact)) return exact;
   const held = portions.map(({ meal, ...portion }): OpenMeal => ({
     meal,
@@ -74,32 +71,19 @@ export function copiedDay(state: PlanState, from: LocalDate, to: LocalDate): Pla
   return fits(resized) ? resized : 'does_not_fit';
 }
 
-/** Plans today's uneaten meals around all that was eaten. No main meal is cut below a good day's smallest. */
+/** Plans today's uneaten meals around all that was eaten, changing as few as it can. */
 export function restOfToday(state: PlanState): RestOfToday {
-  const { today, targets, menu } = state;
+  const { today } = state;
   if (!planOn(state, today)) return { outcome: 'nothing_left' };
-  const counting = { ...dayWith(state, today, []), counts_other_food: true };
-  const asEaten = withDays(state, [counting]);
+  const unchanged = { ...dayWith(state, today, []), counts_other_food: true };
+  const asEaten = withDays(state, [unchanged]);
   const before = readDay(asEaten, today);
   if (before.verdict.fits) return { outcome: 'already_fits' };
-
-  const leastKcalOf = (meal: MealType): number => goodShareOf(meal).min * targets.kcal;
-  const filling = (meal: MealType): Recipe[] =>
-    menu.allowed[meal].filter(({ kcal }) => kcal * SERVINGS.max >= leastKcalOf(meal));
-  const allowed = {
-    breakfast: filling('breakfast'),
-    lunch: filling('lunch'),
-    dinner: filling('dinner'),
-    snack: filling('snack'),
-  };
-  const hearty = { ...asEaten, menu: { ...menu, allowed } };
-  const open = openMealsOf(hearty, before, 'keep').map((meal) => ({ ...meal, leastKcal: leastKcalOf(meal.meal) }));
+  const open = openMealsOf(asEaten, before, 'keep');
   if (open.length === 0) return { outcome: 'nothing_left' };
 
-  const [planned] = settleWeek(hearty, new Map([[today, open]]), today);
-  const closer =
-    distanceOf(readDay(withDays(state, [planned]), today).verdict.misses) <= distanceOf(before.verdict.misses);
-  const day = closer ? planned : counting;
+  const day =
+    settleWeek(asEaten, new Map([[today, open]]), today).find((found) => bringsCloser(asEaten, found)) ?? unchanged;
   const { totals, verdict } = readDay(withDays(state, [day]), today);
   const outcome = verdict.misses.length === 0 ? 'fits' : 'closest';
   return { outcome, changes: changesTo(state, [day]), totals, misses: verdict.misses, day };

@@ -32,3 +32,7 @@ export function mergeDays(older: readonly PlanDay[], newer: readonly PlanDay[]):
 export function withDays(state: PlanState, days: readonly PlanDay[]): PlanState {
   return { ...state, days: mergeDays(state.days, days) };
 }
+
+export function datesOf(days: readonly { date: LocalDate }[]): LocalDate[] {
+  return days.map(({ date }) => date);
+}

@@ -1,14 +1,14 @@
 import { weekStartOf, type LocalDate } from '@/domain/dates/localDate';
 
 import { settleCookingLess } from './cookLess';
-import { distanceOf, HAIR } from './dayLimits';
+
 import type { PlanDay } from './planRows';
-import { mergeDays, planOn, withDays, type PlanState } from './planState';
+import { datesOf, mergeDays, planOn, withDays, type PlanState } from './planState';
 import type { DayView } from './planViews';
 import { isPlanned, readDay, weekDatesOf } from './readDay';
 import type { OpenMeal } from './search/searchRequest';
-import { openMealsOf, settleWeek } from './settleWeek';
-import { dayWith } from './writeDay';
+import { bringsCloser, openMealsOf, settleWeek } from './settleWeek';
+import { dayWithout } from './writeDay';
 
 // Each function here gives the rows to write. None changes a past day, or an eaten meal.
 
@@ -30,7 +30,7 @@ function settle(state: PlanState, dates: readonly LocalDate[], changing: OpenMea
       .filter(([, open]) => open.length > 0);
     settled.push(...(state.cookLess ? settleCookingLess : settleWeek)(soFar, new Map(openDays), `${seed}:${start}`));
   }
-  return mergeDays(settled, []);
+  return settled;
 }
 
 /** Fills empty meals and moves servings. Only on a day where that isn't enough do other recipes give way. */
@@ -53,50 +53,20 @@ export function fillWeek(state: PlanState, date: LocalDate, seed: string): PlanD
 }
 
 export function plannedFromToday(state: PlanState): DayView[] {
-  const dates = state.days.map(({ date }) => date).filter((date) => date >= state.today);
-  return dates.sort().map((date) => readDay(state, date));
-}
-
-/** An empty meal weighs as much as missing a limit by all of it. */
-function howFarOff({ verdict }: DayView): number {
-  return distanceOf(verdict.misses) + verdict.emptyMeals.length;
+  return state.days.filter(({ date }) => date >= state.today).map(({ date }) => readDay(state, date));
 }
 
 /** Never an excluded food: here even a pin gives way. The rest of each day stays as far as it can. */
 export function replaceExcluded(state: PlanState, seed: string): PlanDay[] {
   const cleared = plannedFromToday(state).flatMap(({ date, meals }) => {
-    const excluded = meals
-      .filter(isPlanned)
-      .filter(({ recipe, changeable }) => changeable && state.menu.excludes(recipe));
-    return excluded.length > 0
-      ? [
-          dayWith(
-            state,
-            date,
-            [],
-            excluded.map(({ meal }) => meal),
-          ),
-        ]
-      : [];
+    const excluded = meals.filter((meal) => isPlanned(meal) && meal.changeable && state.menu.excludes(meal.recipe));
+    return excluded.length > 0 ? [dayWithout(state, date, excluded)] : [];
   });
-  return mergeDays(
-    cleared,
-    repair(
-      withDays(state, cleared),
-      cleared.map(({ date }) => date),
-      seed,
-    ),
-  );
+  return mergeDays(cleared, repair(withDays(state, cleared), datesOf(cleared), seed));
 }
 
-/** Changes as little as it can of the days that don't fit, and only where that brings them closer. */
+/** Changes as little as it can of the days that don't fit. A day that the member fitted around other food is theirs. */
 export function mendMisfits(state: PlanState, seed: string): PlanDay[] {
-  const misfits = plannedFromToday(state).filter(({ verdict }) => !verdict.fits);
-  const mended = repair(
-    state,
-    misfits.map(({ date }) => date),
-    seed,
-  );
-  const after = withDays(state, mended);
-  return mended.filter(({ date }) => howFarOff(readDay(after, date)) < howFarOff(readDay(state, date)) - HAIR);
+  const misfits = plannedFromToday(state).filter(({ verdict, countsOtherFood }) => !verdict.fits && !countsOtherFood);
+  return repair(state, datesOf(misfits), seed).filter((day) => bringsCloser(state, day));
 }

@@ -92,16 +92,10 @@ function judged(
   const toEat = meals.filter(isPlanned).filter(({ eaten, ateInstead }) => !eaten && !ateInstead);
   const eaten = countsOtherFood ? [...rows.mealLogs, ...rows.otherLogs] : rows.mealLogs;
   const totals = totalNutrients([...eaten, ...toEat.map(({ nutrients }) => nutrients)]);
-  const served = meals.filter((meal) => isPlanned(meal) || (!meal.changeable && rows.date >= state.today));
-  return {
-    meals,
-    totals,
-    verdict: judgeDay(
-      totals,
-      served.map(({ meal }) => meal),
-      state.targets,
-    ),
-  };
+  const served = meals
+    .filter((view) => isPlanned(view) || (!view.changeable && rows.date >= state.today))
+    .map(({ meal }) => meal);
+  return { meals, totals, verdict: judgeDay(totals, served, state.targets) };
 }
 
 export function readDay(state: PlanState, date: LocalDate): DayView {

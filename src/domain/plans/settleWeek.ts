@@ -1,8 +1,9 @@
 import { shiftDate, type LocalDate } from '@/domain/dates/localDate';
 import type { MealType } from '@/domain/recipes/recipe';
 
+import { distanceOf, goodShareOf, HAIR } from './dayLimits';
 import type { PlanDay } from './planRows';
-import { planOn, type PlanState } from './planState';
+import { planOn, withDays, type PlanState } from './planState';
 import type { DayView } from './planViews';
 import { isMovable, isPlanned, readDay, readWeek, slotOf, totalsWithout } from './readDay';
 import { searchDays } from './search/searchDays';
@@ -14,6 +15,20 @@ export const MOST_USES_A_WEEK = 2;
 /** The meals to settle, by date. All the dates are in one week. */
 export type OpenDays = ReadonlyMap<LocalDate, OpenMeal[]>;
 
+/** Around other food, the limits alone would shrink the meals that are left to almost nothing. */
+export function leastKcalOf(state: PlanState, day: DayView, meal: MealType): number {
+  return day.countsOtherFood ? goodShareOf(meal).min * state.targets.kcal : 0;
+}
+
+/** An empty meal weighs as much as missing a limit by all of it. */
+function howFarOff({ verdict }: DayView): number {
+  return distanceOf(verdict.misses) + verdict.emptyMeals.length;
+}
+
+export function bringsCloser(state: PlanState, day: PlanDay): boolean {
+  return howFarOff(readDay(withDays(state, [day]), day.date)) < howFarOff(readDay(state, day.date)) - HAIR;
+}
+
 /** The meals of a day that the planner may change and has a recipe for. */
 export function openMealsOf(state: PlanState, day: DayView, stance: 'keep' | 'replace'): OpenMeal[] {
   return day.meals
@@ -21,6 +36,7 @@ export function openMealsOf(state: PlanState, day: DayView, stance: 'keep' | 're
     .map((view) => ({
       meal: view.meal,
       current: isPlanned(view) ? { recipe: view.recipe, servings: view.servings, stance } : undefined,
+      leastKcal: leastKcalOf(state, day, view.meal),
     }));
 }
 

@@ -8,7 +8,7 @@ import { SERVINGS } from './planRows';
 import { planOn, type PlanState } from './planState';
 import type { DayView, PlannedMeal, ServingsMove, SwapList, SwapOption } from './planViews';
 import { isMovable, isPlanned, mealOf, readDay, slotOf, totalsWithout, weekDatesOf } from './readDay';
-import { MOST_USES_A_WEEK } from './settleWeek';
+import { leastKcalOf, MOST_USES_A_WEEK } from './settleWeek';
 import { dayWith, slotFor } from './writeDay';
 
 type Bounds = Record<Limit, number>;
@@ -146,10 +146,15 @@ function optionFor(
 }
 
 /** The servings that bring the day closest to its limits. Of equally close ones, the fewest. */
-function closestServings(bounds: Bounds, rest: Nutrients, recipe: Recipe): { servings: number; distance: number } {
+function closestServings(
+  bounds: Bounds,
+  rest: Nutrients,
+  recipe: Recipe,
+  leastKcal: number,
+): { servings: number; distance: number } {
   const over = (amount: number, bound: number): number => (amount > bound ? amount / bound - 1 : 0);
   let best = { servings: SERVINGS.min, distance: Infinity };
-  for (let servings = SERVINGS.min; servings <= SERVINGS.max; servings += SERVINGS.step) {
+  for (let servings = servingsToReach(leastKcal, recipe); servings <= SERVINGS.max; servings += SERVINGS.step) {
     const kcal = rest.kcal + recipe.kcal * servings;
     const distance =
       (kcal < bounds.kcal_low ? 1 - kcal / bounds.kcal_low : over(kcal, bounds.kcal_high)) +
@@ -210,11 +215,18 @@ export function closerOptionsFor(state: PlanState, date: LocalDate): SwapOption[
     .filter(isMovable)
     .flatMap((view) => {
       const rest: Rest = { totals: totalsWithout(day, [view.meal]), moves: [], upset: 0 };
+      const leastKcal = leastKcalOf(state, day, view.meal);
       return state.menu.allowed[view.meal]
-        .map((recipe) => ({ meal: view.meal, rest, recipe, ...closestServings(bounds, rest.totals, recipe) }))
-        .filter(
-          ({ distance }) =>
-            !isPlanned(view) || (distanceNow > 0 && distance <= Math.max(0, distanceNow - NOTICEABLY_CLOSER)),
+        .map((recipe) => ({
+          meal: view.meal,
+          rest,
+          recipe,
+          ...closestServings(bounds, rest.totals, recipe, leastKcal),
+        }))
+        .filter(({ distance }) =>
+          isPlanned(view)
+            ? distanceNow > 0 && distance <= Math.max(0, distanceNow - NOTICEABLY_CLOSER)
+            : distance < Infinity,
         );
     })
     .sort((a, b) => a.distance - b.distance)

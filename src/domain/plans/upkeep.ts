@@ -1,13 +1,14 @@
 import { z } from 'zod';
 
-import { localDateSchema } from '@/domain/dates/localDate';
+import { DAYS_IN_WEEK, localDateSchema, shiftDate } from '@/domain/dates/localDate';
 import { MEAL_TYPES, mealTypeSchema } from '@/domain/recipes/recipe';
 
 import { boundsFor } from './dayLimits';
 import type { Tastes } from './menu';
 import { fillWeek, mendMisfits, replaceExcluded } from './planning';
 import type { PlanDay } from './planRows';
-import { mergeDays, withDays, type PlanState } from './planState';
+import { mergeDays, planOn, withDays, type PlanState } from './planState';
+import { weekDatesOf } from './readDay';
 import { changesTo } from './writeDay';
 
 const CAUSES = ['targets', 'foods', 'catalog'] as const;
@@ -48,6 +49,18 @@ export function basisOf({ targets, menu }: PlanState, tastes: Tastes): PlanBasis
   };
 }
 
+/** With this many days of a week left, it is time to shop for the next. */
+const DAYS_LEFT_TO_SHOP = 2;
+
+/** This week, and the next too when this one is nearly over or was joined partway. */
+function fillAhead(state: PlanState, seed: string): PlanDay[] {
+  const thisWeek = fillWeek(state, state.today, seed);
+  const past = weekDatesOf(state, state.today).filter((date) => date < state.today);
+  const short = DAYS_IN_WEEK - past.length <= DAYS_LEFT_TO_SHOP || past.some((date) => !planOn(state, date));
+  const nextWeek = short ? fillWeek(withDays(state, thisWeek), shiftDate(state.today, DAYS_IN_WEEK), seed) : [];
+  return [...thisWeek, ...nextWeek];
+}
+
 export interface Upkeep {
   days: PlanDay[];
   /** Set when meals that the member may have seen were changed. */
@@ -55,7 +68,7 @@ export interface Upkeep {
 }
 
 /**
- * Plans what is missing of this week and replaces excluded foods, always. Days that don't fit are mended only when
+ * Plans what is missing and replaces excluded foods, always. Days that don't fit are mended only when
  * their basis has changed, so a day stays as the member left it, by an Undo or by what they ate.
  */
 export function upkeepOf(state: PlanState, basis: PlanBasis, checked: PlanBasis | undefined, seed: string): Upkeep {
@@ -73,7 +86,7 @@ export function upkeepOf(state: PlanState, basis: PlanBasis, checked: PlanBasis 
   // A device that has never checked can't tell what changed, except by what it had to do.
   const told = (checked && cause) ?? (replaced.length > 0 ? 'foods' : 'targets');
   return {
-    days: [...changed, ...fillWeek(withDays(state, changed), state.today, seed)],
+    days: [...changed, ...fillAhead(withDays(state, changed), seed)],
     notice: meals.length > 0 ? { cause: told, meals } : undefined,
   };
 }

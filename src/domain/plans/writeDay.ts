@@ -8,21 +8,19 @@ import type { MealChange } from './planViews';
 import { slotOf } from './readDay';
 import type { Portion } from './search/searchRequest';
 
-/** The day's row with these slots put in. A meal named in `emptied` loses its slot. */
-export function dayWith(
-  state: PlanState,
-  date: LocalDate,
-  slots: readonly PlanSlot[],
-  emptied: readonly MealType[] = [],
-): PlanDay {
+/** The day's row with these slots put in. */
+export function dayWith(state: PlanState, date: LocalDate, slots: readonly PlanSlot[]): PlanDay {
   const old = planOn(state, date);
-  const newSlot = (meal: MealType): PlanSlot | undefined =>
-    slots.find((slot) => slot.meal_type === meal) ?? (emptied.includes(meal) ? undefined : slotOf(old, meal));
   return {
     date,
-    slots: MEAL_TYPES.flatMap((meal) => newSlot(meal) ?? []),
+    slots: MEAL_TYPES.flatMap((meal) => slots.find((slot) => slot.meal_type === meal) ?? slotOf(old, meal) ?? []),
     ...(old?.counts_other_food && { counts_other_food: true }),
   };
+}
+
+export function dayWithout(state: PlanState, date: LocalDate, meals: readonly { meal: MealType }[]): PlanDay {
+  const day = dayWith(state, date, []);
+  return { ...day, slots: day.slots.filter((slot) => !meals.some(({ meal }) => meal === slot.meal_type)) };
 }
 
 /** A slot that only changes its servings stays pinned, or a leftover. */

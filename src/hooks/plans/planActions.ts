@@ -3,7 +3,7 @@ import type { LocalDate } from '@/domain/dates/localDate';
 import { copiedDay, withPin, withServings, type CopyRefusal } from '@/domain/plans/mealEdits';
 import { fillWeek, planAfresh, plannedFromToday, replaceExcluded } from '@/domain/plans/planning';
 import type { PlanDay } from '@/domain/plans/planRows';
-import type { PlanState } from '@/domain/plans/planState';
+import { datesOf, type PlanState } from '@/domain/plans/planState';
 import type { MealChange, RestOfToday, SwapOption } from '@/domain/plans/planViews';
 import { weekDatesOf } from '@/domain/plans/readDay';
 import { changesTo, rowChangesFor } from '@/domain/plans/writeDay';
@@ -74,11 +74,7 @@ const planActions = {
   setCookLess: (on: boolean): PlanEdit =>
     editAfter({ kind: 'cook_less', id: 'cook_less', data: { on } }, (state) => {
       const notBegun = plannedFromToday(state).filter(({ meals }) => meals.every(({ changeable }) => changeable));
-      return planAfresh(
-        state,
-        notBegun.map(({ date }) => date),
-        newId(),
-      );
+      return planAfresh(state, datesOf(notBegun), newId());
     }),
 };
 

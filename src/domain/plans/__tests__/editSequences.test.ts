@@ -124,7 +124,10 @@ it('keeps days honest, excluded foods out, and eaten and pinned meals as they ar
       fc.array(edits, { minLength: 8, maxLength: 20 }),
       (size, seed, sequence) => {
         const { targets, tastes } = generatedMembers(7, `${seed}`)[seed % 7];
-        let member = keptUp({ tastes, state: freshState(generatedCatalog(size, `${seed}`), targets, tastes) });
+        let member = keptUp({
+          tastes,
+          state: { ...freshState(generatedCatalog(size, `${seed}`), targets, tastes), cookLess: seed % 3 === 0 },
+        });
         expectSound(member);
         for (const edit of sequence) {
           const next = keptUp(memberAfter(member, edit), member);

@@ -32,8 +32,8 @@ export function generatedCatalog(size: number, seed: string): Recipe[] {
     const meal = MEAL_TYPES[index % MEAL_TYPES.length];
     const sweet = meal === 'breakfast' || meal === 'snack';
     const kcal = Math.round(meal === 'snack' ? between(50, 260) : between(130, 520));
-    const carbShare = between(0.15, sweet ? 0.8 : 0.7);
-    const proteinShare = (1 - carbShare) * between(0.15, sweet ? 0.5 : 0.65);
+    const carbShare = between(0.22, sweet ? 0.85 : 0.78);
+    const proteinShare = (1 - carbShare) * between(0.15, sweet ? 0.42 : 0.58);
     const grams = (share: number, kcalPerGram: number): number => roundToPlaces((kcal * share) / kcalPerGram, 1);
     const tags = someOf(FOOD_TAGS, between(1, 6), between);
     return recipeOf(`${seed}-${index}`, meal, {

@@ -183,6 +183,13 @@ describe('Cook less', () => {
     expect(plannedMeal(withDays(state, planAfresh(state, [MONDAY], 'again')), TUESDAY, 'dinner').leftover).toBe(false);
   });
 
+  it('serves no leftover of a meal that was eaten and then disliked', () => {
+    const disliked_recipes = (['lunch', 'dinner'] as const).map((meal) => plannedMeal(state, MONDAY, meal).recipe.id);
+    const disliking = withTastes(afterEating(state, MONDAY, 'lunch'), { disliked_recipes });
+    const after = withDays(disliking, replaceExcluded(disliking, 'seed'));
+    expect(disliked_recipes).not.toContain(plannedMeal(after, TUESDAY, 'lunch').recipe.id);
+  });
+
   it('replaces a disliked dish and its leftover with a new pair', () => {
     const disliking = withTastes(state, { disliked_recipes: [plannedMeal(state, MONDAY, 'dinner').recipe.id] });
     const after = withDays(disliking, replaceExcluded(disliking, 'seed'));

@@ -34,6 +34,12 @@ describe('the upkeep', () => {
     expect(upkeepAfterChange(withDays(FRESH, days))).toEqual({ days: [], notice: undefined });
   });
 
+  it('plans next week too for a member who joins partway, and for everyone two days before it starts', () => {
+    const filled = (state: PlanState, today: string) => upkeepAfterChange({ ...state, today }).days.length;
+    expect(filled(FRESH, THURSDAY)).toBe(4 + 7);
+    expect(['2027-01-08', '2027-01-09'].map((today) => filled(PLANNED, today))).toEqual([0, 7]);
+  });
+
   it('after new targets, changes only the days that no longer fit, mostly in their servings', () => {
     const state = afterEating({ ...PLANNED, today: TUESDAY, targets: targetsAt(1850) }, TUESDAY, 'breakfast');
     const misfits = readWeek(state, MONDAY).filter(({ past, verdict }) => !past && !verdict.fits);

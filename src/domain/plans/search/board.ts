@@ -98,7 +98,7 @@ export function lopsidedness(seat: Seat, kcal: number): number {
   return kcal > seat.goodKcalMax ? kcal - seat.goodKcalMax : 0;
 }
 
-function use(dish: Dish, times: 1 | -1): void {
+function countUses(dish: Dish, times: 1 | -1): void {
   dish.uses += times;
   for (let at = 0; at < dish.foods.length; at++) dish.foods[at].uses += times;
 }
@@ -113,10 +113,13 @@ function count(seat: Seat, times: 1 | -1): void {
   day.protein += (dish.protein * quarters) | 0;
   day.fat += (dish.fat * quarters) | 0;
   day.lopsided += (lopsidedness(seat, dish.kcal * seat.quarters) * times) | 0;
-  use(dish, times);
 }
 
 export function serve(seat: Seat, dish: Dish, quarters: number): void {
+  if (dish !== seat.dish) {
+    countUses(seat.dish, -1);
+    countUses(dish, 1);
+  }
   count(seat, -1);
   seat.dish = dish;
   seat.quarters = quarters;
@@ -148,6 +151,15 @@ function bandsFor({ targets }: SearchRequest): Pick<Board, 'fitting' | 'good'> {
   return { fitting: { low, high }, good: { low: Math.max(low, WHOLE - reach) | 0, high: (WHOLE + reach) | 0 } };
 }
 
+/** Leaves out those that even the most servings don't bring to a meal's least calories, if any others remain. */
+function recipesFor({ menu, days }: SearchRequest, meal: MealType): Recipe[] {
+  const leastKcal = Math.max(
+    ...days.flatMap(({ open }) => open.map((one) => (one.meal === meal && one.leastKcal) || 0)),
+  );
+  const filling = menu.allowed[meal].filter(({ kcal }) => kcal * SERVINGS.max >= leastKcal);
+  return filling.length > 0 ? filling : menu.allowed[meal];
+}
+
 function linkSeats(board: Board, { days, dayBefore = {}, dayAfter = {} }: SearchRequest): void {
   const closedDays: Portions[] = [dayBefore, ...days.map(({ closed }) => closed), dayAfter];
   for (const meal of MEAL_TYPES) {
@@ -167,14 +179,14 @@ function linkSeats(board: Board, { days, dayBefore = {}, dayAfter = {} }: Search
 
 /** Lays out a first guess: kept meals as they are, the others drawn at random. Every open meal needs a recipe to draw. */
 export function boardFor(request: SearchRequest): Board {
-  const { menu, targets, mostUses, thrifty } = request;
+  const { menu, targets, mostUses } = request;
   const random = randomBitsFrom(request.seed);
   const foodNamed = remembered<string, Dish['foods'][number]>(() => ({ uses: 0 }));
   const dishFor = remembered((recipe: Recipe) => {
-    const foods = thrifty ? [...new Set(recipe.ingredients.map(({ name }) => foodNamed(name.toLowerCase())))] : [];
+    const foods = [...new Set(recipe.ingredients.map(({ name }) => foodNamed(name.toLowerCase())))];
     return dishOf(recipe, menu.favorites.has(recipe.id), foods, targets);
   });
-  const ranked = remembered((meal: MealType) => easiestFirst(menu.allowed[meal], targets));
+  const ranked = remembered((meal: MealType) => easiestFirst(recipesFor(request, meal), targets));
   const urnFor = remembered((meal: MealType) => urnOf(ranked(meal), menu.favorites, random).map(dishFor));
 
   function seatFor(day: Day, { meal, current, held, leastKcal = 0 }: OpenMeal): Seat {
@@ -202,10 +214,11 @@ export function boardFor(request: SearchRequest): Board {
       goodKcalMax: shareOf(max, 1) - ROUNDING,
     };
     count(seat, 1);
+    countUses(dish, 1);
     return seat;
   }
 
-  for (const { recipe } of request.days.flatMap(({ closed }) => Object.values(closed))) use(dishFor(recipe), 1);
+  for (const { recipe } of request.days.flatMap(({ closed }) => Object.values(closed))) countUses(dishFor(recipe), 1);
   const days = request.days.flatMap(({ open, settled }, index) => {
     if (open.length === 0) return [];
     const { kcal, carbs, sugar, cholesterol, protein, fat } = sharesOf(settled, 1, targets);

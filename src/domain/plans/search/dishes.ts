@@ -30,7 +30,7 @@ export interface Dish extends Shares {
   favorite: boolean;
   /** How many of the searched days serve it at the moment. */
   uses: number;
-  /** Its ingredients, each shared with the other dishes that need it. Empty unless the search is thrifty. */
+  /** Its ingredients, each shared with the other dishes that need it. */
   foods: { uses: number }[];
 }
 

@@ -39,7 +39,7 @@ interface PricedPortion extends Load, Portion {
 
 const TUNING = { rounds: 40, recipesPerMeal: 40 };
 /** Portions looked at before giving up: on proving that no day fits, and on the very closest of those that don't. */
-const MOST_STEPS = { fitting: 1_500_000, closest: 40_000 };
+const MOST_STEPS = { fitting: 1_500_000, closest: 80_000 };
 const FITS = HAIR / 10_000;
 
 function priceOf(load: Load, weights: Load): number {
@@ -127,6 +127,16 @@ function portionsWithin(
   return portions.sort((a, b) => a.price - b.price);
 }
 
+/** Takes out of the portions what every one of them holds. Counted from the start, it shows a broken ceiling sooner. */
+function takeUnavoidable(portions: readonly PricedPortion[]): Load {
+  const least = { ...NOTHING };
+  for (const nutrient of ['carbs', 'sugar', 'cholesterol'] as const) {
+    least[nutrient] = portions.reduce((lowest, portion) => Math.min(lowest, portion[nutrient]), Infinity);
+    for (const portion of portions) portion[nutrient] -= least[nutrient];
+  }
+  return least;
+}
+
 interface Problem {
   meals: Candidate[][];
   settled: Load;
@@ -144,6 +154,8 @@ function closestUnder(
   const floor = lowest.reduce((sum, price) => sum + price, priceOf(plus(settled, BOUNDS, -1), weights));
   if (floor > ceiling) return undefined;
   const choices = meals.map((candidates, meal) => portionsWithin(candidates, weights, lowest[meal], ceiling - floor));
+  if (choices.some((portions) => portions.length === 0)) return undefined;
+  const start = choices.reduce((load, portions) => plus(load, takeUnavoidable(portions), 1), settled);
   const chosen: PricedPortion[] = [];
   let best: Portion[] | undefined;
   let [bestMiss, stepsLeft] = [ceiling, mostSteps];
@@ -175,7 +187,7 @@ function closestUnder(
     }
   }
 
-  extend(0, floor, settled.kcal, settled.carbs, settled.sugar, settled.cholesterol);
+  extend(0, floor, start.kcal, start.carbs, start.sugar, start.cholesterol);
   return best;
 }
 

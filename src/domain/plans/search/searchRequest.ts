@@ -40,7 +40,7 @@ export interface SearchRequest {
   dayAfter?: Portions;
   /** How often a recipe may come in these days. */
   mostUses: number;
-  /** Whether to prefer recipes that have ingredients in common, for a shorter shopping list. */
+  /** Whether to try harder than usual for recipes that have ingredients in common. */
   thrifty?: boolean;
   seed: string;
 }

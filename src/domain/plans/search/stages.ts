@@ -26,7 +26,7 @@ const repeatsNextDoor = (day: Day): boolean =>
 export const FIT_WITH_VARIETY: Stage = {
   prices: { ...FREE, misfit: 6 * PERCENT, missWeight: 1, overuse: 40 * PERCENT, unwanted: 8 * PERCENT },
   steps: 600,
-  patience: 400,
+  patience: 250,
   doubt: (wanting) => wanting.length,
   hot: 4 * PERCENT,
   cold: 1.5 * PERCENT,
@@ -47,7 +47,7 @@ export const FIT_BY_REPEATING: Stage = {
 export const MAKE_GOOD: Stage = {
   prices: { ...FREE, notGood: 6 * PERCENT, overuse: 60 * PERCENT, nextDay: 8 * PERCENT, unwanted: 40 * PERCENT },
   steps: 600,
-  patience: 400,
+  patience: 250,
   doubt: (wanting) => 1 + wanting.reduce((sum, { shortfall }) => sum + shortfall, 0) / (30 * PERCENT),
   hot: 3 * PERCENT,
   cold: 1.2 * PERCENT,
@@ -62,6 +62,7 @@ export const POLISH: Stage = {
     overuse: 200 * PERCENT,
     nextDay: 40 * PERCENT,
     unwanted: 80 * PERCENT,
+    ingredient: PERCENT / 8,
     niceties: true,
   },
   steps: 80,
@@ -74,9 +75,7 @@ export const POLISH: Stage = {
 
 export const THRIFTY_POLISH: Stage = {
   ...POLISH,
-  prices: { ...POLISH.prices, ingredient: PERCENT / 2 },
-  steps: 150,
-  patience: 60,
+  prices: { ...POLISH.prices, ingredient: 0.6 * PERCENT },
   hot: PERCENT,
   cold: 0.2 * PERCENT,
 };
