@@ -74,6 +74,9 @@ test('onboarding names each mistake, converts units and keeps answers on Back', 
   await page.getByLabel('Current weight (lb)').fill('171');
   await button(page, 'Next').click();
 
+  await expect(page.getByText('Step 3 of 5')).toBeVisible();
+  await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).toContain('171');
+  await page.reload();
   await page.getByLabel('Goal weight (lb)').fill('100');
   await page.getByRole('radio', { name: /^Lightly active/ }).click();
   await button(page, 'Next').click();

@@ -9,15 +9,11 @@ import { ActivityField } from '@/components/profile/ActivityField';
 import { DietFields, DislikeFields } from '@/components/profile/FoodChoiceFields';
 import { IdentityFields } from '@/components/profile/IdentityFields';
 import { HeightField, UnitsField, WeightField } from '@/components/profile/MeasureFields';
-import {
-  blankAnswers,
-  profileResolver,
-  type AnswerName,
-  type ProfileAnswers,
-  type ProfileFigures,
-} from '@/components/profile/profileForm';
+import { blankAnswers, profileResolver, type AnswerName, type ProfileFigures } from '@/components/profile/profileForm';
 import { TargetsSummary } from '@/components/profile/TargetsSummary';
+import type { ProfileAnswers } from '@/domain/profile/profileAnswers';
 import { bodyFiguresOf } from '@/domain/targets/targetsRow';
+import { readOnboardingDraft, saveOnboardingDraft } from '@/hooks/onboardingDraft';
 import { createProfile, useOptionalProfile } from '@/hooks/profile';
 import { useToday } from '@/hooks/today';
 
@@ -54,10 +50,11 @@ export function OnboardingScreen(): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
   const profile = useOptionalProfile();
-  const [index, setIndex] = useState(0);
+  const [draft] = useState(readOnboardingDraft);
+  const [index, setIndex] = useState(draft?.step ?? 0);
   const [figures, setFigures] = useState<ProfileFigures | null>(null);
   const form = useForm<ProfileAnswers, unknown, ProfileFigures>({
-    defaultValues: blankAnswers(getLocales()[0].regionCode === 'US' ? 'imperial' : 'metric'),
+    defaultValues: { ...blankAnswers(getLocales()[0].regionCode === 'US' ? 'imperial' : 'metric'), ...draft?.answers },
     resolver: profileResolver(today),
     reValidateMode: 'onSubmit',
   });
@@ -83,6 +80,7 @@ export function OnboardingScreen(): ReactNode {
   const step = STEPS[index];
   const advance = async (): Promise<void> => {
     if (!(await form.trigger(step.answers, { shouldFocus: true }))) return;
+    saveOnboardingDraft({ step: Math.min(index + 1, STEPS.length - 1), answers: form.getValues() });
     if (index < STEPS.length - 1) setIndex(index + 1);
     else await form.handleSubmit(setFigures)();
   };

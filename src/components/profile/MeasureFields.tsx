@@ -8,11 +8,16 @@ import { OptionList } from '@/components/ui/OptionRow';
 import { Text } from '@/components/ui/Text';
 import { CM_PER_INCH, weightIn } from '@/domain/profile/bodyUnits';
 import { UNITS, type Units } from '@/domain/profile/profile';
-import { heightAsTyped, measuresIn, readHeightCm, readWeightKg } from '@/domain/profile/profileAnswers';
+import {
+  heightAsTyped,
+  measuresIn,
+  readHeightCm,
+  readWeightKg,
+  type ProfileAnswers,
+} from '@/domain/profile/profileAnswers';
 
 import { AnswerField } from './AnswerField';
 import { MeasureSlider } from './MeasureSlider';
-import type { ProfileAnswers } from './profileForm';
 import { useAnswer } from './useAnswer';
 
 const USUAL_HEIGHT = { metric: [135, 210], imperial: [53, 83] } as const;

@@ -3,15 +3,7 @@ import type { FieldErrors, Resolver } from 'react-hook-form';
 import type { LocalDate } from '@/domain/dates/localDate';
 import { weightIn } from '@/domain/profile/bodyUnits';
 import { lowestGoalKg } from '@/domain/profile/goalWeight';
-import {
-  AGE_YEARS,
-  HEIGHT_CM,
-  TYPED_DISLIKES,
-  type Activity,
-  type Profile,
-  type Sex,
-  type Units,
-} from '@/domain/profile/profile';
+import { AGE_YEARS, HEIGHT_CM, TYPED_DISLIKES, type Profile, type Units } from '@/domain/profile/profile';
 import {
   birthDateAsTyped,
   heightAsTyped,
@@ -20,20 +12,10 @@ import {
   readTypedDislikes,
   readWeightKg,
   typedWeightRange,
-  type TypedBirthDate,
-  type TypedMeasures,
+  type ProfileAnswers,
 } from '@/domain/profile/profileAnswers';
-import type { DietFlag } from '@/domain/recipes/tags';
 import { t } from '@/i18n';
 import { formatBodyWeight, formatNumberProblem } from '@/i18n/format';
-
-export interface ProfileAnswers extends TypedMeasures, TypedBirthDate {
-  sex: Sex | null;
-  activity: Activity | null;
-  diet_flags: DietFlag[];
-  disliked_tags: string[];
-  otherFoods: string;
-}
 
 export type AnswerName = keyof ProfileAnswers;
 

@@ -1,6 +1,8 @@
 import { useController, useFormContext, type ControllerRenderProps } from 'react-hook-form';
 
-import type { AnswerName, ProfileAnswers } from './profileForm';
+import type { ProfileAnswers } from '@/domain/profile/profileAnswers';
+
+import type { AnswerName } from './profileForm';
 
 // A group of fields shows its error once, under the name of its first.
 const ERROR_OWNER: Partial<Record<AnswerName, AnswerName>> = { day: 'month', year: 'month', inches: 'feet' };

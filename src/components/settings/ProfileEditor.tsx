@@ -2,11 +2,12 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { answersOf, profileResolver, type ProfileAnswers, type ProfileFigures } from '@/components/profile/profileForm';
+import { answersOf, profileResolver, type ProfileFigures } from '@/components/profile/profileForm';
 import { goBack } from '@/components/ui/BackButton';
 import { Button } from '@/components/ui/Button';
 import { DiscardGuard } from '@/components/ui/DiscardGuard';
 import { Screen } from '@/components/ui/Screen';
+import type { ProfileAnswers } from '@/domain/profile/profileAnswers';
 import { useCurrentWeightKg, useProfile } from '@/hooks/profile';
 import { useToday } from '@/hooks/today';
 import { showNotice } from '@/hooks/undo';

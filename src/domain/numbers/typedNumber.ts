@@ -11,7 +11,11 @@ export type TypedNumber = { value: number; problem?: undefined } | { value?: und
 const DECIMAL = /^-?(\d+[.,]?\d*|[.,]\d+)$/;
 const GROUPED = /^([1-9]\d{0,2}(?:([., '])\d{3})(?:\2\d{3})*)(?:(?!\2)[.,](\d+))?$/;
 
+const FRACTION = /^(?:(\d+)[ -]+)?(\d)[/⁄]([1-9])$/;
+
 function readings(text: string): number[] {
+  const fraction = FRACTION.exec(text);
+  if (fraction) return [Number(fraction[1] ?? 0) + Number(fraction[2]) / Number(fraction[3])];
   const grouped = GROUPED.exec(text);
   return [
     ...(grouped ? [Number(`${grouped[1].replace(/\D/g, '')}.${grouped[3] ?? 0}`)] : []),
@@ -21,7 +25,11 @@ function readings(text: string): number[] {
 
 /** Reads a number as people type it in any locale. The range settles "1,200" where only one reading is possible. */
 export function readTypedNumber(typed: string, { min, max, whole }: NumberRange): TypedNumber {
-  const text = typed.normalize('NFKC').trim();
+  // The space keeps "4½" from turning into "41⁄2".
+  const text = typed
+    .replace(/[¼-¾⅓-⅞]/, ' $&')
+    .normalize('NFKC')
+    .trim();
   if (text === '') return { problem: 'empty' };
   const all = readings(text);
   if (all.length === 0) return { problem: 'notANumber' };

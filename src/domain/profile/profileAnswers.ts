@@ -1,27 +1,31 @@
 import moment from 'moment';
+import { z } from 'zod';
 
 import { ageOn, type LocalDate } from '@/domain/dates/localDate';
 import { roundToPlaces } from '@/domain/numbers/rounding';
 import { readTypedNumber, type NumberProblem, type NumberRange } from '@/domain/numbers/typedNumber';
 
 import { CM_PER_INCH, feetAndInches, INCHES_PER_FOOT, weightAsKg, weightIn } from './bodyUnits';
-import { AGE_YEARS, HEIGHT_CM, WEIGHT_KG, type Units } from './profile';
+import { AGE_YEARS, HEIGHT_CM, profileSchema, WEIGHT_KG, type Units } from './profile';
 
-/** The measures of a profile, as typed. */
-export interface TypedMeasures {
-  units: Units;
-  cm: string;
-  feet: string;
-  inches: string;
-  weight: string;
-  goal: string;
-}
+/** The profile form's answers, as given. */
+export const profileAnswersSchema = profileSchema.pick({ units: true, diet_flags: true, disliked_tags: true }).extend({
+  sex: profileSchema.shape.sex.nullable(),
+  activity: profileSchema.shape.activity.nullable(),
+  month: z.string(),
+  day: z.string(),
+  year: z.string(),
+  cm: z.string(),
+  feet: z.string(),
+  inches: z.string(),
+  weight: z.string(),
+  goal: z.string(),
+  otherFoods: z.string(),
+});
+export type ProfileAnswers = z.infer<typeof profileAnswersSchema>;
 
-export interface TypedBirthDate {
-  month: string;
-  day: string;
-  year: string;
-}
+type TypedMeasures = Pick<ProfileAnswers, 'units' | 'cm' | 'feet' | 'inches' | 'weight' | 'goal'>;
+type TypedBirthDate = Pick<ProfileAnswers, 'month' | 'day' | 'year'>;
 
 export type Reading<Value, Problem> = { value: Value; problem?: undefined } | { value?: undefined; problem: Problem };
 
