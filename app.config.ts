@@ -4,7 +4,12 @@ import { version } from './package.json';
 import { googleServices } from './plugins/googleServices';
 
 const APP_ID = process.env.APP_ID ?? 'com.example.mealplanner';
+const BUILD_NUMBER = process.env.BUILD_NUMBER ?? '1';
+if (!/^[1-9]\d*$/.test(BUILD_NUMBER)) throw new Error(`BUILD_NUMBER must be a whole number. It is "${BUILD_NUMBER}".`);
+
+// From src/theme/tokens.ts.
 const SPRUCE = '#28502E';
+const PAGE = { light: '#EFF6E0', dark: '#011627' };
 
 const crashReportPlugins: ExpoConfig['plugins'] = [
   ['@react-native-firebase/app', { ios: { disableSPM: true } }],
@@ -19,9 +24,10 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: APP_ID, googleServicesFile: googleServices?.ios },
+  ios: { bundleIdentifier: APP_ID, buildNumber: BUILD_NUMBER, googleServicesFile: googleServices?.ios },
   android: {
     package: APP_ID,
+    versionCode: Number(BUILD_NUMBER),
     googleServicesFile: googleServices?.android,
     // A backup would copy health data to Google. The server holds the member's rows.
     allowBackup: false,
@@ -33,18 +39,32 @@ const config: ExpoConfig = {
     permissions: ['READ_STEPS', 'READ_HEART_RATE', 'READ_ACTIVE_CALORIES_BURNED'].map(
       (name) => `android.permission.health.${name}`,
     ),
-    // Libraries ask for these. The system's pickers need none of them.
-    blockedPermissions: ['READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE', 'SYSTEM_ALERT_WINDOW'].map(
-      (name) => `android.permission.${name}`,
-    ),
+    // Libraries ask for these. The system's pickers need none of them, and no sign-in uses a fingerprint.
+    blockedPermissions: [
+      'READ_EXTERNAL_STORAGE',
+      'WRITE_EXTERNAL_STORAGE',
+      'SYSTEM_ALERT_WINDOW',
+      'USE_BIOMETRIC',
+      'USE_FINGERPRINT',
+    ].map((name) => `android.permission.${name}`),
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
   plugins: [
+    './plugins/withoutPush.ts',
     'expo-router',
     'expo-localization',
     'expo-background-task',
-    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
-    ['expo-splash-screen', { backgroundColor: SPRUCE, image: './assets/splash.png', imageWidth: 200 }],
+    // Its backup rules also keep our database out of a phone-to-phone transfer, which `allowBackup` doesn't stop.
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-splash-screen',
+      {
+        backgroundColor: PAGE.light,
+        image: './assets/splash.png',
+        imageWidth: 160,
+        dark: { backgroundColor: PAGE.dark, image: './assets/splash-dark.png' },
+      },
+    ],
     ['expo-notifications', { icon: './assets/notification.png', color: SPRUCE }],
     [
       'expo-image-picker',
@@ -62,7 +82,7 @@ const config: ExpoConfig = {
       '@kingstinct/react-native-healthkit',
       {
         NSHealthShareUsageDescription:
-          'Meal Planner shows your steps, calories burned and heart rate beside your meals.',
+          'Meal Planner shows your steps, calories burned and heart rate beside your meals, and saves them in your account.',
         NSHealthUpdateUsageDescription: false,
         background: false,
       },

@@ -1,31 +1,44 @@
-// Draws the app's icons from assets/mark.svg. Run `npx tsx scripts/drawIcons.ts` after changing it.
+// Draws the PNG files in assets/ from assets/mark.svg. Run it with `npx tsx scripts/drawIcons.ts` after changing that.
 import { readFileSync } from 'node:fs';
 
 import sharp from 'sharp';
 
-import { LIGHT_PALETTE } from '@/theme/tokens';
+import { DARK_PALETTE, LIGHT_PALETTE } from '@/theme/tokens';
 
-const MARK = readFileSync('assets/mark.svg', 'utf8');
-const SILHOUETTE = MARK.replace(/#\w{6}/g, '#FFFFFF');
-
-// `share` is the mark's part of the width. Android's masks keep only the middle of an adaptive icon.
-const ICONS = [
-  { name: 'icon', svg: MARK, size: 1024, share: 0.68, solid: true },
-  { name: 'favicon', svg: MARK, size: 96, share: 0.84, solid: true },
-  { name: 'splash', svg: MARK, size: 512, share: 0.66 },
-  { name: 'adaptive', svg: MARK, size: 1024, share: 0.48 },
-  { name: 'monochrome', svg: SILHOUETTE, size: 1024, share: 0.48 },
-  { name: 'notification', svg: SILHOUETTE, size: 96, share: 0.92 },
-];
-
-async function draw({ name, svg, size, share, solid }: (typeof ICONS)[number]): Promise<void> {
-  const input = await sharp(Buffer.from(svg), { density: 800 })
-    .resize(Math.round(size * share))
-    .toBuffer();
-  const background = solid ? LIGHT_PALETTE.spruce : '#00000000';
-  const icon = sharp({ create: { width: size, height: size, channels: 4, background } }).composite([{ input }]);
-  // The App Store refuses an icon with an alpha channel.
-  await (solid ? icon.removeAlpha() : icon).png().toFile(`assets/${name}.png`);
+interface Picture {
+  size: number;
+  /** How much of the width the mark takes. */
+  share: number;
+  bowl: string;
+  leaves: string;
+  ground?: string;
 }
 
-void Promise.all(ICONS.map(draw));
+const ON_GREEN = { bowl: LIGHT_PALETTE.page, leaves: DARK_PALETTE.olive };
+// Android tints these itself.
+const WHITE = { bowl: '#FFFFFF', leaves: '#FFFFFF' };
+// A launcher may crop an adaptive icon to a circle of 61% of its width.
+const ADAPTIVE = { size: 1024, share: 0.48 };
+
+const PICTURES: Record<string, Picture> = {
+  icon: { size: 1024, share: 0.68, ...ON_GREEN, ground: LIGHT_PALETTE.spruce },
+  favicon: { size: 96, share: 0.8, ...ON_GREEN, ground: LIGHT_PALETTE.spruce },
+  adaptive: { ...ADAPTIVE, ...ON_GREEN },
+  monochrome: { ...ADAPTIVE, ...WHITE },
+  notification: { size: 96, share: 0.92, ...WHITE },
+  splash: { size: 800, share: 0.75, bowl: LIGHT_PALETTE.spruce, leaves: LIGHT_PALETTE.olive },
+  'splash-dark': { size: 800, share: 0.75, ...ON_GREEN },
+};
+
+const MARK = readFileSync('assets/mark.svg', 'utf8');
+
+async function draw(name: string, { size, share, bowl, leaves, ground }: Picture): Promise<void> {
+  const margin = (100 / share - 100) / 2;
+  const box = [-margin, -margin, 100 / share, 100 / share].join(' ');
+  const svg = MARK.replace(/viewBox="[^"]+"/, `viewBox="${box}" width="${size}" height="${size}" color="${bowl}"`);
+  const picture = sharp(Buffer.from(svg.replace('class="leaves"', `fill="${leaves}"`)));
+  // The App Store refuses an icon with an alpha channel.
+  await (ground ? picture.flatten({ background: ground }) : picture).png().toFile(`assets/${name}.png`);
+}
+
+for (const [name, picture] of Object.entries(PICTURES)) void draw(name, picture);
