@@ -88,7 +88,7 @@ test('out of reach of the service, a subscription holds for three days past its 
   await expect(swap).toBeVisible();
   await page.clock.setFixedTime(Date.now() + 33.5 * DAY_MS);
   await page.reload();
-  await expect(page.getByText(LOCKED)).toBeVisible();
+  await expect(page.getByText('We could not check that your subscription renewed.')).toBeVisible();
 });
 
 test('Settings is readable at the largest text', async ({ page, request }) => {

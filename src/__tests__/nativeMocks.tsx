@@ -8,6 +8,8 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('expo-crypto', () => ({ randomUUID: () => jest.requireActual('node:crypto').randomUUID() }));
+// A test's taps have no time or place.
+jest.mock('@/services/doubleTap', () => ({ isSecondTap: () => false }));
 jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
 
 // Screens are rendered alone. Tests assert on `router`, and set what `useLocalSearchParams` returns.

@@ -18,6 +18,12 @@ export function useSubscriptionEnd(subscription: Subscription): number | null {
   return useUserValue(entitlementCache).ends[subscription];
 }
 
+/** It ran out while the services were out of reach, so it may well have been renewed. */
+export function useRenewalUnconfirmed(subscription: Subscription): boolean {
+  const { ends, confirmed_at } = useUserValue(entitlementCache);
+  return confirmed_at <= (ends[subscription] ?? -1);
+}
+
 /** True on a device new to the account, until the first answer or failure. */
 export function useEntitlementPending(): boolean {
   const failed = useEntitlementCheck((state) => state.failed);

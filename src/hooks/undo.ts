@@ -7,6 +7,8 @@ import { t } from '@/i18n';
 import { announce } from '@/services/screenReader';
 import { useNoticeStore, type Notice } from '@/stores/notice';
 
+import { useToday } from './today';
+
 // A save that closes its screen shows its notice on the screen behind.
 const CARRIED_OVER_MS = 1500;
 
@@ -37,8 +39,9 @@ export function takeUndo(): void {
 
 export function useNoticeEndsWithScreen(): void {
   const pathname = usePathname();
+  const today = useToday();
   useEffect(() => {
     const { notice } = useNoticeStore.getState();
     if (notice && Date.now() - notice.shownAt > CARRIED_OVER_MS) dismissNotice();
-  }, [pathname]);
+  }, [pathname, today]);
 }

@@ -1,5 +1,6 @@
 import pluralize from 'pluralize';
 
+import { countCarbs } from '@/domain/diary/carbCount';
 import { quantityOf, type EatenFood } from '@/domain/diary/eatenFood';
 import { netCarbs, type Nutrients } from '@/domain/nutrition/nutrients';
 
@@ -23,6 +24,12 @@ export function formatEatenAmount(food: EatenFood): string {
     measure,
     grams,
   });
+}
+
+/** "43 g", or "at least 43 g" when some of the foods have no carb figure. */
+export function formatNetCarbs(foods: readonly EatenFood[]): string {
+  const amount = formatGrams(countCarbs(foods).net);
+  return foods.some(({ unknown }) => unknown?.includes('carbs_g')) ? t('diary.atLeast', { amount }) : amount;
 }
 
 /** "95 calories, 21 g net carbs". */

@@ -1,7 +1,7 @@
 import moment from 'moment';
 
 import { daysFrom, type LocalDate, type Weekday } from '@/domain/dates/localDate';
-import { roundToPlaces } from '@/domain/numbers/rounding';
+import { roundToPlaces, roundToStep } from '@/domain/numbers/rounding';
 import type { NumberProblem, NumberRange } from '@/domain/numbers/typedNumber';
 import type { NutrientKey } from '@/domain/nutrition/nutrients';
 import { feetAndInches, ML_PER_FLUID_OUNCE, weightIn } from '@/domain/profile/bodyUnits';
@@ -63,7 +63,9 @@ export function formatBodyHeight(cm: number, units: Units): string {
 }
 
 export function formatWater(ml: number, units: Units): string {
-  return t(`common.amount.water.${units}`, { amount: formatNumber(units === 'metric' ? ml : ml / ML_PER_FLUID_OUNCE) });
+  return t(`common.amount.water.${units}`, {
+    amount: units === 'metric' ? formatNumber(ml) : formatFraction(roundToStep(ml / ML_PER_FLUID_OUNCE, 0.5)),
+  });
 }
 
 export type DateStyle = keyof (typeof import('./en/common.json'))['dateFormat'];

@@ -2,6 +2,7 @@ import { DAYS_IN_WEEK, shiftDate, type LocalDate } from '@/domain/dates/localDat
 import { netCarbs, type NutrientKey, type Nutrients } from '@/domain/nutrition/nutrients';
 import { HAIR, LIMITED_NUTRIENT, type Miss, type Verdict } from '@/domain/plans/dayLimits';
 import type { DayView, MealChange, PlannedMeal, SwapOption } from '@/domain/plans/planViews';
+import { leavesOutOtherFood } from '@/domain/plans/readDay';
 import type { MealType, Recipe } from '@/domain/recipes/recipe';
 import type { Targets } from '@/domain/targets/dailyTargets';
 
@@ -120,4 +121,10 @@ export function formatMealChange({ meal, from, to }: MealChange): string {
   if (!to) return t('meals.fit.emptyMeals', { meals: mealWord(meal) });
   const what = from?.recipe.id === to.recipe.id ? formatServings(to.servings) : to.recipe.title;
   return t('meals.done.mealIs', { meal: mealName(meal), what });
+}
+
+/** Whether the day fits, in a few words, or else what it misses. */
+export function formatStanding(day: DayView): string {
+  if (!day.verdict.fits) return formatShortfall(day.verdict);
+  return t(leavesOutOtherFood(day) ? 'meals.fit.planFits' : 'meals.fit.fitsBriefly');
 }

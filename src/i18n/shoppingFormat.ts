@@ -69,9 +69,10 @@ export function formatLine({ kind, name, buy }: Line): LineWords {
 }
 
 export function formatDays(first: LocalDate, last: LocalDate): string {
+  const oneMonth = monthOf(first) === monthOf(last);
   const [from, to] = [
-    formatDate(first, 'dayOfMonth'),
-    formatDate(last, monthOf(first) === monthOf(last) ? 'dayNumber' : 'dayOfMonth'),
+    formatDate(first, oneMonth ? 'dayOfMonth' : 'short'),
+    formatDate(last, oneMonth ? 'dayNumber' : 'short'),
   ];
   return first === last ? from : t('shopping.days.span', { first: from, last: to });
 }

@@ -11,16 +11,15 @@ import { useDayPlan } from '@/hooks/plans/planViews';
 import { useTargets } from '@/hooks/profile';
 import { useRowsBetween } from '@/hooks/rows';
 import { useToday } from '@/hooks/today';
+import { formatNetCarbs } from '@/i18n/diaryFormat';
 import { formatDate, formatGrams } from '@/i18n/format';
 
 export function CarbsToCome({ date, logs }: { date: LocalDate; logs: readonly FoodLog[] }): ReactNode {
   const { t } = useTranslation();
   const target = useTargets().carbs_g;
   const { day } = useDayPlan(date);
-  const uneaten = (day?.meals ?? []).flatMap((meal) =>
-    meal.kind === 'planned' && !meal.eaten && !meal.ateInstead ? [meal.nutrients] : [],
-  );
-  if (!day || day.past || uneaten.length === 0) return null;
+  const uneaten = day.stillToEat;
+  if (day.past || uneaten.length === 0) return null;
   const { carbs, net } = countCarbs(uneaten);
   const total = countCarbs([...logs, ...uneaten]).carbs;
   const words = {
@@ -33,7 +32,10 @@ export function CarbsToCome({ date, logs }: { date: LocalDate; logs: readonly Fo
     <Banner
       tone={total > target ? 'attention' : 'info'}
       icon="restaurant-outline"
-      message={t('diary.carbs.toCome', words)}
+      message={t(total > target ? 'diary.carbs.toComeOver' : 'diary.carbs.toCome', {
+        ...words,
+        over: formatGrams(total - target),
+      })}
     />
   );
 }
@@ -61,17 +63,17 @@ export function CarbWeekCard(): ReactNode {
     .reverse()
     .map((date) => {
       const entries = logs.filter((log) => log.date === date);
-      return { date, net: entries.length > 0 ? countCarbs(entries).net : null };
+      return { date, entries, net: countCarbs(entries).net };
     });
-  const longest = Math.max(target, ...days.map(({ net }) => net ?? 0));
+  const longest = Math.max(target, ...days.map(({ net }) => net));
   return (
     <Card title={t('diary.carbs.week')}>
-      {days.map(({ date, net }) => (
+      {days.map(({ date, entries, net }) => (
         <FigureBar
           key={date}
           name={date === today ? t('common.day.today') : formatDate(date, 'weekday')}
-          amount={net === null ? t('diary.carbs.noDay') : formatGrams(net)}
-          share={(net ?? 0) / longest}
+          amount={entries.length === 0 ? t('diary.carbs.noDay') : formatNetCarbs(entries)}
+          share={net / longest}
         />
       ))}
     </Card>

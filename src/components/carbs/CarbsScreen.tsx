@@ -14,6 +14,7 @@ import { useUnlocked } from '@/hooks/entitlement';
 import { useRouteDate } from '@/hooks/routeDate';
 import { useRangeComplete, useRowsOn } from '@/hooks/rows';
 import { useSyncStatus } from '@/hooks/syncStatus';
+import { useToday } from '@/hooks/today';
 
 import { CarbSourcesCard, CarbsToCome, CarbWeekCard } from './CarbBreakdowns';
 import { NetCarbs } from './NetCarbs';
@@ -62,7 +63,7 @@ function DayCarbs({ date }: { date: LocalDate }): ReactNode {
 
 export function CarbsScreen(): ReactNode {
   const { t } = useTranslation();
-  const date = useRouteDate();
+  const [date] = [useRouteDate(), useToday()].sort();
   const onDevice = useRangeComplete('food_log', date, date);
   return (
     <Screen title={t('diary.carbs.title')}>

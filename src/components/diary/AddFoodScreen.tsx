@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 
 import { goBack } from '@/components/ui/BackButton';
 import { Button } from '@/components/ui/Button';
@@ -29,8 +30,10 @@ import { UsualFoods } from './UsualFoods';
 
 export function AddFoodScreen(): ReactNode {
   const { t } = useTranslation();
-  const date = useRouteDate();
   const today = useToday();
+  // The day stays as the screen was opened, so that food typed before midnight is not saved to the next.
+  const [date] = useState([useRouteDate(), today].sort()[0]);
+  const page = useRef<ScrollView>(null);
   const hour = useHour();
   const askedMeal = mealTypeSchema.safeParse(useLocalSearchParams().meal).data;
   const [meal, setMeal] = useState(askedMeal ?? mealAtHour(hour));
@@ -42,6 +45,7 @@ export function AddFoodScreen(): ReactNode {
   const addFound = (items: LookupItem[]): void => {
     setList((before) => [...before, ...items.map((item) => pendingFromLookup(newId(), item))]);
     setManual(false);
+    if (list.length === 0) page.current?.scrollTo({ y: 0, animated: false });
     if (items.length > 0) announce(t('diary.add.found', { foods: formatList(items.map(({ name }) => name)) }));
   };
   const search = useFoodSearch(addFound, () => setManual(true));
@@ -79,7 +83,7 @@ export function AddFoodScreen(): ReactNode {
     <Button icon="checkmark" label={t('diary.add.save', { count: list.length })} onPress={saveList} />
   );
   return (
-    <Screen title={t('diary.add.title')} footer={footer}>
+    <Screen title={t('diary.add.title')} footer={footer} scrollRef={page}>
       <Column gap="small">
         {date !== today && <Text strong>{t('diary.add.forDay', { day: formatDate(date, 'long') })}</Text>}
         <MealChoice value={meal} onChange={setMeal} />

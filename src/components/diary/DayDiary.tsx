@@ -4,10 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
-import { countCarbs } from '@/domain/diary/carbCount';
 import { MEAL_TYPES } from '@/domain/recipes/recipe';
 import type { Saved } from '@/domain/sync/rowKinds';
-import { formatGrams } from '@/i18n/format';
+import { formatNetCarbs } from '@/i18n/diaryFormat';
 
 import { EntrySheet } from './EntrySheet';
 import { FoodRow } from './FoodRow';
@@ -29,7 +28,7 @@ export function DayDiary({ logs }: { logs: readonly Saved<'food_log'>[] }): Reac
               {t(`common.meal.${meal}`)}
             </Text>
             <Text variant="small" color="quiet">
-              {t('diary.carbs.mealTotal', { net: formatGrams(countCarbs(entries).net) })}
+              {t('diary.carbs.mealTotal', { net: formatNetCarbs(entries) })}
             </Text>
           </Row>
           {entries.map((entry) => (

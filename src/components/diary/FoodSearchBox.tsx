@@ -24,7 +24,9 @@ export function FoodSearchBox({
       : undefined;
   return (
     <Column>
-      {state === 'unmatched' && <Banner tone="attention" message={t('diary.add.unmatched', { foods: text })} />}
+      {state === 'unmatched' && (
+        <Banner announced tone="attention" message={t('diary.add.unmatched', { foods: text })} />
+      )}
       <Field
         multiline
         label={t(first ? 'diary.add.what' : 'diary.add.more')}

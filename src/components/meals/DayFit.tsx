@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import type { DayView } from '@/domain/plans/planViews';
+import { leavesOutOtherFood } from '@/domain/plans/readDay';
 import { useTargets } from '@/hooks/profile';
-import { formatDayTotals, formatShortfall, joinSentences } from '@/i18n/mealsFormat';
+import { formatDayTotals, formatShortfall, formatStanding, joinSentences } from '@/i18n/mealsFormat';
 
 import { RestOfTodaySheet } from './RestOfTodaySheet';
 import { CloserSheet } from './SwapSheets';
@@ -36,7 +37,8 @@ function Verdict({ day, open }: { day: DayView; open: (sheet: 'closer' | 'rest')
   }
   if (verdict.fits) {
     const [calories] = formatDayTotals(day.totals, targets);
-    return <Banner tone="good" title={t('meals.fit.fitsBriefly')} message={calories} />;
+    const message = leavesOutOtherFood(day) ? t('meals.fit.withoutOtherFood') : calories;
+    return <Banner tone="good" title={formatStanding(day)} message={message} />;
   }
   if (!day.meals.some((meal) => meal.changeable)) return <Banner message={formatShortfall(verdict)} />;
 

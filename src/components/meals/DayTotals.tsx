@@ -15,14 +15,15 @@ import { formatOfTarget, joinSentences } from '@/i18n/mealsFormat';
 const MAIN_FIGURES = ['kcal', 'carbs_g'] as const;
 const OTHER_FIGURES = ['protein_g', 'fat_g', 'sugar_g', 'cholesterol_mg'] as const;
 
-export function DayTotals({ day: { totals, countsOtherFood } }: { day: DayView }): ReactNode {
+export function DayTotals({ day }: { day: DayView }): ReactNode {
+  const { totals, countsOtherFood, otherFood } = day;
   const { t } = useTranslation();
   const change = useTargetsChange();
   return (
     <Card title={t('meals.totals.title')}>
-      {countsOtherFood && (
+      {otherFood && (
         <Text variant="small" color="quiet">
-          {t('meals.totals.withOtherFood')}
+          {t(countsOtherFood ? 'meals.totals.withOtherFood' : 'meals.fit.withoutOtherFood')}
         </Text>
       )}
       <AgainstTargets figures={MAIN_FIGURES} totals={totals} />

@@ -20,7 +20,7 @@ import { printPage } from '@/hooks/printing';
 import { useTargets } from '@/hooks/profile';
 import { useToday } from '@/hooks/today';
 import { formatDate, formatServings } from '@/i18n/format';
-import { formatDayTotals, formatShortfall, formatWeekRange, mealName, mealSentence } from '@/i18n/mealsFormat';
+import { formatDayTotals, formatStanding, formatWeekRange, mealName, mealSentence } from '@/i18n/mealsFormat';
 import { weekPage } from '@/i18n/mealsPrint';
 import { stylesFrom, useLook } from '@/theme/look';
 import { CORNER, SPACE } from '@/theme/tokens';
@@ -99,12 +99,13 @@ function DayCard({ day, isToday }: { day: DayView; isToday: boolean }): ReactNod
 }
 
 /** Also the way to that day on Meals, where it can be changed. */
-function TotalsLine({ day: { date, totals, verdict } }: { day: DayView }): ReactNode {
+function TotalsLine({ day }: { day: DayView }): ReactNode {
+  const { date, totals, verdict } = day;
   const { t } = useTranslation();
   const { cramped } = useLook();
   const styles = useStyles();
   const figures = formatDayTotals(totals, useTargets());
-  const standing = verdict.fits ? t('meals.fit.fitsBriefly') : formatShortfall(verdict);
+  const standing = formatStanding(day);
   return (
     <Tappable
       label={[standing, ...figures, t('meals.week.openDay', { day: formatDate(date, 'long') })].join(', ')}

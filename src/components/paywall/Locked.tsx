@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
-import { Loading } from '@/components/ui/States';
+import { EmptyState, Loading } from '@/components/ui/States';
 import type { Subscription } from '@/domain/subscriptions/entitlement';
-import { useEntitlementPending, useUnlocked } from '@/hooks/entitlement';
+import { useEntitlementPending, useRenewalUnconfirmed, useUnlocked } from '@/hooks/entitlement';
 
 import { PlanOffers } from './PlanOffers';
 
@@ -13,8 +13,18 @@ export function Locked({ needs, children }: { needs: Subscription; children: Rea
   const { t } = useTranslation();
   const unlocked = useUnlocked(needs);
   const pending = useEntitlementPending();
+  const unconfirmed = useRenewalUnconfirmed(needs);
   if (unlocked) return children;
   if (pending) return <Loading />;
+  if (unconfirmed) {
+    return (
+      <EmptyState
+        icon="cloud-offline-outline"
+        title={t('paywall.unconfirmed.title')}
+        message={t('paywall.unconfirmed.message')}
+      />
+    );
+  }
   return (
     <>
       <Banner

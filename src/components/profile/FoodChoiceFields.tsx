@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
@@ -7,7 +7,12 @@ import { FoodDrawing } from '@/components/ui/FoodPicture';
 import { Column, Row } from '@/components/ui/Layout';
 import { OptionRow } from '@/components/ui/OptionRow';
 import { toggled } from '@/domain/lists/toggled';
+import { idleDislikes } from '@/domain/plans/menu';
+import { TYPED_DISLIKES } from '@/domain/profile/profile';
+import { readTypedDislikes } from '@/domain/profile/profileAnswers';
 import { DIET_FLAGS, FOOD_TAGS, TAGS_RULED_OUT } from '@/domain/recipes/tags';
+import { useRecipes } from '@/hooks/catalogData';
+import { formatList } from '@/i18n/format';
 
 import { AnswerField } from './AnswerField';
 import { useAnswer } from './useAnswer';
@@ -31,6 +36,14 @@ export function DietFields(): ReactNode {
       <Banner message={t('onboarding.allergy')} />
     </>
   );
+}
+
+function IdleDislikes(): ReactNode {
+  const { t } = useTranslation();
+  const { items } = useRecipes();
+  const typed = useDeferredValue(useAnswer('otherFoods').value);
+  const idle = items.length > 0 ? idleDislikes(items, readTypedDislikes(typed).slice(0, TYPED_DISLIKES.most)) : [];
+  return idle.length > 0 && <Banner message={t('onboarding.otherFoods.idle', { foods: formatList(idle) })} />;
 }
 
 export function DislikeFields(): ReactNode {
@@ -59,6 +72,7 @@ export function DislikeFields(): ReactNode {
         hint={t('onboarding.otherFoods.hint')}
         autoCapitalize="none"
       />
+      <IdleDislikes />
     </>
   );
 }

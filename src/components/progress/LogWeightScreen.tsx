@@ -4,6 +4,7 @@ import type { ScrollView } from 'react-native';
 
 import { DayChoice } from '@/components/diary/DayChoice';
 import { goBack } from '@/components/ui/BackButton';
+import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { DiscardGuard } from '@/components/ui/DiscardGuard';
@@ -13,6 +14,7 @@ import { typeStyle } from '@/components/ui/Text';
 import type { LocalDate } from '@/domain/dates/localDate';
 import { weightIn } from '@/domain/profile/bodyUnits';
 import { readWeightKg, typedWeightRange } from '@/domain/profile/profileAnswers';
+import { isSurprisingWeight } from '@/domain/progress/weightJump';
 import { useCurrentWeightKg, useUnits } from '@/hooks/profile';
 import { setWeight } from '@/hooks/progress/weights';
 import { useRow } from '@/hooks/rows';
@@ -34,6 +36,7 @@ export function LogWeightScreen(): ReactNode {
   const [chosenDate, setChosenDate] = useState<LocalDate>();
   const [typed, setTyped] = useState<string>();
   const [error, setError] = useState<string>();
+  const [doubt, setDoubt] = useState<string>();
   const [saved, setSaved] = useState(false);
   const date = chosenDate ?? today;
   const logged = useRow('weight_log', date);
@@ -46,6 +49,7 @@ export function LogWeightScreen(): ReactNode {
   const type = (value: string | undefined): void => {
     setTyped(value);
     setError(undefined);
+    setDoubt(undefined);
   };
   const showField = (): void => scroller.current?.scrollTo({ y: 0 });
   const save = (): void => {
@@ -53,6 +57,15 @@ export function LogWeightScreen(): ReactNode {
     if (problem) {
       showField();
       return setError(formatNumberProblem(problem, typedWeightRange(units)));
+    }
+    if (isSurprisingWeight(value, latestKg) && value !== logged?.kg && !doubt) {
+      showField();
+      return setDoubt(
+        t('progress.log.surprising', {
+          weight: formatBodyWeight(value, units),
+          last: formatBodyWeight(latestKg, units),
+        }),
+      );
     }
     setWeight(chosenDate ?? todayNow(), value);
     setSaved(true);
@@ -89,6 +102,7 @@ export function LogWeightScreen(): ReactNode {
           onChangeText={type}
           onSubmitEditing={save}
         />
+        {doubt && <Banner announced tone="attention" message={doubt} />}
         {logged && <Button kind="danger" icon="trash-outline" label={t('progress.log.delete')} onPress={remove} />}
       </Card>
       <WeightHistory onChoose={openEarlier} />

@@ -10,8 +10,8 @@ import { Text } from '@/components/ui/Text';
 import { FOOD_CATEGORIES, type FoodCategory } from '@/domain/recipes/recipe';
 import type { ItemLine, ShoppingWeek } from '@/domain/shopping/shoppingList';
 import { LONGEST_ITEM } from '@/domain/shopping/shoppingRows';
-import { problemOfTyped } from '@/domain/shopping/typedItem';
-import { removeItem, saveItem, useCategoryOfText } from '@/hooks/shopping/ownItems';
+import { problemOfTyped, splitTypedItems } from '@/domain/shopping/typedItem';
+import { removeItem, saveItem, useAddItems, useCategoryOfText } from '@/hooks/shopping/ownItems';
 
 interface ItemSheetProps {
   week: ShoppingWeek;
@@ -34,9 +34,12 @@ export function ItemSheet({ week, line, onClose }: ItemSheetProps): ReactNode {
   );
   const category = picked ?? guessed;
 
+  const addItems = useAddItems();
   const save = handleSubmit((values) => {
     onClose();
-    saveItem(week, values.text, category, item);
+    const several = item ? [] : splitTypedItems(values.text);
+    if (several.length > 1) addItems(week, several);
+    else saveItem(week, values.text, category, item);
   });
   const validate = (typed: string): string | undefined => {
     const problem = problemOfTyped(typed);

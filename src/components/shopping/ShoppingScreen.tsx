@@ -23,7 +23,7 @@ import { WeekChoice } from './WeekChoice';
 export function ShoppingScreen(): ReactNode {
   const { t } = useTranslation();
   const unlocked = useUnlocked('general');
-  const [date, chooseDate] = useChosenDate();
+  const { date, choose: chooseDate } = useChosenDate();
   const shopping = useShoppingList(date);
   const [sheet, setSheet] = useState<'add' | 'options' | Line>();
   const { list } = shopping;

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { WeekArrows } from '@/components/meals/WeekArrows';
 import { Button } from '@/components/ui/Button';
 import { ChipChoice } from '@/components/ui/Chip';
-import { Column } from '@/components/ui/Layout';
+import { Column, Pinned } from '@/components/ui/Layout';
 import type { LocalDate } from '@/domain/dates/localDate';
 import { holdsDate, type ShoppingList } from '@/domain/shopping/shoppingList';
 import { setFromToday, useFromToday } from '@/hooks/shopping/listOfWeek';
@@ -22,7 +22,9 @@ export function WeekChoice({ date, list: { week, from }, onChoose }: WeekChoiceP
   const fromToday = useFromToday();
   return (
     <Column>
-      <WeekArrows title={formatDays(from, week.last)} date={date} onChoose={onChoose} />
+      <Pinned>
+        <WeekArrows title={formatDays(from, week.last)} date={date} onChoose={onChoose} />
+      </Pinned>
       {holdsDate(week, week.today) ? (
         <ChipChoice
           label={t('shopping.days.label')}

@@ -16,6 +16,8 @@ interface BannerProps {
   icon?: IconName;
   title?: string;
   message: string;
+  /** Screen readers say it as it appears, as they always do an error. */
+  announced?: boolean;
   /** Buttons that say what to do next. */
   children?: ReactNode;
 }
@@ -27,13 +29,13 @@ const TONES: Record<BannerTone, { icon: IconName; ink: ColorName }> = {
   error: { icon: 'alert-circle', ink: 'red' },
 };
 
-export function Banner({ tone = 'info', icon, title, message, children }: BannerProps): ReactNode {
+export function Banner({ tone = 'info', icon, title, message, announced, children }: BannerProps): ReactNode {
   const { cramped } = useLook();
   const styles = useStyles();
   const { ink } = TONES[tone];
   useEffect(() => {
-    if (tone === 'error') announce(message);
-  }, [tone, message]);
+    if (tone === 'error' || announced) announce(message);
+  }, [tone, message, announced]);
   return (
     <Column style={[styles.banner, styles[tone]]}>
       <Row style={styles.line}>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
-import { stylesFrom, useLook } from '@/theme/look';
+import { stylesFrom } from '@/theme/look';
 import { SPACE } from '@/theme/tokens';
 
 import { Icon } from './Icon';
@@ -43,7 +43,7 @@ interface ChipChoiceProps<Value> {
   options: readonly { value: Value; label: string }[];
   value: Value | undefined;
   onChange: (value: Value) => void;
-  /** Two to a line, at equal widths. */
+  /** Two to a line where they fit. */
   paired?: boolean;
 }
 
@@ -55,14 +55,13 @@ export function ChipChoice<Value extends string | number>({
   onChange,
   paired,
 }: ChipChoiceProps<Value>): ReactNode {
-  const { cramped } = useLook();
   return (
     <Row wrap role="radiogroup" aria-label={label}>
       {options.map((option) => (
         <Chip
           key={option.value}
           role="radio"
-          style={paired && { flexGrow: 1, flexBasis: cramped ? 'auto' : '40%' }}
+          style={paired && { flexGrow: 1, minWidth: '40%' }}
           label={option.label}
           selected={option.value === value}
           onPress={() => onChange(option.value)}

@@ -1,5 +1,5 @@
 import { useEffect, useRef, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View, type Text as PlainText } from 'react-native';
+import { KeyboardAvoidingView, Modal, ScrollView, View, type Text as PlainText } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { focusOn, returnFocusLater } from '@/services/screenReader';
@@ -18,7 +18,10 @@ export interface OverlayProps {
   position: 'bottom' | 'center';
 }
 
-/** What sheets and dialogs share. It is open for as long as it is mounted, takes the focus, and gives it back. */
+/**
+ * What sheets and dialogs share. It is open for as long as it is mounted, takes the focus, and gives it back. A stray
+ * tap outside doesn't close it, since that would throw an edit away.
+ */
 export function Overlay({ title, onClose, children, footer, position }: OverlayProps): ReactNode {
   const { reducedMotion } = useLook();
   const styles = useStyles();
@@ -37,8 +40,6 @@ export function Overlay({ title, onClose, children, footer, position }: OverlayP
       onShow={() => focusOn(heading.current)}
     >
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: insets.top + SPACE.wide }]}>
-        {/* A tap outside is a shortcut for the Close button, and not a control of its own. */}
-        <View style={StyleSheet.absoluteFill} onStartShouldSetResponder={() => true} onResponderRelease={onClose} />
         <View
           accessibilityViewIsModal
           onAccessibilityEscape={onClose}

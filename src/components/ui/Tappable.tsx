@@ -1,8 +1,17 @@
 import { useRef, type KeyboardEvent, type ReactNode } from 'react';
-import { Pressable, StyleSheet, type PressableProps, type StyleProp, type View, type ViewStyle } from 'react-native';
+import {
+  Pressable,
+  StyleSheet,
+  type GestureResponderEvent,
+  type PressableProps,
+  type StyleProp,
+  type View,
+  type ViewStyle,
+} from 'react-native';
 
 import { useLook } from '@/theme/look';
 import { LEAST_TARGET } from '@/theme/tokens';
+import { isSecondTap } from '@/services/doubleTap';
 import { tapHaptic } from '@/services/haptics';
 import { rememberPressed } from '@/services/screenReader';
 
@@ -14,14 +23,25 @@ export interface TappableProps extends Omit<PressableProps, 'style' | 'children'
   children: ReactNode;
 }
 
+let lastPressed: object | undefined;
+
+function rememberTapped(control: object): void {
+  lastPressed = control;
+}
+
 /** The base of every control: labelled, at least 48 by 48, and visibly pressed. */
 export function Tappable({ label, role = 'button', onPress, style, disabled, ...rest }: TappableProps): ReactNode {
   const { reducedMotion } = useLook();
   const view = useRef<View>(null);
   const press = (): void => {
+    rememberTapped(view);
     tapHaptic();
     rememberPressed(view.current);
     onPress();
+  };
+  // The second half of a double tap must not land on whatever the first half put under the finger.
+  const tap = (event: GestureResponderEvent): void => {
+    if (!isSecondTap(event) || lastPressed === view) press();
   };
   // Browsers press buttons with the space bar, but not checkboxes, radios and tabs of our own making.
   const onKeyDown = (event: KeyboardEvent): void => {
@@ -35,7 +55,7 @@ export function Tappable({ label, role = 'button', onPress, style, disabled, ...
       role={role}
       aria-label={label}
       disabled={disabled}
-      onPress={press}
+      onPress={tap}
       {...{ onKeyDown }}
       style={({ pressed }) => [
         styles.target,

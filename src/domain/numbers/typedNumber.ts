@@ -11,7 +11,7 @@ export type TypedNumber = { value: number; problem?: undefined } | { value?: und
 const DECIMAL = /^-?(\d+[.,]?\d*|[.,]\d+)$/;
 const GROUPED = /^([1-9]\d{0,2}(?:([., '])\d{3})(?:\2\d{3})*)(?:(?!\2)[.,](\d+))?$/;
 
-const FRACTION = /^(?:(\d+)[ -]+)?(\d)[/⁄]([1-9])$/;
+const FRACTION = /^(?:(\d+)[ -]+)?(\d+)[/⁄]([1-9]\d*)$/;
 
 function readings(text: string): number[] {
   const fraction = FRACTION.exec(text);

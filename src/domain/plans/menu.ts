@@ -48,7 +48,10 @@ function formsOf(word: string): Set<string> {
 function mentionOf(foods: readonly string[]): (text: string) => boolean {
   const phrases = foods
     .flatMap((food) => food.split(/[,;\n]/))
-    .map((food) => wordsOf(food).map(formsOf))
+    .map(wordsOf)
+    // "Chick peas" are chickpeas too.
+    .flatMap((words) => (words.length > 1 ? [words, [words.join('')]] : [words]))
+    .map((words) => words.map(formsOf))
     .filter((phrase) => phrase.length > 0);
   const firstWords = new Set(phrases.flatMap(([first]) => [...first]));
   const answers = new Map<string, boolean>();
@@ -72,6 +75,11 @@ function exclusionOf(tastes: Tastes): Menu['excludes'] {
     recipe.tags.some((tag) => tags.has(tag)) ||
     recipe.ingredients.some(({ tag }) => tags.has(tag)) ||
     (mentions !== undefined && (recipe.ingredients.some(({ name }) => mentions(name)) || mentions(recipe.title)));
+}
+
+/** The typed dislikes that rule nothing out, as a misspelt one doesn't. */
+export function idleDislikes(recipes: readonly Recipe[], foods: readonly string[]): string[] {
+  return foods.filter((food) => !recipes.some(exclusionOf({ ...NO_TASTES, disliked_foods: [food] })));
 }
 
 export function menuFor(recipes: readonly Recipe[], tastes: Tastes): Menu {

@@ -51,7 +51,9 @@ export interface DayView {
   /** Food logged that day that is not a planned meal. */
   otherFood: Nutrients | undefined;
   countsOtherFood: boolean;
-  /** Today, when food off the plan takes the day outside its limits and meals remain to be eaten. */
+  /** The planned meals that were neither eaten nor replaced by other food. */
+  stillToEat: Nutrients[];
+  /** Today, when other food or a part portion takes the day outside its limits and meals remain to be eaten. */
   canFitRest: boolean;
 }
 

@@ -83,15 +83,18 @@ function readMeal(state: PlanState, rows: DayRows, meal: MealType, countsOtherFo
   };
 }
 
+function stillToEat(meals: readonly MealView[]): Nutrients[] {
+  return meals.filter(isPlanned).flatMap(({ eaten, ateInstead, nutrients }) => (eaten || ateInstead ? [] : nutrients));
+}
+
 function judged(
   state: PlanState,
   rows: DayRows,
   countsOtherFood: boolean,
 ): Pick<DayView, 'meals' | 'totals' | 'verdict'> {
   const meals = MEAL_TYPES.map((meal) => readMeal(state, rows, meal, countsOtherFood));
-  const toEat = meals.filter(isPlanned).filter(({ eaten, ateInstead }) => !eaten && !ateInstead);
   const eaten = countsOtherFood ? [...rows.mealLogs, ...rows.otherLogs] : rows.mealLogs;
-  const totals = totalNutrients([...eaten, ...toEat.map(({ nutrients }) => nutrients)]);
+  const totals = totalNutrients([...eaten, ...stillToEat(meals)]);
   const served = meals
     .filter((view) => isPlanned(view) || (!view.changeable && rows.date >= state.today))
     .map(({ meal }) => meal);
@@ -111,15 +114,19 @@ export function readDay(state: PlanState, date: LocalDate): DayView {
   };
   const countsOtherFood = !!rows.plan?.counts_other_food;
   const hasOtherFood = rows.otherLogs.length > 0;
-  const asEaten = date === state.today && rows.plan && (hasOtherFood || countsOtherFood) && judged(state, rows, true);
+  const atePart = rows.mealLogs.some(({ servings, meal_type }) => servings !== slotOf(rows.plan, meal_type)?.servings);
+  const shown = judged(state, rows, countsOtherFood);
+  const asEaten = hasOtherFood && !countsOtherFood ? judged(state, rows, true) : shown;
+  const leftThePlan = date === state.today && !!rows.plan && (hasOtherFood || countsOtherFood || atePart);
   return {
     date,
     past: date < state.today,
     planned: !!rows.plan,
-    ...judged(state, rows, countsOtherFood),
+    ...shown,
+    stillToEat: stillToEat(asEaten.meals),
     otherFood: hasOtherFood ? totalNutrients(rows.otherLogs) : undefined,
     countsOtherFood,
-    canFitRest: !!asEaten && asEaten.verdict.misses.length > 0 && asEaten.meals.some(isMovable),
+    canFitRest: leftThePlan && asEaten.verdict.misses.length > 0 && asEaten.meals.some(isMovable),
   };
 }
 
@@ -147,4 +154,9 @@ const OVER_AT_HOUR: Record<MealType, number> = { breakfast: 11, lunch: 16, dinne
 
 export function nextMealOf(day: DayView, hour: number): PlannedMeal | undefined {
   return day.meals.filter(isPlanned).find(({ meal, changeable }) => changeable && hour < OVER_AT_HOUR[meal]);
+}
+
+/** Then the day's totals and verdict say nothing of how the day really went. */
+export function leavesOutOtherFood(day: DayView): boolean {
+  return day.otherFood !== undefined && !day.countsOtherFood;
 }

@@ -22,8 +22,6 @@ const NAMED_BY_NUMBER = /^(?:up|island|percent|ply|volt|watt|inch|in (?:1|one)|a
 const NAMED_UNLESS_PLURAL = /^(?:spice|grain|bean|cheese|seed|layer|minute)\b(?:.*[^s])?$/i;
 
 function amountOf(figure: string, unit: string): number | undefined {
-  const fraction = /^(?:(\d+) )?(\d+)\/([1-9]\d*)$/.exec(figure);
-  if (fraction) return Number(fraction[1] ?? 0) + Number(fraction[2]) / Number(fraction[3]) || undefined;
   // The range settles "1,500": grams and milliliters come in thousands, and nothing else does.
   const small = ['mg', 'g', 'ml'].includes(unit);
   return readTypedNumber(figure, { min: 0.01, max: small ? 100_000 : 999, whole: small }).value;
@@ -104,4 +102,13 @@ export function categoryOfItem({ name, unit }: TypedItem, catalog: ReadonlyMap<s
   // The singular is the spice.
   if (known === 'pantry' && /\bpeppers$/i.test(name)) return 'produce';
   return known ?? 'other';
+}
+
+/** Only a list of known things is split, so that "eggs, 12" and "milk, the blue one" stay whole. */
+export function splitTypedItems(text: string): string[] {
+  const parts = text
+    .split(/[;\n]|,(?!\d)/)
+    .map((part) => part.trim())
+    .filter(Boolean);
+  return parts.every((part) => usualCategoryOf(foodWords(readTypedItem(part).name))) ? parts : [text];
 }

@@ -14,6 +14,18 @@ export function useCategoryOfText(text: string): FoodCategory {
   return categoryOfItem(readTypedItem(text), catalog);
 }
 
+/** Adds each of "milk, eggs, bread" as an item of its own, in its own category. */
+export function useAddItems(): (week: ShoppingWeek, texts: readonly string[]) => void {
+  const catalog = useCatalogCategories();
+  return (week, texts) => {
+    const items = texts
+      .map(readTypedItem)
+      .map((item) => ({ ...item, category: categoryOfItem(item, catalog), date: filingDate(week) }));
+    const undo = writeRows(items.map((data) => ({ kind: 'shopping_item', id: newId(), data })));
+    if (undo.length > 0) offerUndo(t('shopping.notice.addedSeveral', { count: items.length }), undo);
+  };
+}
+
 // A hook of its own, so that the compiler keeps the result while the member types.
 function useCatalogCategories(): ReadonlyMap<string, FoodCategory> {
   return catalogCategories(useRecipes().items);

@@ -111,6 +111,11 @@ describe('fitting the rest of today', () => {
     expect(day.verdict.fits).toBe(true);
   });
 
+  it('no longer expects a meal that was eaten out, even before the day is fitted', () => {
+    const stillToEat = (kcal: number) => readDay(afterOtherFood(breakfasted, 'dinner', { kcal }), MONDAY).stillToEat;
+    expect([stillToEat(90).length, stillToEat(900).length]).toEqual([3, 2]);
+  });
+
   it('never skips or skimps a meal, even when nothing can fit', () => {
     const { preview, day } = applied(afterOtherFood(breakfasted, 'snack', { kcal: 2500, carbs_g: 300, sugar_g: 200 }));
     expect(preview.outcome).toBe('closest');

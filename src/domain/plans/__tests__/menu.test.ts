@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { menuFor, NO_TASTES, type Tastes } from '../menu';
+import { idleDislikes, menuFor, NO_TASTES, type Tastes } from '../menu';
 import { recipeOf } from './generated';
 
 const withIngredient = (name: string, tag = '') =>
@@ -8,6 +8,10 @@ const withIngredient = (name: string, tag = '') =>
 const excludes = (tastes: Partial<Tastes>) => menuFor([], { ...NO_TASTES, ...tastes }).excludes;
 
 describe('a typed dislike', () => {
+  it('is pointed out when it rules nothing out', () => {
+    expect(idleDislikes([withIngredient('red lentils')], ['lentles', 'lentil'])).toEqual(['lentles']);
+  });
+
   it.each([
     ['mushroom', 'Button Mushrooms'],
     ['  TOMATOES ', 'cherry tomato'],
@@ -22,6 +26,7 @@ describe('a typed dislike', () => {
     ['liver, leeks', 'leek'],
     ['goat’s cheese', "goat's cheese"],
     ['asparagus', 'asparagus'],
+    ['chick peas', 'chickpeas'],
   ])('"%s" rules out "%s"', (typed, name) => {
     expect(excludes({ disliked_foods: [typed] })(withIngredient(name))).toBe(true);
   });

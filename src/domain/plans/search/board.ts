@@ -42,6 +42,7 @@ export interface Seat {
   keptQuarters: number;
   spurned: Dish | undefined;
   leastKcal: number;
+  usualKcal: number;
   goodKcalMin: number;
   goodKcalMax: number;
 }
@@ -210,6 +211,7 @@ export function boardFor(request: SearchRequest): Board {
       keptQuarters,
       spurned: current?.stance === 'replace' ? dishFor(current.recipe) : undefined,
       leastKcal: least,
+      usualKcal: shareOf(USUAL_SHARE[meal], 1),
       goodKcalMin: min > 0 ? shareOf(min, 1) + ROUNDING : 0,
       goodKcalMax: shareOf(max, 1) - ROUNDING,
     };

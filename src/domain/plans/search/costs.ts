@@ -17,7 +17,7 @@ export interface Prices {
   unwanted: number;
   /** Each different ingredient that the days need. */
   ingredient: number;
-  /** Whether to count what is only nice to have: fat near target, plain servings, favorites, no second use. */
+  /** Whether to count what is only nice to have: fat near target, usual meal sizes, plain servings, favorites, no second use. */
   niceties: boolean;
 }
 
@@ -47,11 +47,17 @@ export function dayCost(prices: Prices, miss: number, shortfall: number, fat: nu
 
 /** By quarters: whole servings are the easiest to dish up, then halves, and one or two are more natural than four. */
 const AWKWARDNESS = [0, 0, 6, 8, 0, 7, 3, 8, 2, 10, 7, 12, 7, 15, 12, 17, 12].map((tenths) => (tenths * PERCENT) / 10);
+/** How far a meal may be from its usual share of the day before it starts to look odd. */
+const USUAL_LEEWAY = 5 * PERCENT;
 const FAVORITE = 3 * PERCENT;
 const SECOND_USE = 2 * PERCENT;
 
 export function portionCost(prices: Prices, seat: Seat, dish: Dish, quarters: number): number {
-  let cost = prices.niceties ? AWKWARDNESS[quarters] - (dish.favorite ? FAVORITE : 0) : 0;
+  let cost = 0;
+  if (prices.niceties) {
+    const unusual = Math.abs(dish.kcal * quarters - seat.usualKcal) - USUAL_LEEWAY;
+    cost = AWKWARDNESS[quarters] - (dish.favorite ? FAVORITE : 0) + (unusual > 0 ? unusual >> 2 : 0);
+  }
   if (dish === seat.spurned) cost += prices.unwanted;
   if (seat.kept === undefined) return cost;
   return cost + (dish !== seat.kept ? prices.unwanted : quarters !== seat.keptQuarters ? prices.unwanted >> 2 : 0);
