@@ -1,4 +1,5 @@
 // Plain JavaScript, because native builds load it through react-native.config.js.
+/* global __dirname */
 const { existsSync } = require('node:fs');
 const path = require('node:path');
 
