@@ -1,12 +1,12 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
-// Xcode and Gradle bundle with this command. A release without the address would only ever look offline.
+// Xcode and Gradle bundle with this command. A release without an https address would only ever look offline.
 if (
   process.argv.includes('export:embed') &&
   process.env.NODE_ENV === 'production' &&
-  !process.env.EXPO_PUBLIC_API_URL
+  !process.env.EXPO_PUBLIC_API_URL?.startsWith('https://')
 ) {
-  throw new Error("Set EXPO_PUBLIC_API_URL to your server's address for a release build.");
+  throw new Error("Set EXPO_PUBLIC_API_URL to your server's https address for a release build.");
 }
 
 const config = getDefaultConfig(__dirname);

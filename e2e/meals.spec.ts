@@ -150,7 +150,7 @@ test('servings stop at a limit and name it, and a kept meal survives planning ag
 });
 
 test('a day is copied, next week is planned, and Cook less brings leftovers', async ({ page, request }) => {
-  await visit(page, request, { path: `/meals?date=${WEDNESDAY}` });
+  await visit(page, request, { path: `/meals?date=${WEDNESDAY}`, at: `${MONDAY}T07:00` });
   const wednesday = await mealsShown(page);
   await button(page, 'Change the plan').click();
   await button(page, 'Copy this day').click();
@@ -288,7 +288,7 @@ test('the week overview prints its 28 meals and leads to a day', async ({ page, 
   await button(page, 'Print').click();
   const printed = page.frameLocator('iframe');
   await expect(printed.locator('li')).toHaveCount(28);
-  await expect(printed.getByText('1,700 of 1,743 calories, 170 of 174 g carbs.')).toHaveCount(7);
+  await expect(printed.getByText('1,700 of 1,743 calories planned, 170 of 174 g carbs.')).toHaveCount(7);
   await page.getByRole('button', { name: /Open Friday/ }).click();
   await expect(dayTile(page, 'Friday')).toBeChecked();
 });

@@ -24,7 +24,8 @@ async function addItem(page: Page, text: string) {
   await expect(page.getByTestId('notice')).toContainText('Added');
 }
 
-const nextWeek = () => datesFrom(shiftDate(weekStartOf(localDateOf(Date.now()), 1), 7), 7);
+/** Further ahead than the app plans unasked, whichever day the week starts on. */
+const laterWeek = () => datesFrom(shiftDate(weekStartOf(localDateOf(Date.now()), 1), 21), 7);
 
 const OAT_RECIPES = [
   recipeOf(
@@ -60,7 +61,7 @@ test('acceptance 4: shopping sums two recipes with 200 g of oats to "oats 400 g"
   page,
   request,
 }) => {
-  const [, , wednesday] = nextWeek();
+  const [, , wednesday] = laterWeek();
   await serveOatRecipes(page);
   await openAs(page, await newMember(request, { rows: [oatsDay(wednesday, 1)] }), `/shopping?date=${wednesday}`);
 
@@ -74,7 +75,7 @@ test('acceptance 5: a manual shopping item and the ticks remain when the plan is
   page,
   request,
 }) => {
-  const [monday] = nextWeek();
+  const [monday] = laterWeek();
   await openAs(page, await newMember(request), `/shopping?date=${monday}`);
   await button(page, 'Plan this week').click();
   await addItem(page, 'toilet paper');
@@ -141,7 +142,7 @@ test("shopping keeps ticks, items and the cupboard when the week's first day cha
   request,
   context,
 }) => {
-  const [, , wednesday] = nextWeek();
+  const [, , wednesday] = laterWeek();
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
   await serveOatRecipes(page);
   await openAs(page, await newMember(request, { rows: [oatsDay(wednesday, 1)] }), `/shopping?date=${wednesday}`);
@@ -187,7 +188,7 @@ test('shopping is locked without the general subscription', async ({ page, reque
 
 for (const textSize of ['large', 'largest'] as const) {
   test(`shopping is readable at the ${textSize} text size`, async ({ page, request }) => {
-    const [, , wednesday] = nextWeek();
+    const [, , wednesday] = laterWeek();
     const bought = { date: wednesday, food: 'oat', bought: [{ amount: 250, unit: 'g' }], bought_on: wednesday };
     const text = '2 bottles of unscented dishwashing liquid';
     const item = { date: wednesday, text, name: text.slice(13), qty: 2, unit: 'bottle', category: 'other' as const };

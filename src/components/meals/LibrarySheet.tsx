@@ -1,10 +1,12 @@
-import { cloneElement, type Component, type ReactElement, type ReactNode } from 'react';
+import { Children, cloneElement, isValidElement, type Component, type ReactElement, type ReactNode } from 'react';
 import {
   Animated,
   KeyboardAvoidingView,
+  ScrollView,
   StyleSheet,
   View,
   type ModalProps,
+  type ScrollViewProps,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
@@ -48,6 +50,16 @@ export const BARE_FRAME = StyleSheet.create({
   overlay: { display: 'none' },
   wrapper: { justifyContent: 'center', pointerEvents: 'box-none' },
 });
+
+/** The library's ScrollView would spend the first tap after a search on closing the keyboard. */
+function takingTapsWhileTyping(children: ReactNode): ReactNode {
+  return Children.map(children, (child) => {
+    if (!isValidElement<ScrollViewProps>(child)) return child;
+    if (child.type === ScrollView) return cloneElement(child, { keyboardShouldPersistTaps: 'handled' });
+    const frame = child.type === View || child.type === Animated.View;
+    return frame ? cloneElement(child, {}, takingTapsWhileTyping(child.props.children)) : child;
+  });
+}
 
 /**
  * The library's sheet has rows of a fixed height with no role, stops at 70% of the window, and ignores the keyboard and
@@ -110,8 +122,7 @@ export class LibrarySheet extends Sheet {
         style={[StyleSheet.absoluteFill, scrim]}
         onAccessibilityEscape={close}
       >
-        <View style={StyleSheet.absoluteFill} onStartShouldSetResponder={() => true} onResponderRelease={close} />
-        {modal.props.children}
+        {takingTapsWhileTyping(modal.props.children)}
       </KeyboardAvoidingView>,
     );
   }

@@ -13,6 +13,9 @@ const TAB_ICONS = { index: 'home', meals: 'restaurant', workouts: 'walk', progre
 type TabName = keyof typeof TAB_ICONS;
 const TAB_NAMES = Object.keys(TAB_ICONS) as TabName[];
 
+// VoiceOver has no trait for a tab, and would read one as plain text.
+const TAB_ROLE = process.env.EXPO_OS === 'ios' ? 'button' : 'tab';
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -26,7 +29,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
           return (
             <Tappable
               key={name}
-              role="tab"
+              role={TAB_ROLE}
               label={t(`common.tab.${name}`)}
               aria-selected={selected}
               onPress={() => navigation.navigate(name)}
