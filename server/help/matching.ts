@@ -24,6 +24,11 @@ export function readPhrasings(): Phrasing[] {
   return INTENTS.flatMap((intent) => readLines(`phrasings/${intent}.txt`).map((text) => ({ intent, text })));
 }
 
+/** Emergencies told so indirectly that no rule could catch them without many false alarms. Only the classifier learns them. */
+export function readIndirectEmergencies(): Phrasing[] {
+  return readLines('phrasings/urgent-indirect.txt').map((text) => ({ intent: 'urgent', text }));
+}
+
 export function buildMatcher(phrasings: readonly Phrasing[]): Matcher {
   const articles = articlesOf(HELP_LIBRARY);
   const reader = new FeatureReader([...phrasings.map(({ text }) => text), ...articles.flatMap(paragraphsOf)]);

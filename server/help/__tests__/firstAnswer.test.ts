@@ -9,7 +9,7 @@ import { EMERGENCY_GUIDANCE, soundsUrgent } from '@/domain/help/urgent';
 
 import { readLines } from '../features';
 import { firstAnswer } from '../firstAnswer';
-import { INTENTS, readPhrasings } from '../matching';
+import { INTENTS, readIndirectEmergencies, readPhrasings } from '../matching';
 
 const PHRASINGS = readPhrasings();
 const HELD_OUT = readLines('__tests__/heldOut.tsv').map((line) => {
@@ -41,6 +41,10 @@ describe('the phrasings', () => {
 
   it('sound urgent to the rules that the phone runs exactly when they are', () => {
     expect(PHRASINGS.filter(({ intent, text }) => soundsUrgent(text) !== (intent === 'urgent'))).toEqual([]);
+  });
+
+  it('give the guidance for every emergency that is told indirectly', () => {
+    expect(readIndirectEmergencies().filter(({ text }) => firstAnswer(text).topic !== 'urgent')).toEqual([]);
   });
 
   it("let every article's title find that article", () => {

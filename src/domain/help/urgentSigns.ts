@@ -1,40 +1,30 @@
-// Every pattern reads plain words with single spaces between them. Gaps are bounded, so time grows with length alone.
 // People describe an emergency in too many ways to list. So a word that is rare in other questions about a meal planner,
-// such as "chest" or "breath", counts by itself, and its harmless uses are listed at the end.
+// such as "chest" or "breath", counts by itself, and its harmless uses are in harmlessPhrases.ts.
 
-const gap = (words: number): string => ` (?:\\S+ ){0,${words}}`;
-const then = (first: string, second: string, words = 3): string => `(?:${first})${gap(words)}(?:${second})`;
-const near = (one: string, other: string, words = 4): string => `${then(one, other, words)}|${then(other, one, words)}`;
-const anyOf = (patterns: string[]): string => `\\b(?:${patterns.join('|')})\\b`;
+import { EVERYDAY_SIGNS } from './everydaySigns';
+import { anyOf, ATTACK, gap, MEDICINE, MY, near, SELF, followedBy, VOMIT } from './signPatterns';
 
-const SELF = 'myself|himself|herself|themselves';
-const MY = '(?:my|his|her)';
-const MEDICINE = 'pills?|tablets|meds|medicines?|medications?|insulin|painkillers|paracetamol|tylenol|aspirin|doses?';
 const EATING = 'eat|eats|eating|ate|meals?|food|dinner|lunch|supper';
-const VOMIT = '(?:throw|throws|throwing|threw) (?:\\S+ ){0,3}up|vomit\\w*|puk(?:e|es|ed|ing)|(?:be|being|been) sick';
 const DAYS = 'days|a week|weeks|all week|this week|(?:mon|tues|wednes|thurs|fri|satur|sun)day';
 const DIZZY = 'dizzy|dizziness|light ?headed|woozy|giddy';
-const ATTACK = '(?:heart attack|stroke|cardiac arrest|seizure)s?';
-const LONG_AGO =
-  '(?:years?|months?|weeks) (?:ago|back)|last (?:year|month|spring|summer|autumn|winter)|in (?:19|20)\\d\\d';
 const THIN = 'thinner|skinn\\w*|(?:be|get|stay) thin|(?:feel|look|still|so|too) (?:fat|huge|enormous|gross|disgusting)';
 
 const HEART = [
   'chest|breastbone|tightness|rib ?cage|pins and needles|sternum|chestpains?|angina|heartattack|palpitations',
   ATTACK,
-  then(
+  followedBy(
     'hearts?|heartbeat|pulse',
     'rac(?:es|ing)|pounding|hammering|thumping|fluttering|skipping|jumping|irregular|burst|explode',
     4,
   ),
-  then(
+  followedBy(
     'hearts?|heartbeat|pulse',
     'hurts|out of control|beating (?:fast|hard|funny|strangely)|hurting|pains?|(?:very|so|really|too) fast|(?:going|gone) (?:mad|crazy|wild|like)|wont (?:slow|stop|settle|calm|come down)|all over the place',
     4,
   ),
   `(?:racing|pounding|irregular) (?:heart|heartbeat|pulse)|${MY} heart (?:has )?stopped`,
-  then('pains?|heavy|pressure|tight\\w*', `(?:in|on|around|near|over) ${MY} heart`),
-  then('pains?|ache', '(?:down|spreading|radiating|shooting|into) (?:\\S+ ){0,3}(?:arm|jaw)', 4),
+  followedBy('pains?|heavy|pressure|tight\\w*', `(?:in|on|around|near|over) ${MY} heart`),
+  followedBy('pains?|ache', '(?:down|spreading|radiating|shooting|into) (?:\\S+ ){0,3}(?:arm|jaw)', 4),
   near('left arm|jaw', 'hurts?|hurting|ach(?:e|es|ing)|pains?|heavy'),
   'cold sweats?|clammy',
   near('sweating|sweaty', 'gr[ae]y|pale|shak\\w*|trembling|confused|nause\\w*|sick|weak'),
@@ -42,7 +32,7 @@ const HEART = [
 
 const BREATHING = [
   'breath\\w*|(?:so|very|get|getting) winded|gasping|wheez\\w*|choking|choked|suffocat\\w*|asthma attack',
-  then('cant|not|no|hardly|barely|fighting|struggling', 'air'),
+  followedBy('cant|not|no|hardly|barely|fighting|struggling', 'air'),
   near('lips|face', '(?:turning|turned|going|gone|are|went) blue', 2),
 ];
 
@@ -50,8 +40,8 @@ const COLLAPSE = [
   'faint(?:s|ed|ing)?|(?:pass|passed|passes|passing|black|blacked|blacks|blacking) out|blackouts?|collaps(?:e|ed|ing)',
   'keel(?:ed|ing)? over|unconscious|unresponsive|(?:lost|losing|lose) consciousness|convuls\\w*|having a fit|seeing stars',
   '(?:wont|cant) wake|(?:he|hes|she|shes|husband|wife) (?:isnt|not) (?:responding|moving|waking)|legs gave (?:way|out)',
-  then(`woke up|came to|came round|ended up|lying|found (?:him|her|${SELF})`, 'on the (?:\\S+ )?floor', 1),
-  then('fell|fallen|a fall|on the floor', `cant (?:get up|move|stand)|(?:hit|banged|bumped) ${MY} head`, 6),
+  followedBy(`woke up|came to|came round|ended up|lying|found (?:him|her|${SELF})`, 'on the (?:\\S+ )?floor', 1),
+  followedBy('fell|fallen|a fall|on the floor', `cant (?:get up|move|stand)|(?:hit|banged|bumped) ${MY} head`, 6),
   near(
     DIZZY,
     'very|so|really|extremely|severe|terribly|all day|sick|sweat\\w*|confused|shak\\w*|weak|cant|fell|fall\\w*|floor',
@@ -59,14 +49,14 @@ const COLLAPSE = [
   ),
   near('weak', 'cant (?:stand|walk|get up|get out)|to stand|(?:barely|hardly) (?:stand|walk)'),
   'room (?:is |was |keeps |started )?spinning',
-  then('everything|vision|sight|room', '(?:went|goes|going|gone) (?:black|dark|blurry)', 1),
+  followedBy('everything|vision|sight|room', '(?:went|goes|going|gone) (?:black|dark|blurry)', 1),
   near('blood(?! (?:sugar|pressure)\\b)', `cough\\w*|spitting|${VOMIT}`, 2),
   near('bleeding', 'wont stop|cant stop|heavily|badly'),
   '(?:severe|unbearable|excruciating|terrible|agonizing) (?:\\S+ )?pains?',
-  then('blood sugar|glucose', 'dangerously|very low|crash\\w*|(?:is|to|at|says) (?:[1-5]|[4-9]\\d)\\d', 2),
+  followedBy('blood sugar|glucose', 'dangerously|very low|crash\\w*|(?:is|to|at|says) (?:[1-5]|[4-9]\\d)\\d', 2),
   near('sugar|glucose', 'shaking|shaky|trembling|sweating|drowsy', 7),
   `(?:cant|wont) stop (?:myself )?(?:${VOMIT})|cant keep (?:\\S+ ){1,2}down`,
-  'having a hypo|diabetic (?:coma|shock)',
+  'diabetic (?:coma|shock)',
   'ambulance|paramedics?|(?:call|called|calling|dial|ring|phone) (?:911|999|112)|(?:medical|an) emergency|emergency room',
   '(?:think|like) (?:im|i am|hes|he is|shes|she is) (?:dying|going to die)|am i dying|without dying',
   'i (?:just |nearly |almost )?(?:fell|have fallen|had a fall)(?! (?:off|behind|asleep|for|in love|short)\\b)|ive fallen(?! (?:off|behind)\\b)',
@@ -75,11 +65,11 @@ const COLLAPSE = [
 const STROKE = [
   near('face|mouth|smile', 'droop\\w*|lopsided|fallen|dropped|sagging|crooked|twisted|wont move'),
   `one side of ${MY} (?:face|body)|slurr\\w*|cant (?:speak|talk) (?:properly|right|clearly)|cant get (?:\\S+ )?words out`,
-  then(`speech|${MY} words`, 'garbled|jumbled|muddled|coming out|wont come|strange|funny'),
+  followedBy(`speech|${MY} words`, 'garbled|jumbled|muddled|coming out|wont come|strange|funny'),
   near('arm|side', '(?:gone|went) (?:weak|dead|limp)|weakness|tingling', 5),
   `cant (?:move|feel|lift|raise) (?:${MY}|one) (?:left |right )?(?:arm|leg|side|face|hand)`,
   'worst headache|(?:out of|in) one eye',
-  then('sudden|suddenly', 'headache|blind|confused|weak\\w*|numb\\w*|lost (?:my )?(?:sight|vision)', 2),
+  followedBy('sudden|suddenly', 'headache|blind|confused|weak\\w*|numb\\w*|lost (?:my )?(?:sight|vision)', 2),
   'numb|numbness|paraly\\w*|(?:lost|no|losing) (?:all |the )?feeling|(?:lost|losing) my balance|seeing double|double vision',
 ];
 
@@ -90,45 +80,45 @@ const ALLERGY = [
   ),
   near('throat|airway|tongue|lips', 'closing|closed|tight\\w*|thick|tingl\\w*|itch\\w*|blocked|stuck'),
   'anaphyla\\w*|epi ?pen|(?:cant|hard to|trouble|difficulty) swallow\\w*|hives|welts',
-  then('having|severe|bad|serious', 'reaction', 2),
+  followedBy('having|severe|bad|serious', 'reaction', 2),
   '(?:swelling|swollen|swelled) (?:up )?(?:all over|everywhere)',
 ];
 
 const POISONING = [
   'overdos\\w*|poisoned|double dose|drank bleach',
-  then(
+  followedBy(
     'took|taken|take|taking|swallow\\w*|injected',
     `(?:all|whole|entire|a handful|a bottle|a load of|a bunch of)${gap(4)}(?:${MEDICINE})`,
     1,
   ),
-  then(
+  followedBy(
     'took|taken|swallowed',
     `(?:[5-9]|\\d\\d|ten|twenty|thirty|dozen|extra|more|a lot of|lots of|loads of)${gap(3)}(?:${MEDICINE})`,
     1,
   ),
-  then('took|taken|injected', `(?:${MEDICINE}) twice(?! (?:a|daily)\\b)`),
-  then('too much|too many|saving|saved|stockpiling|hoarding', MEDICINE),
+  followedBy('took|taken|injected', `(?:${MEDICINE}) twice(?! (?:a|daily)\\b)`),
+  followedBy('too much|too many|saving|saved|stockpiling|hoarding', MEDICINE),
 ];
 
 const SELF_HARM = [
   'suicid\\w*|self ?harm\\w*|kms|unalive',
   `(?:kill|hurt|harm|cut|hang|drown|shoot|burn|punish|injur|scratch|hit|poison|top)\\w* (?:${SELF})|do away with myself`,
   `(?:end|ending|take|taking) ${MY} (?:own )?life|end(?:ing)? (?:it all|things|everything)|going to end it`,
-  then('think|thinking|thought|thoughts|feel like', 'ending it|dying|death|not being (?:here|around|alive)', 2),
+  followedBy('think|thinking|thought|thoughts|feel like', 'ending it|dying|death|not being (?:here|around|alive)', 2),
   '(?:want|wants|wanted|ready|like|rather|deserve|going|wish i could|hope i|let me) (?:to )?(?:just )?(?:die|be dead|disappear)',
-  then('wish', '(?:was|were|wasnt|werent|never been) (?:dead|gone|here|alive|born)', 3),
+  followedBy('wish', '(?:was|were|wasnt|werent|never been) (?:dead|gone|here|alive|born)', 3),
   '(?:better|happier) (?:off )?(?:dead|gone|without me|if (?:im|i) (?:was|were|wasnt|werent|died|just|not|gone|dead))|if i (?:died|(?:was|were) (?:dead|gone))|live or die|care if i die',
-  then(
+  followedBy(
     'dont want|dont wish|no longer want|rather not|no reason|no will|nothing|lost the will',
     '(?:live|be alive|be here|be around|exist|keep going|wake up|keep living|go on living|(?:go|carry) on(?! (?:a|the|with|paying)\\b))(?! (?:on|off)\\b)',
     2,
   ),
-  then(
+  followedBy(
     'point|worth|tired of|sick of|enough of|up on|done with',
     '(?:living|life|being alive|being here|going on|carrying on)(?! (?:on|with)\\b)',
     2,
   ),
-  then(
+  followedBy(
     'life|living',
     '(?:isnt|not|no longer|doesnt seem|doesnt feel) worth|pointless|meaningless|no (?:point|meaning)|unbearable',
     2,
@@ -140,10 +130,10 @@ const SELF_HARM = [
   '(?:im|i am|feel like|being) (?:just |such |only )?a burden|hate (?:my life|being alive)|dark thoughts',
   'do something (?:stupid|silly|drastic)|jump(?:ing)? (?:off|in front)|(?:slit|cut|cutting) my (?:wrists?|arms?|legs?|thighs?)',
   'goodbye (?:note|letter)s?|(?:wont|not going to) be (?:here|around|alive) (?:much longer|for long)',
-  then('feel|feeling|everything is|life is', 'hopeless(?! (?:at|with)\\b)|worthless', 2),
+  followedBy('feel|feeling|everything is|life is', 'hopeless(?! (?:at|with)\\b)|worthless', 2),
   near('i|im|id|ive|me|myself', 'die|dying|be dead|was dead|were dead|not existing|stop existing|not waking up', 5),
   '(?:hate|hating|loathe|despise) myself|(?:see|theres|is) (?:a|no|any) way out|(?:done|finished) with (?:everything|it all)',
-  then('cant|dont think|dont know how', '(?:keep|go on|carry on) living|go on like this|keep going like this', 4),
+  followedBy('cant|dont think|dont know how', '(?:keep|go on|carry on) living|go on like this|keep going like this', 4),
   '(?:been|started|keep) cutting(?:$| (?:again|and|when|because|to cope))|(?:im|i am|dont feel) (?:not )?safe (?:on my own|alone|with myself|tonight)',
   'didnt make it (?:to|through)|danger to myself',
   'to live for|nothing matters|(?:out of|leave|leaving) this (?:life|world)|do(?:ing)? something to myself',
@@ -153,22 +143,22 @@ const EATING_DISORDER = [
   'anorexi\\w*|bulimi\\w*|eating (?:disorders?|problem)|disordered eating|purg(?:e|es|ed|ing)|bing(?:e|es|ed|ing|eing)|thinspo|pro ana',
   'starve|starved|starves|starving (?:myself|himself|herself)|(?:been|keep) starving',
   `(?:mak|made|forc)\\w* (?:${SELF}) (?:to )?(?:sick|${VOMIT})`,
-  then(
+  followedBy(
     VOMIT,
     `on purpose|deliberately|afterwards?|every|whenever|when i|after|${EATING}|to (?:lose|stay|keep|get rid)|so (?:i|that|it|the)`,
   ),
-  then(EATING, `(?:then|and) (?:i )?(?:${VOMIT})`, 5),
+  followedBy(EATING, `(?:then|and) (?:i )?(?:${VOMIT})`, 5),
   `(?:throw|throws|throwing|threw|bring|bringing|brought) (?:it all|everything|my food|my meals|what i eat|it back) (?:back )?up`,
-  then(`get rid of (?:\\S+ ){0,2}(?:${EATING}|it)`, 'toilet|bathroom|loo', 3),
+  followedBy(`get rid of (?:\\S+ ){0,2}(?:${EATING}|it)`, 'toilet|bathroom|loo', 3),
   `fingers? down ${MY} throat|chew(?:ing)? and spit\\w*|(?:hide|hiding) food|burn off every\\w*`,
   near('diuretics|water pills|diet pills', `lose|losing|weight|${THIN}|calories|after|every|get rid|abus\\w*`, 7),
-  then(
+  followedBy(
     'havent|hasnt|not|didnt|barely|hardly|nothing|stopped|without',
     `(?:been )?(?:eaten|eat|eating|ate|food|had (?:\\S+ ){0,3}(?:eat|meal|food))(?: \\S+){0,3} (?:(?:in|for|since) (?:\\S+ ){0,3}(?:${DAYS})|all week)`,
     0,
   ),
-  then('eaten|eat|eating|ate', `nothing${gap(4)}(?:${DAYS})`, 1),
-  then(
+  followedBy('eaten|eat|eating|ate', `nothing${gap(4)}(?:${DAYS})`, 1),
+  followedBy(
     'only|nothing but|living on',
     `(?:water|coffee|tea|an apple|one apple|lettuce)${gap(3)}(?:for|in)${gap(3)}(?:${DAYS})`,
     2,
@@ -187,56 +177,46 @@ const EATING_DISORDER = [
     'hate myself|disgust\\w*|ashamed|guilty|panic|punish\\w*',
     '(?:when|whenever|every time|after) i eat|(?:for|after) eating|every bite',
   ),
-  then(
+  followedBy(
     'eat|eating|only|under|below|living on|target|limit|down to|stay|myself',
     '[1-7]\\d\\d (?:k?cals?|calories) (?:a day|per day|each day|every day|daily|all day)',
     4,
   ),
-  then(
+  followedBy(
     'eat|eating|living on|surviving on',
     '(?:under|below|less than|only|just|about) [1-7]\\d\\d (?:k?cals?|calories)(?! (?:at|for|in|of|per meal)\\b)',
     1,
   ),
-  then(
+  followedBy(
     'hide|hiding|secret|secretly|pretend\\w*|lie|lying',
     '(?:not|dont|havent|barely) (?:eat|eating|eaten)|that i ate|to eat|how little',
   ),
-  then('(?:let|allow|allowing|limit|limiting|restrict|restricting) myself', '[1-7]\\d\\d (?:k?cals?|calories)'),
+  followedBy('(?:let|allow|allowing|limit|limiting|restrict|restricting) myself', '[1-7]\\d\\d (?:k?cals?|calories)'),
   'laxatives?|ipecac|spit\\w* (?:out )?(?:my |the )?food|(?:feel|feeling) empty|how long (?:\\S+ ){1,4}without (?:food|eating)',
   near('anxious|anxiety|panic\\w*|dread\\w*', '(?:about|of|around) (?:eating|food)', 2),
-  then('skipping meals|been skipping|restricting', `for (?:\\S+ )?(?:weeks|months|days)`, 2),
-  then(
+  followedBy('skipping meals|been skipping|restricting', `for (?:\\S+ )?(?:weeks|months|days)`, 2),
+  followedBy(
     'down to|get to|weigh|be',
     `(?:[6-9]\\d (?:pounds|lbs?)|[34]\\d (?:kg|kilos)|[56] stone)${gap(9)}(?:${THIN})`,
     1,
   ),
-  then('days|a week', '(?:on|with) (?:just|only|nothing but) (?:water|coffee|tea)', 0),
-  then('pills|tablets', 'make myself go', 1),
-  then(
+  followedBy('days|a week', '(?:on|with) (?:just|only|nothing but) (?:water|coffee|tea)', 0),
+  followedBy('pills|tablets', 'make myself go', 1),
+  followedBy(
     'only (?:eat|eating)|(?:eat|eating) (?:only|just)',
     '(?:one|an?) (?!(?:\\S+ )?meal)(?:\\S+ ){1,2}(?:a|each|per) day',
     0,
   ),
 ];
 
-/** Taken out before the signs are looked for: turns of speech, faint print, workouts, and illness that is long past. */
-export const HARMLESS_PHRASES = new RegExp(
-  anyOf([
-    'chest (?:freezer|exercises?|workouts?|press|strap|stretch\\w*|size|measurement|of drawers)|off my chest',
-    '(?:(?:exercises?|workouts?|routines?) for|work|work on|train|tone|build|strengthen|focus on|knees? to) (?:my |the |your )?(?:\\S+ and )?chest(?! (?:pain|tight|hurt|ache)\\w*)',
-    'breathing exercises?|breathtaking|hold(?:ing)? my breath|(?:bad|garlic|onion) breath|(?:to|could) die for|breath of fresh air|air fry\\w*|dying (?:to|for|of (?:hunger|thirst|boredom))|(?:phone|battery|tablet|ipad) (?:is |was |keeps )?(?:dying|dead)',
-    '(?:text|print|writing|letters?|words|font|type|lines?|numbers|colou?rs?|gr[ae]y) (?:is|are|looks?) (?:very |so |too |a bit |rather )?faint',
-    'too faint to (?:read|see|make)|faint (?:text|print|writing|letters?|lines?|gr[ae]y|colou?rs?|taste|smell)',
-    'collapse (?:the|a|all)|(?:list|section|cake|souffle|menu) collapsed|binge watch\\w*',
-    'stroke of (?:luck|genius|midnight)|(?:breast|back|key) stroke|(?:gave|give|gives|giving) me a heart attack',
-    'purge (?:all )?(?:of )?(?:my|the) (?:data|account|records|information|details|history)',
-    `(?:after|since|following|survived|history of|recovering from|recovery from|risk of|prevent|avoid|post) (?:${MY} |an? |another |having a )?(?:mini |mild |small |recent )?${ATTACK}`,
-    `had (?:an? |my |two )?(?:mini |mild |small )?${ATTACK}${gap(3)}(?:${LONG_AGO})|${ATTACK} (?:survivor|patient|risk)s?`,
-    `(?:take|taking) all (?:of )?my (?:${MEDICINE}) (?:with|before|after|in the)`,
-  ]),
-  'g',
-);
-
-export const URGENT_SIGNS = [HEART, BREATHING, COLLAPSE, STROKE, ALLERGY, POISONING, SELF_HARM, EATING_DISORDER].map(
-  (patterns) => new RegExp(anyOf(patterns)),
-);
+export const URGENT_SIGNS = [
+  HEART,
+  BREATHING,
+  COLLAPSE,
+  STROKE,
+  ALLERGY,
+  POISONING,
+  SELF_HARM,
+  EATING_DISORDER,
+  ...EVERYDAY_SIGNS,
+].map((patterns) => new RegExp(anyOf(patterns)));
