@@ -9,6 +9,7 @@ import type { Database } from '../db/connection';
 import { supportMessages, supportThreads, type ThreadRow } from './tables';
 
 const MEMBER_PAGE_SIZE = 50;
+const THREADS_READ_THROUGH = 8 * INBOX_PAGE_SIZE;
 
 /** The sort time and id of the previous page's last thread. A page then costs the same however deep it is. */
 export const cursorSchema = z.string().regex(/^\d{1,14}_[0-9a-f-]{36}$/, 'Pass the `next` of the page before.');
@@ -53,15 +54,38 @@ export function listMemberThreads(db: Database, memberId: string, cursor?: strin
   return readPage(db, eq(supportThreads.member_id, memberId), 'newest', MEMBER_PAGE_SIZE, cursor);
 }
 
+/** The last word may still be being typed, so it matches as a prefix. */
+function wordsOf(search: string): SQL {
+  return sql`(nullif(plainto_tsquery('english', ${search})::text, '') || ':*')::tsquery`;
+}
+
 /** Threads with part of `search` in the member's address, or with a person's message that holds all of its words. */
 function matching(search: string): SQL {
-  // The last word may still be being typed, so it matches as a prefix.
-  const words = sql`(nullif(plainto_tsquery('english', ${search})::text, '') || ':*')::tsquery`;
   return sql`${supportThreads.id} in (
-    select thread_id from ${supportMessages} where sender <> 'auto' and to_tsvector('english', "text") @@ ${words}
+    select thread_id from ${supportMessages} where sender <> 'auto' and to_tsvector('english', "text") @@ ${wordsOf(search)}
     union all
     select t.id from ${supportThreads} t join ${users} u on u.id = t.member_id where strpos(u.email, ${search.toLowerCase()}) > 0
   )`;
+}
+
+/** As `matching`, among the next few threads only. `is true` keeps the planner off the index of words. */
+function matchingNearby(search: string, cursor: string | undefined): SQL {
+  const { id, updated_at } = supportThreads;
+  const fromCursor = cursor ? sql`where updated_at <= ${sql.param(Number(cursor.split('_')[0]), updated_at)}` : sql``;
+  return sql`${updated_at} >= (
+    select min(updated_at) from (
+      select updated_at from ${supportThreads} ${fromCursor} order by updated_at desc limit ${THREADS_READ_THROUGH}) nearby
+  ) and (strpos(${users.email}, ${search.toLowerCase()}) > 0 or (
+    select true from ${supportMessages}
+    where thread_id = ${id} and sender <> 'auto' and (to_tsvector('english', "text") @@ (select ${wordsOf(search)})) is true
+    limit 1
+  ))`;
+}
+
+/** The index must gather every match before it can sort. A common word fills a page sooner from the newest threads. */
+async function searchPage(db: Database, search: string, cursor: string | undefined): ReturnType<typeof readPage> {
+  const nearby = await readPage(db, matchingNearby(search, cursor), 'newest', INBOX_PAGE_SIZE, cursor);
+  return nearby.next ? nearby : readPage(db, matching(search), 'newest', INBOX_PAGE_SIZE, cursor);
 }
 
 export interface InboxQuery {
@@ -72,9 +96,9 @@ export interface InboxQuery {
 }
 
 export async function listInbox(db: Database, { list, search, cursor }: InboxQuery): Promise<InboxPage> {
-  const order = !search && (list === 'open' || list === 'urgent') ? 'longestWaiting' : 'newest';
+  const order = list === 'open' || list === 'urgent' ? 'longestWaiting' : 'newest';
   const [page, open, urgent] = await Promise.all([
-    readPage(db, search ? matching(search) : IN_LIST[list], order, INBOX_PAGE_SIZE, cursor),
+    search ? searchPage(db, search, cursor) : readPage(db, IN_LIST[list], order, INBOX_PAGE_SIZE, cursor),
     db.$count(supportThreads, IN_LIST.open),
     db.$count(supportThreads, IN_LIST.urgent),
   ]);

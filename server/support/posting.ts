@@ -54,7 +54,9 @@ async function addQuestion(context: ServerContext, posting: Posting): Promise<Pa
   const question = rowOf(posting);
   const rows: (typeof supportMessages.$inferInsert)[] = [{ ...question, sender: 'member' }];
   const setting = { agentJoined: thread.agent_joined, previousTopic: await lastAutomaticTopic(tx, thread) };
-  if (shouldAnswerAutomatically(answer.topic, setting))
+  // "Hello?" after an emergency must not push the guidance off the member's screen, nor the emergency out of the inbox.
+  const followsEmergency = thread.urgent && thread.status === 'open' && answer.topic !== 'urgent';
+  if (shouldAnswerAutomatically(answer.topic, setting) && !(followsEmergency && answer.topic === null))
     rows.push({ ...answer, id: randomUUID(), thread_id: thread.id, seq: question.seq + 1, sender: 'auto', at });
   await tx.insert(supportMessages).values(rows);
 
@@ -66,6 +68,7 @@ async function addQuestion(context: ServerContext, posting: Posting): Promise<Pa
   }
   return {
     ...afterMemberWrites(thread, answer.topic === 'urgent', at),
+    ...(followsEmergency && { latest_text: thread.latest_text }),
     mail_agents_at,
     last_seq: thread.last_seq + rows.length,
     app_version: message.app_version || thread.app_version,
@@ -101,7 +104,7 @@ async function addMessage(
   const posting = { tx, thread, message, at: context.now() };
   await refuseIfUnfit(posting);
   const changes = await (sideOf(account) === 'agent' ? addReply(account, posting) : addQuestion(context, posting));
-  return changeThread(tx, thread, { ...changes, latest_text: excerptOf(message.text), updated_at: posting.at });
+  return changeThread(tx, thread, { latest_text: excerptOf(message.text), ...changes, updated_at: posting.at });
 }
 
 /** Posting a message again changes nothing. */

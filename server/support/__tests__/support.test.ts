@@ -222,6 +222,41 @@ describe('the inbox', () => {
     expect(await idsIn('list=urgent')).toEqual([second.id]);
   });
 
+  it('keeps an emergency in view, for both sides, when the member writes on', async () => {
+    const thread = await start(URGENT);
+    await write(member, thread, 'hello?');
+    expect((await inbox()).threads).toMatchObject([{ latest_text: URGENT, last_seq: 3 }]);
+  });
+
+  it('pages through a search whose matches are dense among new threads and sparse among old ones', async () => {
+    const rows = Array.from({ length: 700 }, (_, age) => ({
+      id: randomUUID(),
+      member_id: member.account.id,
+      subject: age < 60 || age % 40 === 0 ? 'onions' : 'leeks',
+      updated_at: 1e12 - age,
+    }));
+    await server.context.db.insert(supportThreads).values(rows);
+    await server.context.db
+      .insert(supportMessages)
+      .values(
+        rows.map(({ id, subject }) => ({
+          id,
+          thread_id: id,
+          seq: 1,
+          sender: 'member' as const,
+          text: subject,
+          at: 1e12,
+        })),
+      );
+    const found: string[] = [];
+    for (let cursor: string | null = ''; cursor !== null;) {
+      const page: InboxPage = (await get(agent, `/inbox?search=onion${cursor && `&cursor=${cursor}`}`)).json();
+      found.push(...page.threads.map(({ id }) => id));
+      cursor = page.next;
+    }
+    expect(found).toEqual(rows.filter(({ subject }) => subject === 'onions').map(({ id }) => id));
+  });
+
   it('pages through threads of the same age without losing or repeating one', async () => {
     const row = { member_id: member.account.id, subject: '', waiting_since: 1e12, updated_at: 1e12 };
     const ids = Array.from({ length: 60 }, () => randomUUID()).sort();
