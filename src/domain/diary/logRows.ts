@@ -41,7 +41,6 @@ export const waterLogSchema = z.object({
   at: instantSchema,
   ml: z.int().min(WATER_ENTRY_ML.min).max(WATER_ENTRY_ML.max),
 });
-export type WaterLog = z.infer<typeof waterLogSchema>;
 
 /** The row's id is its date, so a new entry replaces the old one. */
 export const weightLogSchema = z.object({ date: localDateSchema, kg: weightKgSchema });

@@ -43,7 +43,6 @@ export const savedReplyFieldsSchema = z.object({
   title: tidyTextSchema(SAVED_REPLIES.longestTitle).refine(Boolean, 'Give the reply a name.'),
   text: tidyTextSchema(LONGEST_MESSAGE).refine(Boolean, 'Write the reply.'),
 });
-export type SavedReplyFields = z.infer<typeof savedReplyFieldsSchema>;
 
 export const savedReplySchema = z.object({ id: z.uuid(), title: z.string(), text: z.string() });
 export type SavedReply = z.infer<typeof savedReplySchema>;

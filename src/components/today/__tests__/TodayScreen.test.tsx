@@ -1,5 +1,6 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 
+import { PROFILE } from '@/db/__tests__/sampleRows';
 import { readRows } from '@/db/rows';
 import { localDateOf } from '@/domain/dates/localDate';
 import { signInForTest } from '@/stores/__tests__/signedIn';
@@ -12,20 +13,7 @@ import { TodayScreen } from '../TodayScreen';
 jest.mock('@/hooks/support', () => ({ useUnreadReplies: () => 2 }));
 
 const date = localDateOf(Date.now());
-const profile = {
-  sex: 'female',
-  birth_date: `${new Date().getFullYear() - 35}-01-01`,
-  height_cm: 165,
-  weight_start_kg: 80,
-  goal_kg: 70,
-  activity: 'moderate',
-  units: 'metric',
-  disliked_tags: [],
-  disliked_foods: [],
-  diet_flags: [],
-  health_sync: false,
-  created_at: 0,
-};
+const profile = { ...PROFILE, birth_date: `${new Date().getFullYear() - 35}-01-01` };
 const rice = {
   date,
   eaten_at: 1,

@@ -1,9 +1,9 @@
 import { act, renderHook } from '@testing-library/react-native';
 
+import { PROFILE as SAMPLE_PROFILE } from '@/db/__tests__/sampleRows';
 import { readRow, readRows, writeRows } from '@/db/rows';
 import { generatedCatalog } from '@/domain/plans/__tests__/generated';
 import { isPlanned } from '@/domain/plans/readDay';
-import type { Profile } from '@/domain/profile/profile';
 import type { Recipe } from '@/domain/recipes/recipe';
 import { editProfile } from '@/hooks/profile';
 import { signInForTest } from '@/stores/__tests__/signedIn';
@@ -23,20 +23,7 @@ jest.mock('expo-localization', () => ({
 
 const THURSDAY = '2027-01-07';
 const CATALOG = generatedCatalog(120, 'hooks');
-const PROFILE: Profile = {
-  sex: 'female',
-  birth_date: '1991-06-01',
-  height_cm: 165,
-  weight_start_kg: 80,
-  goal_kg: 70,
-  activity: 'moderate',
-  units: 'metric',
-  disliked_tags: [],
-  disliked_foods: [],
-  diet_flags: [],
-  health_sync: false,
-  created_at: 0,
-};
+const PROFILE = { ...SAMPLE_PROFILE, birth_date: '1991-06-01' };
 
 function setClock(date: string) {
   jest.useFakeTimers({ now: new Date(`${date}T08:00`), advanceTimers: true });
