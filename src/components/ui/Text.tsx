@@ -1,7 +1,7 @@
 import type { ReactNode, Ref } from 'react';
 import { Text as PlainText, type TextProps as PlainTextProps, type TextStyle } from 'react-native';
 
-import { stylesFrom, useLook } from '@/theme/look';
+import { stylesFrom } from '@/theme/look';
 import { fontSizeOf } from '@/theme/textSize';
 import { TYPE_SIZE, TYPEFACE, type ColorName, type TypeVariant } from '@/theme/tokens';
 
@@ -15,7 +15,10 @@ export interface TextProps extends Omit<PlainTextProps, 'numberOfLines'> {
   ref?: Ref<PlainText>;
 }
 
-export function typeStyle(variant: TypeVariant, scale: number): TextStyle {
+export function typeStyle(
+  variant: TypeVariant,
+  scale: number,
+): Pick<TextStyle, 'fontSize' | 'lineHeight' | 'fontFamily'> {
   const fontSize = fontSizeOf(variant, scale);
   const display = TYPE_SIZE[variant] > TYPE_SIZE.body;
   return {
@@ -35,24 +38,22 @@ export function Text({
   style,
   ...rest
 }: TextProps): ReactNode {
-  const { colors } = useLook();
+  const inks = useInks();
   const styles = useStyles();
   return (
     <PlainText
       allowFontScaling={false}
       {...(level && { role: 'heading', 'aria-level': level })}
-      style={[
-        styles.base,
-        styles[variant],
-        strong && styles.strong,
-        centered && styles.centered,
-        { color: colors[color] },
-        style,
-      ]}
+      style={[styles.base, styles[variant], strong && styles.strong, centered && styles.centered, inks[color], style]}
       {...rest}
     />
   );
 }
+
+// Registered styles are resolved once. In a browser, an inline one is resolved for every piece of text.
+const useInks = stylesFrom(({ colors }) =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);
 
 const useStyles = stylesFrom(({ textScale }) => ({
   base: { flexShrink: 1, maxWidth: '100%', minWidth: 0 },

@@ -39,7 +39,7 @@ test('each chart has its sentence, in the units of the member, and is drawn once
   await render(<ProgressScreen />);
   expect(screen.getByText(/^Down 2.2 lb, from 176.4 lb/)).toBeOnTheScreen();
   expect(screen.getByText('Your goal: 154.3 lb')).toBeOnTheScreen();
-  expect(screen.getByText(/^625 calories on the one earlier day.* Today so far: 312 calories.$/)).toBeOnTheScreen();
+  expect(screen.getByText(/^625 calories on the only earlier day.* Today so far: 312 calories.$/)).toBeOnTheScreen();
   expect(screen.getByText(/^57 of \d+ g$/)).toBeOnTheScreen();
   expect(screen.getByText('Today so far: 17 fl oz.')).toBeOnTheScreen();
 

@@ -7,7 +7,11 @@ jest.unmock('@/services/doubleTap');
 test('a double tap repeats on one control, but never falls through to another', async () => {
   const pressed = [];
   await render(
-    ['Swap', 'Soup'].map((label) => <Button key={label} label={label} onPress={() => pressed.push(label)} />),
+    <>
+      {['Swap', 'Soup'].map((label) => (
+        <Button key={label} label={label} onPress={() => pressed.push(label)} />
+      ))}
+    </>,
   );
   for (const [name, timestamp] of [
     ['Swap', 0],
