@@ -6,14 +6,17 @@ import type { NumberProblem, NumberRange } from '@/domain/numbers/typedNumber';
 import type { NutrientKey } from '@/domain/nutrition/nutrients';
 import { feetAndInches, ML_PER_FLUID_OUNCE, weightIn } from '@/domain/profile/bodyUnits';
 import type { Units } from '@/domain/profile/profile';
+import { remembering } from '@/domain/remembering';
 
 import { i18n, t } from '.';
 
 const numbers = new Intl.NumberFormat(i18n.language, { maximumFractionDigits: 3 });
+const numberText = remembering((value: number) => numbers.format(value));
+const dateText = remembering((date: LocalDate, pattern: string) => moment.utc(Date.parse(date)).format(pattern));
 
 export function formatNumber(value: number, places = 0): string {
   // Adding 0 turns a rounded -0 into 0.
-  return numbers.format(roundToPlaces(value, places) + 0);
+  return numberText(roundToPlaces(value, places) + 0);
 }
 
 export function formatCalories(kcal: number): string {
@@ -71,7 +74,7 @@ export function formatWater(ml: number, units: Units): string {
 export type DateStyle = keyof (typeof import('./en/common.json'))['dateFormat'];
 
 export function formatDate(date: LocalDate, style: DateStyle): string {
-  return moment.utc(Date.parse(date)).format(t(`common.dateFormat.${style}`));
+  return dateText(date, t(`common.dateFormat.${style}`));
 }
 
 /** "Today", "Yesterday", "Tomorrow" or "Friday, January 8". */

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { DayChoice } from '@/components/diary/DayChoice';
 import { DayDiary } from '@/components/diary/DayDiary';
+import { BelowFold } from '@/components/ui/BelowFold';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Screen } from '@/components/ui/Screen';
@@ -53,10 +54,12 @@ function DayCarbs({ date }: { date: LocalDate }): ReactNode {
       ) : (
         <DayDiary logs={logs} />
       )}
-      <CarbSourcesCard logs={logs} />
-      <Card title={t('diary.carbs.limits')}>
-        <TargetBars eaten={totalNutrients(logs)} nutrients={['sugar_g', 'cholesterol_mg']} />
-      </Card>
+      <BelowFold>
+        <CarbSourcesCard logs={logs} />
+        <Card title={t('diary.carbs.limits')}>
+          <TargetBars eaten={totalNutrients(logs)} nutrients={['sugar_g', 'cholesterol_mg']} />
+        </Card>
+      </BelowFold>
     </>
   );
 }
@@ -69,7 +72,9 @@ export function CarbsScreen(): ReactNode {
     <Screen title={t('diary.carbs.title')}>
       <DayChoice value={date} onChange={(chosen) => router.setParams({ date: chosen })} />
       {onDevice ? <DayCarbs date={date} /> : <DayNotHere />}
-      <CarbWeekCard />
+      <BelowFold>
+        <CarbWeekCard />
+      </BelowFold>
     </Screen>
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 
 import { goBack } from '@/components/ui/BackButton';
+import { BelowFold } from '@/components/ui/BelowFold';
 import { Button } from '@/components/ui/Button';
 import { DiscardGuard } from '@/components/ui/DiscardGuard';
 import { Column } from '@/components/ui/Layout';
@@ -112,7 +113,9 @@ export function AddFoodScreen(): ReactNode {
             label={t('diary.add.manual')}
             onPress={() => setManual(true)}
           />
-          <UsualFoods onChoose={take} />
+          <BelowFold>
+            <UsualFoods onChoose={take} />
+          </BelowFold>
         </>
       )}
       <DiscardGuard unsaved={!saved && (list.length > 0 || manual || search.text.trim() !== '')} />

@@ -4,11 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { Text } from '@/components/ui/Text';
 import type { DayView } from '@/domain/plans/planViews';
 import type { MealType } from '@/domain/recipes/recipe';
+import { usePastFirstFrame } from '@/hooks/firstFrame';
 import { useLeadingMeal } from '@/hooks/meals/leadingMeal';
 import { SPACE } from '@/theme/tokens';
 
 import { EmptyMealCard, MealCard } from './MealCard';
 import { SwapSheet } from './SwapSheets';
+
+const FIRST_CARDS = 2;
 
 export function DayMeals({ day: { date, meals } }: { day: DayView }): ReactNode {
   const { t } = useTranslation();
@@ -18,10 +21,11 @@ export function DayMeals({ day: { date, meals } }: { day: DayView }): ReactNode 
     0,
     meals.findIndex(({ meal }) => meal === leading),
   );
+  const drawnCount = usePastFirstFrame() ? meals.length : FIRST_CARDS;
   const swapped = meals.find(({ meal }) => meal === swapping);
   return (
     <>
-      {[...meals.slice(start), ...meals.slice(0, start)].map((meal) => (
+      {[...meals.slice(start), ...meals.slice(0, start)].slice(0, drawnCount).map((meal) => (
         <Fragment key={meal.meal}>
           {start > 0 && meal === meals[0] && (
             <Text variant="heading" level={2} style={{ marginTop: SPACE.small }}>

@@ -66,6 +66,8 @@ function takingTapsWhileTyping(children: ReactNode): ReactNode {
  * reduced motion. This subclass lifts those limits. It is open while it is mounted.
  */
 export class LibrarySheet extends Sheet {
+  private chosen = false;
+
   constructor(props: LibrarySheetProps) {
     super(props);
     this.scrollEnabled = true;
@@ -85,12 +87,17 @@ export class LibrarySheet extends Sheet {
 
   _showSheet = (): void => this.slideTo(0);
 
+  /** The library reports a choice only once the sheet has gone, so only closing waits for the slide. */
   _hideSheet(done: () => void): void {
-    this.slideTo(this.props.travel, done);
+    if (this.chosen) done();
+    else this.slideTo(this.props.travel, done);
   }
 
   _createButton(draw: LibrarySheetProps['options'][number], index: number): ReactNode {
-    return draw(() => this.hide(index));
+    return draw(() => {
+      this.chosen = index !== this.props.cancelButtonIndex;
+      this.hide(index);
+    });
   }
 
   _renderOptions(): ReactNode {

@@ -4,6 +4,7 @@ import type { ScrollView } from 'react-native';
 
 import { Locked } from '@/components/paywall/Locked';
 import { TabScreen } from '@/components/shell/TabScreen';
+import { BelowFold } from '@/components/ui/BelowFold';
 import { Column, Row } from '@/components/ui/Layout';
 import type { LocalDate } from '@/domain/dates/localDate';
 import { useChosenDate } from '@/hooks/meals/chosenDate';
@@ -69,9 +70,11 @@ function DayPlan({ date, showDay }: { date: LocalDate; showDay: (date: LocalDate
       ) : (
         <RecipesUnavailable status={status} reload={reload} />
       )}
-      <DayLinks date={date} />
-      {plannedDay && <DayTotals day={plannedDay} />}
-      {plannedDay && <PlanChanges day={plannedDay} showDay={showDay} />}
+      <BelowFold>
+        <DayLinks date={date} />
+        {plannedDay && <DayTotals day={plannedDay} />}
+        {plannedDay && <PlanChanges day={plannedDay} showDay={showDay} />}
+      </BelowFold>
     </>
   );
 }

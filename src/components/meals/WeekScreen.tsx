@@ -14,7 +14,7 @@ import type { LocalDate } from '@/domain/dates/localDate';
 import type { DayView, MealView } from '@/domain/plans/planViews';
 import { useUnlocked } from '@/hooks/entitlement';
 import { useChosenDate } from '@/hooks/meals/chosenDate';
-import { usePastFirstFrame } from '@/hooks/meals/firstFrame';
+import { usePastFirstFrame } from '@/hooks/firstFrame';
 import { useWeekPlan } from '@/hooks/plans/planViews';
 import { printPage } from '@/hooks/printing';
 import { useTargets } from '@/hooks/profile';

@@ -1,6 +1,6 @@
-import { Suspense, useState, type ReactNode } from 'react';
+import { Suspense, useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type LayoutChangeEvent } from 'react-native';
 
 import { Column, Pinned, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
@@ -30,6 +30,10 @@ export function Chart({ shape, figures, color, period, aim }: ChartProps): React
   const scale = shape === 'bars' ? barScale(values) : lineScale(values);
   const { low, step, sections } = scale;
   const marks = Array.from({ length: sections + 1 }, (_, fromTop) => low + (sections - fromTop) * step);
+  // The marks take longest to draw, so they never hold up the answer to a tap.
+  const plot = useDeferredValue({ shape, figures, color, scale, width, aim: aim?.value });
+  // In a browser, a screen behind another has no width. Its marks stay, or Back would draw them all again.
+  const measure = ({ nativeEvent: { layout } }: LayoutChangeEvent): void => setWidth(layout.width || width);
   const gap = HEIGHT / sections;
   return (
     <Column gap="small">
@@ -45,12 +49,8 @@ export function Chart({ shape, figures, color, period, aim }: ChartProps): React
             ))}
           </View>
           <Column fill gap="small">
-            <View testID="plot" style={styles.plot} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
-              <Suspense>
-                {width > 0 && (
-                  <LazyPlot {...{ shape, figures, color, scale, width }} aim={aim?.value} height={HEIGHT} />
-                )}
-              </Suspense>
+            <View testID="plot" style={styles.plot} onLayout={measure}>
+              <Suspense>{plot.width > 0 && <LazyPlot {...plot} height={HEIGHT} />}</Suspense>
             </View>
             <Row spread>
               <Text variant="small" color="quiet">

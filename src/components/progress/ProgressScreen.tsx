@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Locked } from '@/components/paywall/Locked';
 import { TabScreen } from '@/components/shell/TabScreen';
+import { BelowFold } from '@/components/ui/BelowFold';
 import { Button } from '@/components/ui/Button';
 import { ChipChoice } from '@/components/ui/Chip';
 import { FREE_PERIOD_LENGTH, PERIOD_LENGTHS, periodUpTo, type PeriodLength } from '@/domain/progress/period';
@@ -20,10 +21,12 @@ export function ProgressScreen(): ReactNode {
   const cards = (
     <>
       <WeightCard period={period} />
-      <FoodCard period={period} />
-      <WaterCard period={period} />
-      <StepsCard period={period} />
-      <WorkoutsCard period={period} />
+      <BelowFold>
+        <FoodCard period={period} />
+        <WaterCard period={period} />
+        <StepsCard period={period} />
+        <WorkoutsCard period={period} />
+      </BelowFold>
     </>
   );
   return (

@@ -18,7 +18,7 @@ import { Text } from '@/components/ui/Text';
 import { multiplyNutrients } from '@/domain/nutrition/nutrients';
 import { SERVINGS } from '@/domain/plans/planRows';
 import type { Recipe } from '@/domain/recipes/recipe';
-import { usePastFirstFrame } from '@/hooks/meals/firstFrame';
+import { usePastFirstFrame } from '@/hooks/firstFrame';
 import { useRecipeMark } from '@/hooks/plans/planViews';
 import { printPage } from '@/hooks/printing';
 import { useIngredientWords } from '@/hooks/recipe/ingredientWords';

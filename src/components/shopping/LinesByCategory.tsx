@@ -1,21 +1,26 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { BelowFold } from '@/components/ui/BelowFold';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { byCategory } from '@/domain/shopping/shoppingList';
+import { useFirstRows } from '@/hooks/firstFrame';
 import { showTicked, useHiddenIds } from '@/hooks/shopping/hiddenLines';
 
 import { LineRow, type LinesProps } from './LineRow';
+
+const FIRST_LINES = 6;
 
 export function LinesByCategory({ list, onOpen }: LinesProps): ReactNode {
   const { t } = useTranslation();
   const hiddenIds = useHiddenIds(list);
   const groups = byCategory(list.lines.filter(({ id }) => !hiddenIds.includes(id)));
+  const drawn = useFirstRows(groups, ({ lines }) => lines, FIRST_LINES);
   return (
     <>
-      {groups.map(({ category, lines }) => (
+      {drawn.map(([{ category }, lines]) => (
         <Column key={category} gap="small" role="group" aria-label={t(`common.category.${category}`)}>
           <Text variant="heading" level={2}>
             {t(`common.category.${category}`)}
@@ -26,7 +31,13 @@ export function LinesByCategory({ list, onOpen }: LinesProps): ReactNode {
         </Column>
       ))}
       {hiddenIds.length > 0 && (
-        <Button kind="quiet" label={t('shopping.count.showHidden', { count: hiddenIds.length })} onPress={showTicked} />
+        <BelowFold>
+          <Button
+            kind="quiet"
+            label={t('shopping.count.showHidden', { count: hiddenIds.length })}
+            onPress={showTicked}
+          />
+        </BelowFold>
       )}
     </>
   );

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Locked } from '@/components/paywall/Locked';
+import { BelowFold } from '@/components/ui/BelowFold';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
@@ -52,7 +53,9 @@ export function ShoppingScreen(): ReactNode {
         </Row>
         <MissingPlan {...shopping} />
         <LinesByCategory list={list} onOpen={setSheet} />
-        <Cupboard list={list} onOpen={setSheet} />
+        <BelowFold>
+          <Cupboard list={list} onOpen={setSheet} />
+        </BelowFold>
 
         {sheet === 'add' && <ItemSheet week={list.week} onClose={close} />}
         {sheet === 'options' && <OptionsSheet onClose={close} />}

@@ -8,10 +8,13 @@ import { Text } from '@/components/ui/Text';
 import { isOffered } from '@/domain/workouts/effort';
 import { FOCUS_AREAS } from '@/domain/workouts/exercise';
 import { useExercises } from '@/hooks/catalogData';
+import { useFirstRows } from '@/hooks/firstFrame';
 import { formatExerciseAmount, withGentle } from '@/i18n/workoutsFormat';
 
 import { ExerciseLink } from './SetList';
 import { WorkoutsGate } from './WorkoutsGate';
+
+const FIRST_EXERCISES = 6;
 
 export function ExercisesScreen(): ReactNode {
   const { t } = useTranslation();
@@ -22,6 +25,7 @@ export function ExercisesScreen(): ReactNode {
   const areas = FOCUS_AREAS.map((area) => ({ area, exercises: listed.filter(({ focus }) => focus === area) })).filter(
     ({ exercises }) => exercises.length > 0,
   );
+  const drawn = useFirstRows(areas, ({ exercises }) => exercises, FIRST_EXERCISES);
   return (
     <Screen title={t('workouts.exercises.title')}>
       <WorkoutsGate>
@@ -34,7 +38,7 @@ export function ExercisesScreen(): ReactNode {
         {listed.length === 0 && (
           <Text color="quiet">{t(gentleOnly ? 'workouts.exercises.noneGentle' : 'workouts.status.empty.message')}</Text>
         )}
-        {areas.map(({ area, exercises }) => (
+        {drawn.map(([{ area }, exercises]) => (
           <Column key={area} gap="small">
             <Text variant="heading" level={2}>
               {t(`workouts.focus.${area}`)}

@@ -1,6 +1,8 @@
 import moment from 'moment';
 import { z } from 'zod';
 
+import { remembering } from '../remembering';
+
 /** A calendar day on the member's own clock, as YYYY-MM-DD. It has no time zone and sorts as text. */
 export type LocalDate = string;
 
@@ -23,13 +25,13 @@ export function localDateOf(instant: number): LocalDate {
 // Day arithmetic is done in UTC, where every day has 24 hours.
 const asUtc = (date: LocalDate): moment.Moment => moment.utc(Date.parse(date));
 
-export function shiftDate(date: LocalDate, days: number): LocalDate {
-  return asUtc(date).add(days, 'days').format(FORMAT);
-}
+export const shiftDate = remembering((date: LocalDate, days: number): LocalDate =>
+  asUtc(date).add(days, 'days').format(FORMAT),
+);
 
-export function daysFrom(first: LocalDate, last: LocalDate): number {
-  return asUtc(last).diff(asUtc(first), 'days');
-}
+export const daysFrom = remembering((first: LocalDate, last: LocalDate): number =>
+  asUtc(last).diff(asUtc(first), 'days'),
+);
 
 export function weekdayOf(date: LocalDate): Weekday {
   return asUtc(date).day();
