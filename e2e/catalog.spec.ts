@@ -72,8 +72,11 @@ async function addIngredient(page: Page, number: number, [qty, unit, name, aisle
   await field(page, `Name, Ingredient ${number}`).fill(name);
   await field(page, `Amount, Ingredient ${number}`).fill(qty);
   await field(page, `Unit, Ingredient ${number}`).fill(unit);
-  await button(page, `Aisle: Choose, Ingredient ${number}`).click();
-  await choose(page, aisle);
+  if (aisle === 'Other') {
+    await button(page, `Aisle: Choose, Ingredient ${number}`).click();
+    await choose(page, aisle);
+  }
+  await expect(button(page, `Aisle: ${aisle}, Ingredient ${number}`)).toBeVisible();
 }
 
 const OTHER_MEALS = (['breakfast', 'lunch', 'snack'] as const).map((meal_type) =>
@@ -105,7 +108,7 @@ test('an editor fills an empty catalog, and a member gets a plan from it', async
   await field(page, 'Servings').fill('2');
   await addIngredient(page, 1, ['250', 'g', 'chicken breast', 'Meat and fish']);
   await addIngredient(page, 2, ['1/2', 'cup', 'brown rice', 'Grains']);
-  await addIngredient(page, 3, ['2', 'tbsp', 'olive oil', 'Pantry']);
+  await addIngredient(page, 3, ['', '', '2 Tbsp. olive oil', 'Pantry']);
   await addIngredient(page, 4, ['1', 'tsp', 'zzyzx', 'Other']);
   await field(page, 'Steps').fill('1. Simmer the rice.\n2. Fry the chicken in the oil.');
   await button(page, 'Fill in from the ingredients').click();

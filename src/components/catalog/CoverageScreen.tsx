@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
@@ -11,6 +11,7 @@ import type { Recipe } from '@/domain/recipes/recipe';
 import { type CoverageRow, useCoverageRows } from '@/hooks/catalog/coverageRows';
 import { useFreshStaffList } from '@/hooks/catalog/staffLists';
 import { formatCalories, formatNumber } from '@/i18n/format';
+import { announce } from '@/services/screenReader';
 
 import { LoadFailure } from './LoadFailure';
 import { Tiles } from './Tiles';
@@ -51,13 +52,12 @@ function Summary({ rows }: { rows: CoverageRow[] }): ReactNode {
   const { t } = useTranslation();
   const levels = rows.flatMap(({ cells }) => cells.map(({ coverage }) => coverage.level));
   const count = levels.filter((level) => level === 'unserved').length;
-  return (
-    <Text strong role="status">
-      {count > 0
-        ? t('catalog.coverage.unserved', { count, all: levels.length })
-        : t(levels.includes('repetitive') ? 'catalog.coverage.repetitive' : 'catalog.coverage.allServed')}
-    </Text>
-  );
+  const summary =
+    count > 0
+      ? t('catalog.coverage.unserved', { count, all: levels.length })
+      : t(levels.includes('repetitive') ? 'catalog.coverage.repetitive' : 'catalog.coverage.allServed');
+  useEffect(() => announce(summary), [summary]);
+  return <Text strong>{summary}</Text>;
 }
 
 function Report({ recipes }: { recipes: Recipe[] }): ReactNode {

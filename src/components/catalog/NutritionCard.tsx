@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/Text';
 import type { LookupItem, LookupReply } from '@/domain/lookup/lookupReply';
 import { NUTRIENT_KEYS } from '@/domain/nutrition/nutrients';
 import { useNutritionFill } from '@/hooks/catalog/nutritionFill';
+import { spokenFieldLabel } from '@/i18n/catalogFormat';
 import { formatCalories, formatGrams, formatList } from '@/i18n/format';
 
 import { TextPart } from './formParts';
@@ -75,8 +76,19 @@ export function NutritionCard(): ReactNode {
         busy={fill.state === 'busy'}
         onPress={fillIn}
       />
-      {fill.state === 'incomplete' && <Banner tone="attention" message={t('catalog.fill.incomplete')} />}
+      {fill.state === 'incomplete' && (
+        <Banner
+          tone="attention"
+          message={[
+            t('catalog.fill.incomplete'),
+            ...fill.problems.map(({ field, message }) => `${spokenFieldLabel(field)}: ${message}`),
+          ].join('\n')}
+        />
+      )}
       {fill.state === 'failed' && <Banner tone="error" message={fill.message} />}
+      {fill.state === 'answered' && fill.toTaste.length > 0 && (
+        <Banner tone="info" message={t('catalog.fill.toTaste', { names: formatList(fill.toTaste) })} />
+      )}
       {fill.state === 'answered' && <LookupResult reply={fill.reply} />}
       <Row wrap>
         {NUTRIENT_KEYS.map((key) => (

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { useFormContext } from 'react-hook-form';
+import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Layout';
 import { BLANK_INGREDIENT, type RecipeValues } from '@/domain/catalog/entryForms';
+import { sortedIngredient } from '@/domain/catalog/typedIngredient';
 import { FOOD_CATEGORIES, MEAL_TYPES } from '@/domain/recipes/recipe';
 import { FOOD_TAGS } from '@/domain/recipes/tags';
 
@@ -17,6 +18,8 @@ import { Tiles } from './Tiles';
 
 function IngredientFields({ path }: { path: string }): ReactNode {
   const { t } = useTranslation();
+  const name: string = useWatch({ name: `${path}.name` }) ?? '';
+  const usualAisle = sortedIngredient({ ...BLANK_INGREDIENT, name }).category;
   const categories = FOOD_CATEGORIES.map((value) => ({ value, label: t(`common.category.${value}`) }));
   const tags = FOOD_TAGS.map((value) => ({ value, label: t(`common.tag.${value}`) }));
   return (
@@ -28,7 +31,7 @@ function IngredientFields({ path }: { path: string }): ReactNode {
         <TextPart name={`${path}.unit`} basis={100} autoCapitalize="none" autoCorrect={false} />
       </Row>
       <Row wrap>
-        <PickerPart name={`${path}.category`} options={categories} />
+        <PickerPart name={`${path}.category`} options={categories} assumed={usualAisle} />
         <PickerPart name={`${path}.tag`} options={[{ value: '', label: t('catalog.recipe.noTag') }, ...tags]} />
       </Row>
       <PartError name={`${path}.category`} />

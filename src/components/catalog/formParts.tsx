@@ -89,14 +89,18 @@ function OptionSheet({ title, options, value, onChoose, onClose }: OptionSheetPr
 export function PickerPart({
   name,
   options,
+  assumed = '',
   onChosen,
 }: {
   name: string;
   options: Option[];
+  /** What holds until a choice is made. */
+  assumed?: string;
   onChosen?: (value: string) => void;
 }): ReactNode {
   const { t } = useTranslation();
-  const { value, onChange } = useController({ name }).field;
+  const { value: picked, onChange } = useController({ name }).field;
+  const value = picked || assumed;
   const [open, setOpen] = useState(false);
   const chosen = options.find((option) => option.value === value)?.label ?? (value || t('catalog.choose'));
   const label = t('catalog.chosen', { field: fieldLabel(name), value: chosen });

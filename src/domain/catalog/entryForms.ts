@@ -9,8 +9,10 @@ import type { CatalogEntry, CatalogKind, FieldProblem } from './entries';
 import { entryInputSchemas } from './entryInput';
 import { publishingProblems } from './publishChecks';
 import { amountAsTyped, numberAsTyped } from './typedFields';
+import { sortedIngredient } from './typedIngredient';
 
 const text = z.string();
+const STEP_NUMBERING = /^\s*(?:step \d{1,2}\s*[.):–-]?|\d{1,2}\s*[.):–-](?!\s*\d)|\d{1,2}[.)]\s|[-*]\s|•)\s*/i;
 
 function byNutrient<Value>(valueOf: (key: NutrientKey) => Value): Record<NutrientKey, Value> {
   return Object.fromEntries(NUTRIENT_KEYS.map((key) => [key, valueOf(key)])) as Record<NutrientKey, Value>;
@@ -128,7 +130,7 @@ export function queuedPhotoOf(values: EntryValues): string | null {
 /** Rows left empty at the end are not errors. Earlier ones are, which keeps each problem on the row that has it. */
 export function filledIngredients(lines: RecipeValues['ingredients']): RecipeValues['ingredients'] {
   const filled = lines.map(({ name, qty, unit }) => `${name}${qty}${unit}`.trim() !== '');
-  return lines.slice(0, filled.lastIndexOf(true) + 1);
+  return lines.slice(0, filled.lastIndexOf(true) + 1).map(sortedIngredient);
 }
 
 function recipeInput({ kind: _kind, photo_id: _photo, ...values }: RecipeValues): object {
@@ -140,7 +142,7 @@ function recipeInput({ kind: _kind, photo_id: _photo, ...values }: RecipeValues)
     // The app numbers the steps itself.
     steps: values.steps
       .split(/[\r\n]+/)
-      .map((step) => step.replace(/^\s*(\d{1,2}[.)]|[-*•])\s+/, '').trim())
+      .map((step) => step.replace(STEP_NUMBERING, '').trim())
       .filter(Boolean),
   };
 }
@@ -161,6 +163,10 @@ export function readValues(values: EntryValues, exercises: ReadonlyMap<string, E
     : error.issues.map(({ path, message }) => ({ field: path.join('.'), message }));
   if (entry && problems.length === 0) return { entry, problems: [] };
   return {
-    problems: problems.map(({ field, message }) => ({ field: field.replace(/^(steps|tags)\..*/, '$1'), message })),
+    problems: problems.map(({ field, message }) => ({
+      field: field.replace(/^(steps|tags)\..*/, '$1'),
+      // The form shows the choices, under other names than a file's.
+      message: message.replace(/^Choose one of: .*/, 'Choose one.'),
+    })),
   };
 }

@@ -9,6 +9,7 @@ import { plainWords } from './dietWords';
 const MISSING = 'Fill this in.';
 const FRACTION = /^(?:(\d+) )?(\d+) ?[/\u2044] ?([1-9]\d*)$/;
 const FRACTION_SIGN = /[\u00bc-\u00be\u2150-\u215e]/;
+const RANGE = /\d\s*(?:[-–]|to|or)\s*\d/;
 const FRACTION_PLACES = 4;
 const COOKS_DENOMINATORS = [2, 3, 4, 8];
 
@@ -52,6 +53,7 @@ function readFraction(text: string): number | undefined {
 
 function numberMessage(problem: NumberProblem, typed: string | number, { min, max, whole }: NumberRange): string {
   if (problem === 'empty') return MISSING;
+  if (RANGE.test(String(typed))) return 'Use one number, not a range.';
   if (problem === 'notANumber') return 'Use a number without a unit, like 12, 12.5 or 1/2.';
   if (problem === 'ambiguous') return `"${typed}" could be read two ways. Leave out the mark for thousands.`;
   return `Use a ${whole ? 'whole ' : ''}number from ${min} to ${max}.`;

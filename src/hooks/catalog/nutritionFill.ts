@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { z } from 'zod';
 
+import type { FieldProblem } from '@/domain/catalog/entries';
 import { type RecipeValues, filledIngredients, nutrientsAsTyped } from '@/domain/catalog/entryForms';
 import { entryInputSchemas, ingredientInputSchema } from '@/domain/catalog/entryInput';
 import { lookupTextFor, nutritionOfOneServing } from '@/domain/catalog/recipeNutrition';
@@ -14,9 +15,10 @@ import { failureMessage } from '../serverAction';
 import { showNotice } from '../undo';
 
 export type NutritionFill =
-  | { state: 'idle' | 'busy' | 'incomplete' }
+  | { state: 'idle' | 'busy' }
+  | { state: 'incomplete'; problems: FieldProblem[] }
   | { state: 'failed'; message: string }
-  | { state: 'answered'; reply: LookupReply };
+  | { state: 'answered'; reply: LookupReply; toTaste: string[] };
 
 const amountsSchema = z.object({
   servings: entryInputSchemas.recipes.shape.servings,
@@ -31,8 +33,8 @@ export function useNutritionFill(): [NutritionFill, () => Promise<void>] {
     for (const key of NUTRIENT_KEYS) setValue(key, figures[key]);
   }
 
-  function take(reply: LookupReply, servings: number): void {
-    setFill({ state: 'answered', reply });
+  function take(reply: LookupReply, { servings, ingredients }: z.infer<typeof amountsSchema>): void {
+    setFill({ state: 'answered', reply, toTaste: ingredients.filter(({ qty }) => qty === 0).map(({ name }) => name) });
     if (reply.items.length === 0) return;
     const before = { ...getValues() };
     enter(nutrientsAsTyped(nutritionOfOneServing(reply.items, servings)));
@@ -41,13 +43,14 @@ export function useNutritionFill(): [NutritionFill, () => Promise<void>] {
 
   async function fillIn(): Promise<void> {
     const { servings, ingredients } = getValues();
-    const amounts = amountsSchema.safeParse({ servings, ingredients: filledIngredients(ingredients) }).data;
+    const { data: amounts, error } = amountsSchema.safeParse({ servings, ingredients: filledIngredients(ingredients) });
     const text = lookupTextFor(amounts?.ingredients ?? []);
-    if (!amounts || text === '') return setFill({ state: 'incomplete' });
+    const problems = error?.issues.map(({ path, message }) => ({ field: path.join('.'), message })) ?? [];
+    if (!amounts || text === '') return setFill({ state: 'incomplete', problems });
     setFill({ state: 'busy' });
     await api
       .post('/nutrition/lookup', { text, as: 'recipe' })
-      .then(({ data }) => take(lookupReplySchema.parse(data), amounts.servings))
+      .then(({ data }) => take(lookupReplySchema.parse(data), amounts))
       .catch((error: unknown) => setFill({ state: 'failed', message: failureMessage(error) }));
   }
 
