@@ -21,8 +21,10 @@ export function useChosenDate(): ChosenDate {
   const today = useToday();
   const routeDate = useRouteDate();
   const focused = useIsFocused();
-  const [tapped, choose] = useState<LocalDate>();
-  if (tapped === routeDate) choose(undefined);
+  const [choice, setChoice] = useState<LocalDate | 'today'>();
+  const choose = (chosen: LocalDate): void => setChoice(chosen === today ? 'today' : chosen);
+  const tapped = choice === 'today' ? today : choice;
+  if (tapped === routeDate) setChoice(undefined);
   const date = tapped ?? routeDate;
   const drawnDate = useDeferredValue(date);
 
