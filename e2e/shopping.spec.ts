@@ -12,8 +12,11 @@ const line = (page: Page, name: string) => page.getByRole('checkbox', { name, ex
 const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 const namesOf = (page: Page) => lines(page).evaluateAll((all) => all.map((box) => box.ariaLabel!));
 
+/** The first frame holds only a screenful of lines, so this waits for as many as the count says. */
 async function listedNames(page: Page) {
   await expect(lines(page).nth(5)).toBeVisible();
+  const count = await page.getByText(/^\d+ of \d+ checked$/).textContent();
+  await expect(lines(page)).toHaveCount(Number(count!.split(' ')[2]));
   return namesOf(page);
 }
 
