@@ -66,7 +66,7 @@ export async function undo(page: Page) {
 
 /** What the four cards say, in the order shown. */
 export async function mealsShown(page: Page) {
-  await expect(card(page, 'snack')).toBeVisible();
+  await expect(page.getByTestId(/^meal-/)).toHaveCount(4);
   return page
     .getByTestId(/^meal-/)
     .evaluateAll((cards) => cards.map((each) => each.querySelector('button')?.getAttribute('aria-label') ?? ''));
