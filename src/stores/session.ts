@@ -58,8 +58,9 @@ async function forgetSession(): Promise<void> {
 async function erase(account: Account, ended?: SessionState['ended']): Promise<void> {
   await leave(ended);
   await forgetSession();
-  await Promise.allSettled([clearCached(), photoFiles.removeAllOf(account.id)]);
-  await eraseUser(AsyncStorage, account.id);
+  // Nothing waits for the slow files: with the session forgotten, an app closed meanwhile would keep the rows for good.
+  const files = Promise.allSettled([clearCached(), photoFiles.removeAllOf(account.id)]);
+  await Promise.all([eraseUser(AsyncStorage, account.id), files]);
 }
 
 function endRefusedSession(token: string, code: string | undefined): Promise<void> {
