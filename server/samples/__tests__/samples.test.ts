@@ -64,6 +64,14 @@ describe('the samples', () => {
     expect(Object.keys(pantry).length).toBeLessThanOrEqual(85);
   });
 
+  it('lean on no single nut or seed, even for vegans', () => {
+    const vegan = recipes.filter(without(TAGS_RULED_OUT.vegan));
+    for (const food of Object.keys(pantry).filter((name) => /seeds|hemp|almonds|peanut|tahini/.test(name))) {
+      const holding = vegan.filter(({ ingredients }) => ingredients.some(({ name }) => name === food));
+      expect(holding.length / vegan.length, food).toBeLessThan(0.2);
+    }
+  });
+
   it('call only for gluten-free oats', () => {
     expect(Object.keys(pantry).filter((name) => name.includes('oats'))).toEqual(['gluten-free oats']);
   });
