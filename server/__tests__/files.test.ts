@@ -8,7 +8,7 @@ import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 
 import type { Session } from '@/domain/accounts/account';
 
-import { isPhotoOfMember } from '../media/addresses';
+import { keepPhotoOfMember } from '../media/addresses';
 import { LARGEST_UPLOAD_BYTES } from '../media/images';
 import { startTestServer, type TestServer } from './testServer';
 import { plainPicture, upload } from './uploads';
@@ -46,8 +46,8 @@ describe('pictures', () => {
     const { url } = (await upload(server, owner.token)).json();
     expect(await whoReads(url)).toEqual([401, 200, 404, 404, 200]);
     expect((await read(url, owner.token)).headers['cache-control']).toBe('no-store');
-    expect(await isPhotoOfMember(server.context.db, url, owner.account.id)).toBe(true);
-    expect(await isPhotoOfMember(server.context.db, url, other.account.id)).toBe(false);
+    expect(await keepPhotoOfMember(server.context.db, url, owner.account.id)).toBe(true);
+    expect(await keepPhotoOfMember(server.context.db, url, other.account.id)).toBe(false);
   });
 
   test('only an agent uploads a photo for a member, whose photo it then is', async () => {

@@ -103,6 +103,7 @@ export const ROUTE_EXAMPLES: Record<string, RouteExample> = {
   'GET /support/threads/:id/member': { allowed: ['agent'], parameter: thread },
   'POST /support/threads/:id/close': { allowed: ['agent'], parameter: thread, body: () => ({ seq: 2 }) },
   'POST /support/threads/:id/reopen': { allowed: ['agent'], parameter: thread },
+  'POST /support/threads/:id/urgent': { allowed: ['agent'], parameter: thread, body: () => ({ urgent: true, seq: 2 }) },
   'GET /support/saved-replies': { allowed: ['agent'] },
   'PUT /support/saved-replies/:id': {
     allowed: ['agent'],

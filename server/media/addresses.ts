@@ -10,8 +10,14 @@ export function mediaUrl(id: string): string {
   return PREFIX + id;
 }
 
-/** Whether `url` is a support photo uploaded by or for this member, and so may be attached to their thread. */
-export async function isPhotoOfMember(db: Database, url: string, memberId: string): Promise<boolean> {
+/** Keeps a support photo for good, for a message to show. False unless it was uploaded by or for this member. */
+export async function keepPhotoOfMember(db: Database, url: string, memberId: string): Promise<boolean> {
   const id = z.uuid().safeParse(url.startsWith(PREFIX) && url.slice(PREFIX.length));
-  return id.success && (await db.$count(media, and(eq(media.id, id.data), eq(media.member_id, memberId)))) > 0;
+  if (!id.success) return false;
+  const kept = await db
+    .update(media)
+    .set({ expires_at: null })
+    .where(and(eq(media.id, id.data), eq(media.member_id, memberId)))
+    .returning({ id: media.id });
+  return kept.length > 0;
 }

@@ -6,15 +6,19 @@ import { z } from 'zod';
 import type { Account } from '@/domain/accounts/account';
 
 import { authenticate } from '../accounts/sessions';
+import type { Database } from '../db/connection';
 import { bearerToken } from '../http/access';
 import { forbidden, notFound, Refused } from '../http/refusals';
 import type { Routes } from '../http/routes';
 import type { RateLimit } from '../limits/rateLimits';
+import { ACCOUNT_FULL, STORAGE_LIMITS } from '../limits/storageLimits';
 import { mediaUrl } from './addresses';
 import { cleanImage, LARGEST_UPLOAD_BYTES } from './images';
+import { expiryOfUnused, sweepPictures } from './sweep';
 import { media } from './tables';
 
 const MEMBER_UPLOADS: RateLimit = { name: 'uploads', most: 100, mostInDemo: 10_000, perSeconds: 24 * 60 * 60 };
+const SWEEP_EVERY_MS = 60 * 60_000;
 
 const uploadQuerySchema = z.object({
   purpose: z.enum(['support', 'catalog']).default('support'),
@@ -28,6 +32,16 @@ function ownerOfUpload(account: Account, { purpose, member_id }: z.infer<typeof 
   }
   if (member_id && member_id !== account.id && account.role !== 'agent') throw forbidden();
   return member_id ?? account.id;
+}
+
+async function refuseIfFull(db: Database, accountId: string): Promise<void> {
+  const { photos } = STORAGE_LIMITS;
+  if ((await db.$count(media, eq(media.member_id, accountId))) < photos) return;
+  throw new Refused(
+    409,
+    ACCOUNT_FULL,
+    `Your account already holds ${photos.toLocaleString('en-US')} photos, the most that we can keep. Please send your message without a photo.`,
+  );
 }
 
 async function readUpload(request: FastifyRequest): Promise<Buffer> {
@@ -49,6 +63,7 @@ async function readUpload(request: FastifyRequest): Promise<Buffer> {
 export const mediaRoutes: Routes = async (api, { context }) => {
   const { db } = context;
   await api.register(multipart, { limits: { fileSize: LARGEST_UPLOAD_BYTES, files: 1, fields: 10, fieldSize: 1000 } });
+  context.jobs.repeat('picture-sweep', SWEEP_EVERY_MS, () => sweepPictures(context));
 
   api.post(
     '/media',
@@ -65,10 +80,11 @@ export const mediaRoutes: Routes = async (api, { context }) => {
       const { account } = request;
       const member_id = ownerOfUpload(account, request.query);
       if (account.role === 'member') await context.limits.spend(MEMBER_UPLOADS, account.id);
+      if (member_id === account.id) await refuseIfFull(db, member_id);
       const image = await cleanImage(await readUpload(request));
       const [{ id }] = await db
         .insert(media)
-        .values({ ...image, member_id })
+        .values({ ...image, member_id, expires_at: expiryOfUnused(context.now()) })
         .returning({ id: media.id });
       return { url: mediaUrl(id) };
     },

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { customType, index, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
 
 import { users } from '../accounts/tables';
@@ -16,6 +17,13 @@ export const media = pgTable(
     content_type: text('content_type').notNull(),
     bytes: bytea('bytes').notNull(),
     created_at: timestamp('created_at', { withTimezone: true }).notNull().defaultNow(),
+    /** When the sweep deletes it. Null while a message or a catalog entry uses it. */
+    expires_at: timestamp('expires_at', { withTimezone: true }),
   },
-  (table) => [index('media_by_member').on(table.member_id)],
+  (table) => [
+    index('media_by_member').on(table.member_id),
+    index('media_unused')
+      .on(table.expires_at)
+      .where(sql`expires_at is not null`),
+  ],
 );

@@ -19,7 +19,7 @@ import { notFound, Refused } from '../http/refusals';
 import type { Routes } from '../http/routes';
 import { readEntitlement } from '../subscriptions/entitlements';
 import { cursorSchema, listInbox } from './lists';
-import { closeThread, reopenThread } from './marks';
+import { closeThread, markUrgent, reopenThread } from './marks';
 import { savedReplies } from './tables';
 import { findThread } from './threads';
 
@@ -81,6 +81,20 @@ export const inboxRoutes: Routes = async (api, { context }) => {
     '/support/threads/:id/reopen',
     { config, schema: { summary: 'Undo the closing of a thread', params, response: { 200: threadSummarySchema } } },
     ({ account, params: { id } }) => reopenThread(context, account, id),
+  );
+
+  api.post(
+    '/support/threads/:id/urgent',
+    {
+      config,
+      schema: {
+        summary: 'Mark a thread as urgent, or take the mark off unless the member wrote after message `seq`',
+        params,
+        body: z.object({ urgent: z.boolean(), seq: seqSchema.optional() }),
+        response: { 200: threadSummarySchema },
+      },
+    },
+    ({ account, params: { id }, body }) => markUrgent(context, account, id, body.urgent, body.seq),
   );
 
   api.get(

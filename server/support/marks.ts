@@ -6,6 +6,7 @@ import { afterReopening } from '@/domain/support/threadRules';
 import type { ServerContext } from '../context';
 import type { Database } from '../db/connection';
 import { Refused } from '../http/refusals';
+import { mailAgentsOfUrgency } from './notices';
 import { supportMessages, type ThreadRow } from './tables';
 import { changeThread, lockThread, sideOf } from './threads';
 
@@ -15,6 +16,11 @@ function countAfter(tx: Database, thread: ThreadRow, sender: 'member' | 'agent',
     supportMessages,
     and(eq(thread_id, thread.id), eq(supportMessages.sender, sender), gt(supportMessages.seq, seq)),
   );
+}
+
+async function refuseIfUnread(tx: Database, thread: ThreadRow, readUpTo: number | undefined): Promise<void> {
+  if (readUpTo !== undefined && (await countAfter(tx, thread, 'member', readUpTo)) > 0)
+    throw new Refused(409, 'new_message', 'The member has just written again. Read their message first.');
 }
 
 /** A mark only moves forward, and never past the last message. */
@@ -44,8 +50,7 @@ export function closeThread(
   return db.transaction(async (tx) => {
     const thread = await lockThread(tx, account, threadId);
     if (thread.status === 'closed') return thread;
-    if (readUpTo !== undefined && (await countAfter(tx, thread, 'member', readUpTo)) > 0)
-      throw new Refused(409, 'new_message', 'The member has just written again. Read their message before closing.');
+    await refuseIfUnread(tx, thread, readUpTo);
     return changeThread(tx, thread, { status: 'closed', mail_agents_at: null, updated_at: now() });
   });
 }
@@ -55,5 +60,26 @@ export function reopenThread({ db, now }: ServerContext, agent: Account, threadI
     const thread = await lockThread(tx, agent, threadId);
     if (thread.status !== 'closed') return thread;
     return changeThread(tx, thread, { ...afterReopening(thread), updated_at: now() });
+  });
+}
+
+/** An agent's judgment, over the automatic check's. The mark stays on over a message that came after `readUpTo`. */
+export function markUrgent(
+  context: ServerContext,
+  agent: Account,
+  threadId: string,
+  urgent: boolean,
+  readUpTo?: number,
+): Promise<ThreadRow> {
+  return context.db.transaction(async (tx) => {
+    const thread = await lockThread(tx, agent, threadId);
+    if (thread.urgent === urgent) return thread;
+    if (!urgent) {
+      await refuseIfUnread(tx, thread, readUpTo);
+      return changeThread(tx, thread, { urgent });
+    }
+    if (thread.status === 'closed') throw new Refused(409, 'conflict', 'This conversation is closed. Reopen it first.');
+    if (thread.status === 'open') await mailAgentsOfUrgency(context, tx, agent.id);
+    return changeThread(tx, thread, { urgent, mail_agents_at: null });
   });
 }

@@ -20,7 +20,7 @@ const REPLY_WAITING: Notice = {
 
 const URGENT_THREAD: Notice = {
   subject: 'Urgent: a member may need help now',
-  text: 'A member has written something that may be an emergency, and was shown emergency guidance.\n\nOpen the support inbox in Meal Planner and choose "Show urgent".',
+  text: 'A member has written something that may be an emergency.\n\nOpen the support inbox in Meal Planner and choose "Show urgent".',
 };
 
 function longWait(members: number): Notice {
@@ -31,13 +31,14 @@ function longWait(members: number): Notice {
   };
 }
 
-async function mailAgents({ mail }: ServerContext, tx: Database, notice: Notice): Promise<void> {
+async function mailAgents({ mail }: ServerContext, tx: Database, notice: Notice, exceptId?: string): Promise<void> {
   const agents = await tx.select({ user_id: users.id }).from(users).where(eq(users.role, 'agent'));
-  for (const agent of agents) await mail.send({ ...agent, ...notice }, { tx });
+  for (const agent of agents) if (agent.user_id !== exceptId) await mail.send({ ...agent, ...notice }, { tx });
 }
 
-export function mailAgentsOfUrgency(context: ServerContext, tx: Database): Promise<void> {
-  return mailAgents(context, tx, URGENT_THREAD);
+/** `markedBy` is the agent who knows already. */
+export function mailAgentsOfUrgency(context: ServerContext, tx: Database, markedBy?: string): Promise<void> {
+  return mailAgents(context, tx, URGENT_THREAD, markedBy);
 }
 
 /** Clears the times that have come, and gives each one's member. Rows that another copy is claiming are skipped. */

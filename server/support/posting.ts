@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { and, desc, eq } from 'drizzle-orm';
+import { and, desc, eq, sum } from 'drizzle-orm';
 
 import type { Account } from '@/domain/accounts/account';
 import { excerptOf } from '@/domain/support/messageText';
@@ -11,7 +11,8 @@ import type { ServerContext } from '../context';
 import type { Database } from '../db/connection';
 import { firstAnswer } from '../help/firstAnswer';
 import { Refused } from '../http/refusals';
-import { isPhotoOfMember } from '../media/addresses';
+import { ACCOUNT_FULL, STORAGE_LIMITS } from '../limits/storageLimits';
+import { keepPhotoOfMember } from '../media/addresses';
 import { LONG_WAIT_MS, mailAgentsOfUrgency, UNREAD_REPLY_MS } from './notices';
 import { supportMessages, supportThreads, type ThreadRow } from './tables';
 import { changeThread, lockThread, sideOf } from './threads';
@@ -27,8 +28,23 @@ async function refuseIfUnfit({ tx, thread, message: { text, attachment_url } }: 
   if (!text && !attachment_url) throw new Refused(400, 'invalid', 'Write a message or add a photo.');
   if (thread.last_seq >= MOST_MESSAGES_IN_THREAD)
     throw new Refused(409, 'thread_full', 'This conversation is full. Please start a new one.');
-  if (attachment_url && !(await isPhotoOfMember(tx, attachment_url, thread.member_id)))
+  if (attachment_url && !(await keepPhotoOfMember(tx, attachment_url, thread.member_id)))
     throw new Refused(400, 'invalid', 'This photo was not found. Please add it again.');
+}
+
+/** Agents can still answer a member who has run out of room. */
+async function refuseIfAccountFull({ tx, thread }: Posting): Promise<void> {
+  const { messages } = STORAGE_LIMITS;
+  const [{ held }] = await tx
+    .select({ held: sum(supportThreads.last_seq) })
+    .from(supportThreads)
+    .where(eq(supportThreads.member_id, thread.member_id));
+  if (Number(held) < messages) return;
+  throw new Refused(
+    409,
+    ACCOUNT_FULL,
+    `Your account already holds ${messages.toLocaleString('en-US')} messages, the most that we can keep. This one was not sent.`,
+  );
 }
 
 function rowOf({ thread, message, at }: Posting): Omit<typeof supportMessages.$inferInsert, 'sender'> {
@@ -50,6 +66,7 @@ async function lastAutomaticTopic(tx: Database, thread: ThreadRow): Promise<stri
 /** The question and its automatic answer commit together, so no reader ever has the answer alone. */
 async function addQuestion(context: ServerContext, posting: Posting): Promise<Partial<ThreadRow>> {
   const { tx, thread, message, at } = posting;
+  await refuseIfAccountFull(posting);
   const answer = firstAnswer(message.text);
   const question = rowOf(posting);
   const rows: (typeof supportMessages.$inferInsert)[] = [{ ...question, sender: 'member' }];

@@ -6,6 +6,7 @@ import type { SyncRow } from '@/domain/sync/syncProtocol';
 
 import { preparedOnce } from '../db/preparedOnce';
 import { serverState } from '../db/tables';
+import { STORAGE_LIMITS } from '../limits/storageLimits';
 import { rowCounters, type memberRows } from './tables';
 
 export type StoredRow = typeof memberRows.$inferSelect;
@@ -21,23 +22,25 @@ const value = sql.placeholder;
 type Upsert = Prepared<
   /** `rows` is a JSON array of distinct rows, whose `place` counts from 1. */
   { user: string; count: number; rows: string },
-  { before: number; appliedPlaces: number[] }
+  { before: number; isFull: boolean; appliedPlaces: number[] }
 >;
 
 /**
  * One statement, and so one transaction: it takes the user's counter, which locks it, and then writes each row that is
- * later than the stored one. The comparison is `compareVersions`.
+ * later than the stored one. The comparison is `compareVersions`. A full account can only delete rows that it has.
  */
 export const upsertRows = preparedOnce((db): Upsert => {
   const counter = db.$with('counter', {}).as(sql`
     insert into row_counters (user_id, seq) values (${value('user')}, ${value('count')})
     on conflict (user_id) do update set seq = row_counters.seq + excluded.seq
-    returning user_id, seq - ${value('count')} as before`);
+    returning user_id, seq - ${value('count')} as before, bytes >= ${STORAGE_LIMITS.rowMegabytes * 1e6} as is_full`);
   const written = db.$with('written', {}).as(sql`
     insert into member_rows as old (user_id, kind, id, date, data, updated_at, revision, device_id, seq)
     select user_id, kind, id, date, data, updated_at, revision, device_id, before + place
     from counter, jsonb_to_recordset(${value('rows')}::text::jsonb) as sent (
       place int, kind text, id text, date text, data jsonb, updated_at bigint, revision int, device_id text)
+    where not is_full or (data is null and exists (
+      select from member_rows held where (held.user_id, held.kind, held.id) = (counter.user_id, sent.kind, sent.id)))
     on conflict (user_id, kind, id) do update
     set date = coalesce(excluded.date, old.date), data = excluded.data, seq = excluded.seq,
       updated_at = excluded.updated_at, revision = excluded.revision, device_id = excluded.device_id
@@ -48,6 +51,7 @@ export const upsertRows = preparedOnce((db): Upsert => {
     .with(counter, written)
     .select({
       before: sql`before`.mapWith(Number),
+      isFull: sql<boolean>`is_full`,
       appliedPlaces: sql<number[]>`(select coalesce(json_agg(seq - before), '[]') from written)`,
     })
     .from(sql`counter`)

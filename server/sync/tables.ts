@@ -8,6 +8,8 @@ export const rowCounters = pgTable('row_counters', {
     .primaryKey()
     .references(() => users.id, { onDelete: 'cascade' }),
   seq: bigint('seq', { mode: 'number' }).notNull(),
+  /** The room that the user's rows take. Triggers on `member_rows` keep it, since only they see a replaced row. */
+  bytes: bigint('bytes', { mode: 'number' }).notNull().default(0),
 });
 
 /** Everything a member stores, of every kind in ROW_SCHEMAS. */

@@ -4,6 +4,7 @@ import { dateOfRow, SYNC_LIMITS, syncRowSchema, type RowResult, type SyncRow } f
 
 import type { ServerContext } from '../context';
 import { Refused } from '../http/refusals';
+import { ACCOUNT_FULL, STORAGE_LIMITS } from '../limits/storageLimits';
 import { findRows, keyText, type RowKey } from './reads';
 import { upsertRows } from './statements';
 
@@ -13,6 +14,12 @@ export type RowContext = Pick<ServerContext, 'db' | 'now'>;
 export type SeqRange = { first: number; last: number };
 
 const SERVER_DEVICE = 'server';
+
+const NO_ROOM: RowResult = {
+  status: 'rejected',
+  reason: ACCOUNT_FULL,
+  message: `Your account already holds ${STORAGE_LIMITS.rowMegabytes} MB of entries, the most that we can keep. Delete some to make room.`,
+};
 
 const rowKeySchema = syncRowSchema.pick({ kind: true, id: true }).refine(isStorable);
 
@@ -33,6 +40,11 @@ function latestOfEachId(rows: readonly SyncRow[]): SyncRow[] {
   return [...latest.values()];
 }
 
+/** Rows that the server already has are sent again after a sign-in, and a full account must not reject those. */
+function isNews(row: SyncRow, current: SyncRow | undefined): boolean {
+  return !current || compareVersions(row, current) > 0;
+}
+
 /** The one way in for members' rows. Gives a result for each row sent, in order. */
 export async function pushRows(
   { db, now }: RowContext,
@@ -44,29 +56,36 @@ export async function pushRows(
 
   let took: SeqRange | undefined;
   let applied = new Set<SyncRow>();
+  let full = false;
   if (rows.length > 0) {
-    const [{ before, appliedPlaces }] = await upsertRows(db).execute({
+    const [{ before, isFull, appliedPlaces }] = await upsertRows(db).execute({
       user: userId,
       count: rows.length,
       rows: JSON.stringify(rows.map((row, at) => ({ ...row, place: at + 1, date: dateOfRow(row) }))),
     });
+    full = isFull;
     took = { first: before + 1, last: before + rows.length };
     applied = new Set(appliedPlaces.map((place) => rows[place - 1]));
   }
 
-  const outcomes = checks.map((check, at): { result: RowResult; key?: RowKey } => {
+  const outcomes = checks.map((check, at): { result: RowResult; key?: RowKey; unapplied?: SyncRow } => {
     if (!('row' in check))
       return { result: { status: 'rejected', ...check }, key: rowKeySchema.safeParse(sent[at]).data };
-    return applied.has(check.row) ? { result: { status: 'applied' } } : { result: { status: 'stale' }, key: check.row };
+    return applied.has(check.row)
+      ? { result: { status: 'applied' } }
+      : { result: { status: 'stale' }, key: check.row, unapplied: check.row };
   });
-  const current = await findRows(
+  const stored = await findRows(
     db,
     userId,
     outcomes.flatMap(({ key }) => key ?? []),
   );
   return {
     took,
-    results: outcomes.map(({ result, key }) => ({ ...result, current: key && current.get(keyText(key)) })),
+    results: outcomes.map(({ result, key, unapplied }) => {
+      const current = key && stored.get(keyText(key));
+      return { ...(full && unapplied && isNews(unapplied, current) ? NO_ROOM : result), current };
+    }),
   };
 }
 
@@ -74,7 +93,7 @@ type Edit = RowKey & Pick<SyncRow, 'data'> & { updated_at?: number };
 
 /**
  * Writes one row for a user and gives the version that then stands. Without `updated_at`, it counts as an edit made
- * now. Refuses with 400 what sync would reject.
+ * now. Refuses what sync would reject.
  */
 export async function saveRow(context: RowContext, userId: string, edit: Edit): Promise<SyncRow> {
   const check = checkRow({ ...edit, updated_at: 0, device_id: SERVER_DEVICE });
@@ -83,6 +102,6 @@ export async function saveRow(context: RowContext, userId: string, edit: Edit): 
   const updated_at = edit.updated_at ?? editedVersion(replaced, context.now(), SERVER_DEVICE).updated_at;
   const row = { ...check.row, updated_at };
   const [{ reason, message = '', current }] = (await pushRows(context, userId, [row])).results;
-  if (reason) throw new Refused(400, reason, message);
+  if (reason) throw new Refused(reason === ACCOUNT_FULL ? 409 : 400, reason, message);
   return current ?? row;
 }

@@ -4,6 +4,9 @@ import { readMigrationFiles } from 'drizzle-orm/migrator';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 
 import { startTestServer, type TestServer } from '../../__tests__/testServer';
+import { DAY_MS } from '../../accounts/sessions';
+import { media } from '../../media/tables';
+import { rowCounters } from '../../sync/tables';
 import { type Connection, MIGRATIONS } from '../connection';
 import { prepareDatabase } from '../prepare';
 
@@ -55,6 +58,13 @@ test('format 1: the profile, catalog, threads and photos open', async () => {
     headers: { authorization: `Bearer ${token}` },
   });
   expect(photo.headers['content-type']).toBe('image/jpeg');
+});
+
+test('format 1: stored rows count toward the limit, and a sent photo is never swept', async () => {
+  await server.advance(31 * DAY_MS);
+  const [{ bytes }] = await connection.db.select().from(rowCounters);
+  expect(bytes).toBeGreaterThan(5 * 300);
+  expect(await connection.db.$count(media)).toBe(1);
 });
 
 test("production refuses a demo's database, and one that a newer release wrote", async () => {

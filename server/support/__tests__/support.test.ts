@@ -222,6 +222,19 @@ describe('the inbox', () => {
     expect(await idsIn('list=urgent')).toEqual([second.id]);
   });
 
+  it("takes an agent's word on what is urgent, but not over an unread message or on a closed thread", async () => {
+    const thread = await start();
+    const mark = (urgent: boolean, seq?: number) => post(agent, `/threads/${thread.id}/urgent`, { urgent, seq });
+    await mark(true);
+    expect(await idsIn('list=urgent')).toEqual([thread.id]);
+    const { last_seq } = await write(member, thread, URGENT);
+    expect((await mark(false, thread.last_seq)).json().code).toBe('new_message');
+    await mark(false, last_seq);
+    expect(await inbox()).toMatchObject({ counts: { urgent: 0 }, threads: [{ waiting_since: thread.waiting_since }] });
+    await post(agent, `/threads/${thread.id}/close`);
+    expect((await mark(true)).statusCode).toBe(409);
+  });
+
   it('keeps an emergency in view, for both sides, when the member writes on', async () => {
     const thread = await start(URGENT);
     await write(member, thread, 'hello?');
@@ -236,18 +249,16 @@ describe('the inbox', () => {
       updated_at: 1e12 - age,
     }));
     await server.context.db.insert(supportThreads).values(rows);
-    await server.context.db
-      .insert(supportMessages)
-      .values(
-        rows.map(({ id, subject }) => ({
-          id,
-          thread_id: id,
-          seq: 1,
-          sender: 'member' as const,
-          text: subject,
-          at: 1e12,
-        })),
-      );
+    await server.context.db.insert(supportMessages).values(
+      rows.map(({ id, subject }) => ({
+        id,
+        thread_id: id,
+        seq: 1,
+        sender: 'member' as const,
+        text: subject,
+        at: 1e12,
+      })),
+    );
     const found: string[] = [];
     for (let cursor: string | null = ''; cursor !== null;) {
       const page: InboxPage = (await get(agent, `/inbox?search=onion${cursor && `&cursor=${cursor}`}`)).json();
@@ -426,6 +437,13 @@ describe('when nobody is looking', () => {
     await advanceBoth(60 * MINUTE);
     expect(server.sentMail).toHaveLength(2);
     expect(JSON.stringify(server.sentMail)).not.toContain('chest');
+  });
+
+  it('mails the other agents once about a thread that an agent marks as urgent', async () => {
+    const thread = await start();
+    for (let tap = 0; tap < 2; tap++) await post(agent, `/threads/${thread.id}/urgent`, { urgent: true });
+    await server.advance(31 * MINUTE);
+    expect([mailTo(agent), mailTo(colleague)]).toMatchObject([[], [{ subject: expect.stringMatching(/^Urgent/) }]]);
   });
 
   it('leaves its notices to a server that starts later', async () => {

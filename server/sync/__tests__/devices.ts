@@ -89,7 +89,7 @@ export async function backUp({ context: { db } }: TestServer, { account }: Sessi
   const rows = await db.select().from(memberRows).where(eq(memberRows.user_id, account.id));
   return async () => {
     await db.delete(rowCounters).where(eq(rowCounters.user_id, account.id));
-    if (counters.length > 0) await db.insert(rowCounters).values(counters);
+    if (counters.length > 0) await db.insert(rowCounters).values({ ...counters[0], bytes: 0 });
     if (rows.length > 0) await db.insert(memberRows).values(rows);
   };
 }
