@@ -10,7 +10,6 @@ jest.mock(
 jest.mock('expo-crypto', () => ({ randomUUID: () => jest.requireActual('node:crypto').randomUUID() }));
 // A test's taps have no time or place.
 jest.mock('@/services/doubleTap', () => ({ isSecondTap: () => false }));
-jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
 
 // Screens are rendered alone. Tests assert on `router`, and set what `useLocalSearchParams` returns.
 jest.mock('expo-router', () => {

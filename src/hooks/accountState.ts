@@ -16,7 +16,7 @@ export function useAccountState<State>(read: () => State): State {
 }
 
 /** Passes changes on at once while a screen is in front. A hidden one hears a moment later, so it holds up no tap. */
-export function useChangesInTurn(isInFront: () => boolean): Subscribe {
+export function useChangesInTurn(inFront: boolean): Subscribe {
   const [listeners] = useState(() => new Set<() => void>());
   useLayoutEffect(() => {
     let timer: ReturnType<typeof setTimeout> | undefined;
@@ -26,14 +26,14 @@ export function useChangesInTurn(isInFront: () => boolean): Subscribe {
       for (const listener of [...listeners]) listener();
     };
     const stop = subscribeToAccount(() => {
-      if (isInFront()) passOn();
+      if (inFront) passOn();
       else if (!timer) timer = setTimeout(passOn, HIDDEN_WAITS_MS);
     });
     return () => {
       stop();
       if (timer) passOn();
     };
-  }, [isInFront, listeners]);
+  }, [inFront, listeners]);
   return (listener) => {
     listeners.add(listener);
     return () => listeners.delete(listener);

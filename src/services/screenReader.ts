@@ -1,6 +1,6 @@
 import { AccessibilityInfo, type HostInstance } from 'react-native';
 
-let lastPressed: HostInstance | null = null;
+import { lastPressed } from './lastPressed';
 
 export function announce(message: string): void {
   AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
@@ -10,12 +10,8 @@ export function focusOn(view: HostInstance | null): void {
   if (view?.isConnected) AccessibilityInfo.sendAccessibilityEvent(view, 'focus');
 }
 
-export function rememberPressed(view: HostInstance | null): void {
-  lastPressed = view;
-}
-
 /** Call as an overlay opens. The result moves the focus back to the control that opened it. */
 export function returnFocusLater(): () => void {
-  const opener = lastPressed;
+  const opener = lastPressed();
   return () => focusOn(opener);
 }

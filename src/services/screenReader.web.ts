@@ -17,5 +17,4 @@ export const announce: typeof Phone.announce = (message) => {
 
 // react-native-web's Modal takes the focus and gives it back by itself.
 export const focusOn: typeof Phone.focusOn = () => {};
-export const rememberPressed: typeof Phone.rememberPressed = () => {};
 export const returnFocusLater: typeof Phone.returnFocusLater = () => () => {};

@@ -40,3 +40,8 @@ export function stylesFrom<Styles extends StyleSheet.NamedStyles<Styles>>(build:
     return stylesOf(useLook());
   };
 }
+
+/** A text style for each color. Registered styles are resolved once, and in a browser an inline one for every use. */
+export const useInks = stylesFrom(({ colors }) =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);

@@ -1,10 +1,11 @@
 import { Fragment, useEffect, useRef, type ComponentRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
+import { Box } from '@/components/ui/host';
 import { Column, Pinned } from '@/components/ui/Layout';
 import { EmptyState } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
@@ -57,28 +58,28 @@ export function ChoiceSheet({ date, purpose, title, intro, options, whenEmpty, o
             {t('meals.swap.withMoves')}
           </Text>
         )}
-        <View style={styles.inset}>
+        <Box style={styles.inset}>
           <ChoiceRow option={option} purpose={purpose} onPress={choose} />
-        </View>
+        </Box>
       </Fragment>
     ),
   }));
   const newDay: Entry = {
     act: () => edits.planDayAgain(date),
     draw: (choose) => (
-      <View key="newDay" style={styles.inset}>
+      <Box key="newDay" style={styles.inset}>
         <EmptyState icon="swap-horizontal" {...whenEmpty}>
           <Button label={t('meals.swap.newDay')} onPress={choose} />
         </EmptyState>
-      </View>
+      </Box>
     ),
   };
   const close: Entry = {
     draw: (choose) => (
       <Pinned>
-        <View style={[styles.footer, { paddingBottom: insets.bottom + SPACE.medium }]}>
+        <Box style={[styles.footer, { paddingBottom: insets.bottom + SPACE.medium }]}>
           <Button kind="secondary" label={t('common.close')} onPress={choose} />
-        </View>
+        </Box>
       </Pinned>
     ),
   };
@@ -117,9 +118,9 @@ export function ChoiceSheet({ date, purpose, title, intro, options, whenEmpty, o
       }
       below={
         list.left > 0 && (
-          <View style={styles.inset}>
+          <Box style={styles.inset}>
             <Button label={t('meals.swap.showMore', { left: formatNumber(list.left) })} onPress={list.showMore} />
-          </View>
+          </Box>
         )
       }
       options={entries.map(({ draw }) => draw)}

@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { Box } from '@/components/ui/host';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { Tappable } from '@/components/ui/Tappable';
@@ -86,32 +86,32 @@ function MealSummary({ date, meal, isNext }: Omit<MealCardProps, 'onSwap'>): Rea
       <Row gap="medium">
         <DishPicture recipe={recipe} />
         <Column fill gap="none">
-          <View style={styles.words}>
+          <Box style={styles.words}>
             <Text variant="small" strong color="spruce">
               {mealName(meal.meal)}
             </Text>
             {isNext && (
-              <View style={styles.badge}>
+              <Box style={styles.badge}>
                 <Text variant="small" strong color="onSpruce">
                   {t('meals.card.nextMeal')}
                 </Text>
-              </View>
+              </Box>
             )}
-          </View>
+          </Box>
           <Text variant="heading">{recipe.title}</Text>
         </Column>
       </Row>
-      <View>
-        <View style={[styles.words, styles.spread]}>
+      <Box>
+        <Box style={[styles.words, styles.spread]}>
           <Text strong>{formatServings(meal.servings)}</Text>
           {!cramped && recipeLink}
-        </View>
-        <View style={[styles.words, styles.figures]}>
+        </Box>
+        <Box style={[styles.words, styles.figures]}>
           <Text color="quiet">{formatCalories(nutrients.kcal)}</Text>
           <Text color="quiet">{t('meals.card.netCarbs', { amount: formatNumber(netCarbs(nutrients)) })}</Text>
-        </View>
+        </Box>
         {cramped && recipeLink}
-      </View>
+      </Box>
       <MealNotes meal={meal} />
     </Tappable>
   );
@@ -120,9 +120,9 @@ function MealSummary({ date, meal, isNext }: Omit<MealCardProps, 'onSwap'>): Rea
 export function MealNotes({ meal }: { meal: PlannedMeal }): ReactNode {
   const styles = useStyles();
   return mealNotes(meal).map((note) => (
-    <View key={note} style={styles.note}>
+    <Box key={note} style={styles.note}>
       <Text variant="small">{note}</Text>
-    </View>
+    </Box>
   ));
 }
 

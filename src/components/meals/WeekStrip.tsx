@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
+import { Box } from '@/components/ui/host';
 import { Column, Pinned } from '@/components/ui/Layout';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
@@ -29,11 +29,11 @@ export function WeekStrip({ date, onChoose }: WeekStripProps): ReactNode {
       <Pinned>
         <WeekArrows title={formatDate(date, 'month')} date={date} onChoose={onChoose} />
       </Pinned>
-      <View role="radiogroup" aria-label={t('meals.strip.label')} style={styles.days}>
+      <Box role="radiogroup" aria-label={t('meals.strip.label')} style={styles.days}>
         {days.map((day, weekday) => (
           <DayTile key={weekday} date={day} chosen={day === date} isToday={day === today} onChoose={onChoose} />
         ))}
-      </View>
+      </Box>
     </Column>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
+import { Box } from '@/components/ui/host';
 import { Column } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import type { IngredientWords } from '@/i18n/ingredientFormat';
@@ -14,9 +14,9 @@ export function IngredientList({ ingredients }: { ingredients: readonly Ingredie
   return (
     <Column role="list" gap="small">
       {ingredients.map(({ name, amount, equivalent }, index) => (
-        <View key={index} accessible role="listitem" style={styles.row}>
+        <Box key={index} accessible role="listitem" style={styles.row}>
           <Text style={styles.name}>{capitalized(name)}</Text>
-          <View style={styles.amount}>
+          <Box style={styles.amount}>
             <Text strong style={styles.amountText}>
               {amount}
             </Text>
@@ -25,8 +25,8 @@ export function IngredientList({ ingredients }: { ingredients: readonly Ingredie
                 {equivalent}
               </Text>
             ) : null}
-          </View>
-        </View>
+          </Box>
+        </Box>
       ))}
     </Column>
   );

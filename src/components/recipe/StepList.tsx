@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
+import { Box } from '@/components/ui/host';
 import { Column } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { stylesFrom } from '@/theme/look';
@@ -18,14 +18,14 @@ export function StepList({ steps }: { steps: readonly string[] }): ReactNode {
       </Text>
       <Column role="list" gap="large">
         {steps.map((step, index) => (
-          <View key={index} accessible role="listitem" style={styles.step}>
-            <View style={styles.number}>
+          <Box key={index} accessible role="listitem" style={styles.step}>
+            <Box style={styles.number}>
               <Text strong color="onSpruce">
                 {index + 1}
               </Text>
-            </View>
+            </Box>
             <Text style={styles.text}>{step}</Text>
-          </View>
+          </Box>
         ))}
       </Column>
     </Column>

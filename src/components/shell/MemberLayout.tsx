@@ -1,4 +1,4 @@
-import { Redirect, Stack } from 'expo-router';
+import { Redirect } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,6 +12,8 @@ import { usePlanUpkeep } from '@/hooks/plans/planUpkeep';
 import { useOptionalProfile, useTargetsUpkeep } from '@/hooks/profile';
 import { useSession } from '@/hooks/session';
 import { syncNow, useSyncStatus } from '@/hooks/syncStatus';
+
+import { PlainStack } from './PlainStack';
 
 function MemberUpkeep(): null {
   useEntitlementUpkeep();
@@ -52,7 +54,7 @@ export function MemberLayout(): ReactNode {
   return (
     <>
       <MemberUpkeep />
-      <Stack screenOptions={{ headerShown: false }} />
+      <PlainStack />
     </>
   );
 }

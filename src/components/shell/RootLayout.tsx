@@ -12,6 +12,7 @@ import { useNoticeEndsWithScreen } from '@/hooks/undo';
 import { FONT_FILES } from '@/theme/fonts';
 
 import { LookProvider } from './LookProvider';
+import { PlainStack } from './PlainStack';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -29,7 +30,7 @@ function RoutesFor({ role }: { role: 'member' | 'staff' | 'nobody' }): ReactNode
   useEffect(() => SplashScreen.hide(), []);
   useSupportLifecycle();
   return (
-    <Stack screenOptions={{ headerShown: false }}>
+    <PlainStack>
       <Stack.Protected guard={role === 'member'}>
         <Stack.Screen name="(member)" />
         <Stack.Screen name="onboarding" />
@@ -43,7 +44,7 @@ function RoutesFor({ role }: { role: 'member' | 'staff' | 'nobody' }): ReactNode
         <Stack.Screen name="create-account" />
         <Stack.Screen name="code" />
       </Stack.Protected>
-    </Stack>
+    </PlainStack>
   );
 }
 

@@ -3,18 +3,20 @@ import type { ReactNode } from 'react';
 
 import { useSession } from '@/hooks/session';
 
+import { PlainStack } from './PlainStack';
+
 /** Editors get the catalog and agents the inbox. The server refuses the rest too. */
 export function StaffLayout(): ReactNode {
   const role = useSession().account?.role;
   if (!role) return null;
   return (
-    <Stack screenOptions={{ headerShown: false }}>
+    <PlainStack>
       <Stack.Protected guard={role === 'editor'}>
         <Stack.Screen name="catalog" />
       </Stack.Protected>
       <Stack.Protected guard={role === 'agent'}>
         <Stack.Screen name="inbox" />
       </Stack.Protected>
-    </Stack>
+    </PlainStack>
   );
 }

@@ -1,8 +1,8 @@
-import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Box } from '@/components/ui/host';
 import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
@@ -16,13 +16,13 @@ const TAB_NAMES = Object.keys(TAB_ICONS) as TabName[];
 // VoiceOver has no trait for a tab, and would read one as plain text.
 const TAB_ROLE = process.env.EXPO_OS === 'ios' ? 'button' : 'tab';
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+export function TabBar({ current, onChoose }: { current: string; onChoose: (name: TabName) => void }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const current = state.routes[state.index].name;
+  const insets = useSafeAreaInsets();
   return (
-    <View style={[styles.edge, { paddingBottom: insets.bottom }]}>
-      <View role="tablist" style={styles.tabs}>
+    <Box style={[styles.edge, { paddingBottom: insets.bottom }]}>
+      <Box role="tablist" style={styles.tabs}>
         {TAB_NAMES.map((name) => {
           const selected = name === current;
           const ink = selected ? 'onSpruce' : 'quiet';
@@ -32,7 +32,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
               role={TAB_ROLE}
               label={t(`common.tab.${name}`)}
               aria-selected={selected}
-              onPress={() => navigation.navigate(name)}
+              onPress={() => onChoose(name)}
               style={[styles.tab, selected && styles.selected]}
             >
               <Icon name={selected ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`} color={ink} size={22} />
@@ -42,8 +42,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
             </Tappable>
           );
         })}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 

@@ -1,8 +1,8 @@
 import { router, type Href } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
+import { Box } from '@/components/ui/host';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Pinned, Row } from '@/components/ui/Layout';
 import { Screen, type ScreenProps } from '@/components/ui/Screen';
@@ -27,11 +27,11 @@ function HeaderLink({ icon, label, spokenLabel, count = 0, href }: HeaderLinkPro
       <Row gap="tiny">
         <Icon name={icon} />
         {count > 0 && (
-          <View style={styles.count}>
+          <Box style={styles.count}>
             <Text variant="small" strong color="onSpruce">
               {count}
             </Text>
-          </View>
+          </Box>
         )}
       </Row>
       <Text variant="small" strong color="spruce">

@@ -1,24 +1,25 @@
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 
-import { Pinned } from '@/components/ui/Layout';
-import { AccountChangesContext, useChangesInTurn } from '@/hooks/accountState';
+import { Column, Pinned } from '@/components/ui/Layout';
 
+import { InTurn } from './InTurn';
+import { Pages } from './Pages';
 import { TabBar } from './TabBar';
-
-function TabPage({ isInFront, children }: { isInFront: () => boolean; children: ReactNode }): ReactNode {
-  return <AccountChangesContext value={useChangesInTurn(isInFront)}>{children}</AccountChangesContext>;
-}
 
 export function TabsLayout(): ReactNode {
   return (
     <Tabs
       screenOptions={{ headerShown: false }}
-      screenLayout={({ navigation, children }) => <TabPage isInFront={navigation.isFocused}>{children}</TabPage>}
-      tabBar={(props) => (
-        <Pinned>
-          <TabBar {...props} />
-        </Pinned>
+      tabBar={() => null}
+      screenLayout={(screen) => <InTurn>{screen.children}</InTurn>}
+      layout={({ navigation, ...pages }) => (
+        <Column fill gap="none">
+          <Pages {...pages} />
+          <Pinned>
+            <TabBar current={pages.state.routes[pages.state.index].name} onChoose={navigation.navigate} />
+          </Pinned>
+        </Column>
       )}
     />
   );

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { useLook } from '@/theme/look';
 import { CORNER, type ColorName } from '@/theme/tokens';
+
+import { Box } from './host';
 
 interface BarProps {
   /** From 0 to 1; more fills the bar. */
@@ -16,8 +17,8 @@ export function Bar({ share, color = 'olive', height = 12 }: BarProps): ReactNod
   const { colors } = useLook();
   const percent = Math.min(100, Math.max(0, share * 100)) || 0;
   return (
-    <View aria-hidden style={{ height, borderRadius: CORNER.round, backgroundColor: colors.soft, overflow: 'hidden' }}>
-      <View style={{ height, width: `${percent}%`, borderRadius: CORNER.round, backgroundColor: colors[color] }} />
-    </View>
+    <Box aria-hidden style={{ height, borderRadius: CORNER.round, backgroundColor: colors.soft, overflow: 'hidden' }}>
+      <Box style={{ height, width: `${percent}%`, borderRadius: CORNER.round, backgroundColor: colors[color] }} />
+    </Box>
   );
 }

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 
 import { stylesFrom, useLook } from '@/theme/look';
 import { CORNER, SPACE, type ColorName } from '@/theme/tokens';
 
+import { Box } from './host';
 import { Icon, type IconName } from './Icon';
 import { Tappable, type TappableProps } from './Tappable';
 import { Text } from './Text';
@@ -80,9 +81,9 @@ export function Button({
 export function ButtonFace(props: Pick<ButtonProps, 'label' | 'icon'>): ReactNode {
   const styles = useStyles();
   return (
-    <View style={[styles.base, styles.primary]}>
+    <Box style={[styles.base, styles.primary]}>
       <Caption {...props} />
-    </View>
+    </Box>
   );
 }
 

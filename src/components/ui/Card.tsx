@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
-import { View, type ViewProps } from 'react-native';
 
 import { stylesFrom } from '@/theme/look';
 import { CORNER, SPACE } from '@/theme/tokens';
 
+import { Box } from './host';
+import type { BoxProps } from './host/types';
 import { Text } from './Text';
 
-interface CardProps extends ViewProps {
+interface CardProps extends BoxProps {
   /** A level 2 heading at the top. */
   title?: string;
   nested?: boolean;
@@ -15,14 +16,14 @@ interface CardProps extends ViewProps {
 export function Card({ title, nested, style, children, ...rest }: CardProps): ReactNode {
   const styles = useCardStyles();
   return (
-    <View style={[styles.card, nested && styles.nested, style]} {...rest}>
+    <Box style={[styles.card, nested && styles.nested, style]} {...rest}>
       {title ? (
         <Text variant="heading" level={2}>
           {title}
         </Text>
       ) : null}
       {children}
-    </View>
+    </Box>
   );
 }
 

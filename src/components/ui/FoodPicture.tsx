@@ -1,12 +1,14 @@
 import { Image } from 'expo-image';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { parse, SvgAst, type JsxAST } from 'react-native-svg';
 
 import { serverUrl } from '@/services/api';
 import { foodDrawingFor } from '@/theme/foodDrawings';
 import { useLook } from '@/theme/look';
 import { CORNER } from '@/theme/tokens';
+
+import { Box } from './host';
 
 const parsed = new Map<string, JsxAST | null>();
 
@@ -18,9 +20,9 @@ function drawingOf(name: string): JsxAST | null {
 /** A drawing chosen from the words of a dish's or a food's name. */
 export function FoodDrawing({ name, size }: { name: string; size: number }): ReactNode {
   return (
-    <View aria-hidden>
+    <Box aria-hidden>
       <SvgAst ast={drawingOf(name)} override={{ width: size, height: size }} />
-    </View>
+    </Box>
   );
 }
 
@@ -42,7 +44,7 @@ export function FoodPicture({ name, imageUrl, size = 72, banner }: FoodPicturePr
     borderRadius: banner ? CORNER.card : CORNER.control,
   } as const;
   return (
-    <View aria-hidden style={[styles.frame, frame, { backgroundColor: colors.soft }]}>
+    <Box aria-hidden style={[styles.frame, frame, { backgroundColor: colors.soft }]}>
       {(!imageUrl || loadedUrl !== imageUrl) && <FoodDrawing name={name} size={Math.round(size * 0.7)} />}
       {imageUrl ? (
         <Image
@@ -52,8 +54,10 @@ export function FoodPicture({ name, imageUrl, size = 72, banner }: FoodPicturePr
           onLoad={() => setLoadedUrl(imageUrl)}
         />
       ) : null}
-    </View>
+    </Box>
   );
 }
 
-const styles = StyleSheet.create({ frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' } });
+const styles = StyleSheet.create({
+  frame: { position: 'relative', alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+});

@@ -1,9 +1,12 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { useLook } from '@/theme/look';
+import { useInks, useLook } from '@/theme/look';
 import { PINNED_SCALE } from '@/theme/textSize';
 import type { ColorName } from '@/theme/tokens';
+
+import { Letters } from './host';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
@@ -13,9 +16,14 @@ interface IconProps {
   size?: number;
 }
 
-/** Decoration only: the word beside it carries the meaning. */
+/** Decoration only: the word beside it carries the meaning. It is a letter of a font that the start has loaded. */
 export function Icon({ name, color = 'spruce', size = 24 }: IconProps): ReactNode {
-  const { colors, textScale } = useLook();
-  const scaled = Math.round(size * Math.min(textScale, PINNED_SCALE));
-  return <Ionicons aria-hidden name={name} color={colors[color]} size={scaled} />;
+  const fontSize = Math.round(size * Math.min(useLook().textScale, PINNED_SCALE));
+  return (
+    <Letters aria-hidden style={[styles.icon, useInks()[color], { fontSize }]}>
+      {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
+    </Letters>
+  );
 }
+
+const styles = StyleSheet.create({ icon: { fontFamily: Ionicons.getFontFamily(), userSelect: 'none' } });

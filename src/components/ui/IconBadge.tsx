@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { useLook } from '@/theme/look';
 import { CORNER } from '@/theme/tokens';
 
+import { Box } from './host';
 import { Icon, type IconName } from './Icon';
 
 export function IconBadge({ name, size = 48 }: { name: IconName; size?: number }): ReactNode {
   const { colors } = useLook();
   return (
-    <View
+    <Box
       style={{
         width: size,
         height: size,
@@ -20,6 +20,6 @@ export function IconBadge({ name, size = 48 }: { name: IconName; size?: number }
       }}
     >
       <Icon name={name} size={size / 2} />
-    </View>
+    </Box>
   );
 }

@@ -1,11 +1,14 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { LookContext, lookFor, useLook } from '@/theme/look';
 import { PINNED_SCALE } from '@/theme/textSize';
 import { SPACE, type SpaceName } from '@/theme/tokens';
 
-interface ColumnProps extends ViewProps {
+import { Box } from './host';
+import type { BoxProps } from './host/types';
+
+interface ColumnProps extends BoxProps {
   gap?: SpaceName | 'none';
   /** Takes the room that its neighbors leave. */
   fill?: boolean;
@@ -17,15 +20,13 @@ interface RowProps extends ColumnProps {
   spread?: boolean;
 }
 
-const gapOf = (gap: SpaceName | 'none'): number => (gap === 'none' ? 0 : SPACE[gap]);
-
 export function Column({ gap = 'medium', fill, style, ...rest }: ColumnProps): ReactNode {
-  return <View style={[{ gap: gapOf(gap) }, fill && styles.fill, style]} {...rest} />;
+  return <Box style={[gaps[gap], fill && styles.fill, style]} {...rest} />;
 }
 
 export function Row({ gap = 'small', fill, wrap, spread, style, ...rest }: RowProps): ReactNode {
-  const layout = [styles.row, { gap: gapOf(gap) }, fill && styles.fill, wrap && styles.wrap, spread && styles.spread];
-  return <View style={[layout, style]} {...rest} />;
+  const layout = [styles.row, gaps[gap], fill && styles.fill, wrap && styles.wrap, spread && styles.spread];
+  return <Box style={[layout, style]} {...rest} />;
 }
 
 /** For bars that don't scroll away: text inside grows less, so that the page keeps its room. */
@@ -34,6 +35,8 @@ export function Pinned({ children }: { children: ReactNode }): ReactNode {
   const capped = look.textScale > PINNED_SCALE ? lookFor({ ...look, textScale: PINNED_SCALE }) : look;
   return <LookContext value={capped}>{children}</LookContext>;
 }
+
+const gaps = StyleSheet.create(Object.fromEntries(Object.entries(SPACE).map(([name, gap]) => [name, { gap }])));
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },

@@ -1,5 +1,5 @@
 import type { ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SyncNotice } from '@/components/sync/SyncNotice';
@@ -7,6 +7,7 @@ import { stylesFrom } from '@/theme/look';
 import { READING_WIDTH, SPACE } from '@/theme/tokens';
 
 import { BackButton } from './BackButton';
+import { Box } from './host';
 import { Column, Pinned, Row } from './Layout';
 import { Text } from './Text';
 import { UndoBar } from './UndoBar';
@@ -66,7 +67,7 @@ export function Screen({
       </>
     );
   return (
-    <View style={[styles.page, { paddingTop: insets.top, paddingBottom: inTabs ? 0 : insets.bottom }]}>
+    <Box style={[styles.page, { paddingTop: insets.top, paddingBottom: inTabs ? 0 : insets.bottom }]}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {scroll ? (
           <ScrollView
@@ -79,24 +80,24 @@ export function Screen({
             {children}
           </ScrollView>
         ) : (
-          <View role="main" style={[column, styles.fill]}>
+          <Box role="main" style={[column, styles.fill]}>
             <Pinned>{top}</Pinned>
             {children}
-          </View>
+          </Box>
         )}
         <Pinned>
           <SyncNotice />
           <UndoBar />
           {footer ? (
-            <View style={styles.footerEdge}>
+            <Box style={styles.footerEdge}>
               <Column gap="small" style={[column, styles.footer]}>
                 {footer}
               </Column>
-            </View>
+            </Box>
           ) : null}
         </Pinned>
       </KeyboardAvoidingView>
-    </View>
+    </Box>
   );
 }
 

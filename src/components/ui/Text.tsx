@@ -1,18 +1,20 @@
-import type { ReactNode, Ref } from 'react';
-import { Text as PlainText, type TextProps as PlainTextProps, type TextStyle } from 'react-native';
+import type { ReactNode } from 'react';
+import type { TextStyle } from 'react-native';
 
-import { stylesFrom } from '@/theme/look';
+import { stylesFrom, useInks } from '@/theme/look';
 import { fontSizeOf } from '@/theme/textSize';
 import { TYPE_SIZE, TYPEFACE, type ColorName, type TypeVariant } from '@/theme/tokens';
 
-export interface TextProps extends Omit<PlainTextProps, 'numberOfLines'> {
+import { Letters } from './host';
+import type { LettersProps } from './host/types';
+
+export interface TextProps extends LettersProps {
   variant?: TypeVariant;
   color?: ColorName;
   strong?: boolean;
   centered?: boolean;
   /** Makes it a heading for screen readers. The screen's title is level 1. */
   level?: 1 | 2 | 3;
-  ref?: Ref<PlainText>;
 }
 
 export function typeStyle(
@@ -41,19 +43,13 @@ export function Text({
   const inks = useInks();
   const styles = useStyles();
   return (
-    <PlainText
-      allowFontScaling={false}
+    <Letters
       {...(level && { role: 'heading', 'aria-level': level })}
       style={[styles.base, styles[variant], strong && styles.strong, centered && styles.centered, inks[color], style]}
       {...rest}
     />
   );
 }
-
-// Registered styles are resolved once. In a browser, an inline one is resolved for every piece of text.
-const useInks = stylesFrom(({ colors }) =>
-  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
-);
 
 const useStyles = stylesFrom(({ textScale }) => ({
   base: { flexShrink: 1, maxWidth: '100%', minWidth: 0 },
