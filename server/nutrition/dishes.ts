@@ -2,6 +2,7 @@ import { type Food, portionOf } from '../foods/food';
 import { amountIn, isStated } from './amounts';
 import type { Entry } from './entries';
 import { lexicon } from './lexicon';
+import { standsInFor } from './plantBased';
 import { isPlural, respelled } from './tokens';
 
 type Group = Food['group'];
@@ -58,7 +59,7 @@ export function canFill(holder: Food, filling: Food): boolean {
 
 export function canFlavor(dish: Food, flavor: Food): boolean {
   const isKindOfSausage = dish.group === 'meat' && flavor.group === 'meat' && portionOf(dish, 'link') !== undefined;
-  return isKindOfSausage || (FLAVORS[dish.group]?.includes(flavor.group) ?? false);
+  return isKindOfSausage || standsInFor(flavor, dish) || (FLAVORS[dish.group]?.includes(flavor.group) ?? false);
 }
 
 function hasAmount({ rest, head }: Entry): boolean {

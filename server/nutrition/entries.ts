@@ -4,6 +4,7 @@ import { type Clause, strangersIn, tokensIn } from './clauses';
 import { canFill, canFlavor } from './dishes';
 import type { Mention } from './foodNames';
 import { isPlainWord, lexicon } from './lexicon';
+import { isDietWord } from './plantBased';
 import { isPlural, respelled, type Token } from './tokens';
 import { unitNamed } from './units';
 import { FILLERS, type Link, NOT_FOODS } from './words';
@@ -75,8 +76,10 @@ function entriesIn({ link, mentions, rest }: Clause): Entry[] {
     const next = entries[0];
     const describes = next && !isPlural(mention.tokens[mention.tokens.length - 1]);
     const narrowed = next && lexicon().names.narrowed(next.head, mention.tokens);
-    if (describes && narrowed !== next.head) next.head = narrowed;
-    else if (next && repeatsKind(next.head, mention))
+    if (describes && narrowed !== next.head) {
+      next.head = narrowed;
+      next.rest.push(...mention.tokens.filter(isDietWord));
+    } else if (next && repeatsKind(next.head, mention))
       next.head = { ...mention, tokens: [...next.head.tokens, ...mention.tokens] };
     else if (describes && (canFill(next.head.food, mention.food) || canFlavor(next.head.food, mention.food)))
       next.parts.unshift(mention);

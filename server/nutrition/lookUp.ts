@@ -5,6 +5,7 @@ import { type Clause, clausesOf, tokensIn } from './clauses';
 import { withDishesJoined } from './dishes';
 import { entriesOf, type Entry } from './entries';
 import { type Host, itemFor } from './items';
+import { withStandIns } from './plantBased';
 import { linesOf, type Token } from './tokens';
 import { FILLERS } from './words';
 
@@ -71,9 +72,8 @@ export function lookUp(text: string, as?: 'diary' | 'recipe'): LookupReply {
     const isHeading = line.endsWith(':') && !clauses.some(({ rest }) => rest.some(isNumber));
     if (isHeading) return headings.push(line);
     const { entries, unmatched } = entriesOf(clauses, isRecipe);
-    const items = itemsOf(line, isRecipe ? entries : withDishesJoined(entries), isRecipe).filter(
-      ({ grams }) => grams > 0,
-    );
+    const dishes = isRecipe ? entries : withDishesJoined(entries);
+    const items = itemsOf(line, dishes.map(withStandIns), isRecipe).filter(({ grams }) => grams > 0);
     reply.items.push(...items);
     reply.unmatched.push(
       ...(items.length > 0 ? [...unmatched, ...unmetClaims(entries)].map((tokens) => textOf(line, tokens)) : [line]),

@@ -158,6 +158,39 @@ describe('foods', () => {
   });
 });
 
+describe('plant foods', () => {
+  it('never count the cholesterol of the animal food that they are named for', () => {
+    const animalFoods = everydayRows().filter(({ group }) =>
+      /^(meat|fish|cheese|eggs|dairy|dishes|sandwiches)$/.test(group),
+    );
+    const missed = animalFoods
+      .map(({ names }) => `vegan ${names[0]}`)
+      .filter((text) => lookUp(text).items[0]?.cholesterol_mg !== 0);
+    expect(missed).toEqual([]);
+  });
+
+  it.each([
+    ['vegan brie', 'Vegan brie (vegan cheese)'],
+    ['dairy-free yogurt', 'Dairy-free yogurt (soy yogurt)'],
+    ['plant-based sausage', 'Plant-based sausage (vegetarian sausage)'],
+    ['tempeh bacon', 'Tempeh bacon (vegan bacon)'],
+    ['oat milk mocha', 'Oat milk mocha'],
+    ['vegan ham and cheese sandwich', 'Sandwich with vegan deli slices and vegan cheese'],
+  ])('reads "%s" as one food', (text, name) => {
+    expect(only(text)).toMatchObject({ name, cholesterol_mg: 0 });
+  });
+
+  it('count the starch of vegan cheese', () => {
+    expect(only('100 g vegan gouda').carbs_g).toBeGreaterThan(15);
+  });
+
+  it('leave the animal foods beside them as they are', () => {
+    expect(namesIn('tofu and bacon')).toEqual(['Tofu', 'Bacon']);
+    expect(namesIn('sandwich with vegan cheese and ham')).toEqual(['Sandwich with vegan cheese and ham']);
+    expect(only('dairy-free chicken curry').cholesterol_mg).toBe(only('chicken curry').cholesterol_mg);
+  });
+});
+
 describe('what is not recognized', () => {
   it.each([
     'apple watch',
