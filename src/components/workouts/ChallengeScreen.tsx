@@ -11,17 +11,22 @@ import { Column, Row } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
 import { EmptyState } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
-import type { ChallengeDay, ChallengeStanding } from '@/domain/workouts/challenges';
+import type { ChallengeDay } from '@/domain/workouts/challenges';
 import { isOffered } from '@/domain/workouts/effort';
-import type { Challenge } from '@/domain/workouts/exercise';
 import { useToday } from '@/hooks/today';
 import { offerUndo } from '@/hooks/undo';
-import { joinChallenge, leaveChallenge, useChallengeViews, type ChallengeView } from '@/hooks/workouts/challenges';
+import {
+  joinChallenge,
+  leaveChallenge,
+  useChallengeViews,
+  type ActiveChallenge,
+  type ChallengeView,
+} from '@/hooks/workouts/challenges';
 import { formatDate } from '@/i18n/format';
 import { formatOutline, formatStanding } from '@/i18n/workoutsFormat';
 
 import { SetList } from './SetList';
-import { StartButton } from './StartButton';
+import { StartChallengeDay } from './StartButton';
 import { NothingHere, WorkoutsGate } from './WorkoutsGate';
 
 function DayWorkout({ day: { day, sets }, children }: { day: ChallengeDay; children?: ReactNode }): ReactNode {
@@ -63,16 +68,11 @@ function EveryDay({ days }: { days: readonly ChallengeDay[] }): ReactNode {
   );
 }
 
-interface UnderWayProps {
-  challenge: Challenge;
-  standing: Extract<ChallengeStanding, { status: 'active' }>;
-}
-
-function UnderWay({ challenge: { id, title }, standing }: UnderWayProps): ReactNode {
+function UnderWay({ challenge, standing }: ActiveChallenge): ReactNode {
   const { t } = useTranslation();
-  const { next, dueOn, attempt, workouts, workoutsDone } = standing;
-  const { day, sets } = next;
-  const early = dueOn > useToday();
+  const today = useToday();
+  const { next, dueOn, lastDoneOn, workouts, workoutsDone } = standing;
+  const early = dueOn > today;
   return (
     <>
       <Column gap="small">
@@ -82,20 +82,12 @@ function UnderWay({ challenge: { id, title }, standing }: UnderWayProps): ReactN
       {early && (
         <Banner
           tone="good"
-          title={t('workouts.challenge.waitTitle')}
-          message={t('workouts.challenge.waitMessage', { day, date: formatDate(dueOn, 'long') })}
+          title={t(lastDoneOn === today ? 'workouts.home.doneTitle' : 'workouts.home.restTitle')}
+          message={t('workouts.challenge.waitMessage', { day: next.day, date: formatDate(dueOn, 'long') })}
         />
       )}
       <DayWorkout day={next}>
-        <StartButton
-          kind={early ? 'secondary' : 'primary'}
-          label={t(early ? 'workouts.challenge.startEarly' : 'workouts.challenge.start', { day })}
-          workout={{
-            title: t('workouts.challenge.sessionTitle', { title, day }),
-            sets,
-            challengeDay: { challenge_id: id, attempt, day },
-          }}
-        />
+        <StartChallengeDay challenge={challenge} standing={standing} kind={early ? 'secondary' : 'primary'} />
       </DayWorkout>
     </>
   );

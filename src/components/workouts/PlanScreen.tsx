@@ -14,17 +14,18 @@ import { weekdayOf, type Weekday } from '@/domain/dates/localDate';
 import type { ExerciseSet } from '@/domain/workouts/effort';
 import { weekdaysFrom } from '@/domain/workouts/schedule';
 import { useToday } from '@/hooks/today';
-import { useWorkoutPlan } from '@/hooks/workouts/plan';
+import { useIsPlanDoneToday, useWorkoutPlan } from '@/hooks/workouts/plan';
 import { formatWeekday } from '@/i18n/format';
 import { formatOutline, formatPlanDayTitle, formatPlanSummary } from '@/i18n/workoutsFormat';
 
 import { SetList } from './SetList';
 import { StartButton } from './StartButton';
-import { TodaysWorkout } from './TodaysWorkout';
+import { PlanInvitation } from './TodaysWorkout';
 import { WorkoutsGate } from './WorkoutsGate';
 
 function PlanDay({ weekday, sets, isToday }: { weekday: Weekday; sets?: ExerciseSet[]; isToday: boolean }): ReactNode {
   const { t } = useTranslation();
+  const isDone = useIsPlanDoneToday() && isToday;
   const name = formatWeekday(weekday);
   const heading = isToday ? t('workouts.plan.today', { weekday: name }) : name;
   if (!sets) {
@@ -38,10 +39,11 @@ function PlanDay({ weekday, sets, isToday }: { weekday: Weekday; sets?: Exercise
   return (
     <Card title={heading}>
       <Text color="quiet">{formatOutline(sets)}</Text>
-      {isToday && start}
+      {isDone && <Banner tone="good" message={t('workouts.home.doneTitle')} />}
+      {isToday && !isDone && start}
       <Disclosure label={t('workouts.plan.see')} spokenLabel={t('workouts.plan.seeSpoken', { weekday: name })}>
         <SetList sets={sets} />
-        {!isToday && start}
+        {(!isToday || isDone) && start}
       </Disclosure>
     </Card>
   );
@@ -51,7 +53,7 @@ function PlanWeek(): ReactNode {
   const { t } = useTranslation();
   const today = weekdayOf(useToday());
   const saved = useWorkoutPlan();
-  if (!saved) return <TodaysWorkout />;
+  if (!saved) return <PlanInvitation />;
   const { plan, week } = saved;
   return (
     <>

@@ -12,20 +12,17 @@ import { Column } from '@/components/ui/Layout';
 import { OptionRow } from '@/components/ui/OptionRow';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { ageOn } from '@/domain/dates/localDate';
 import { toggled } from '@/domain/lists/toggled';
 import { FOCUS_AREAS } from '@/domain/workouts/exercise';
+import { firstPreferences } from '@/domain/workouts/schedule';
 import { workoutPreferencesSchema, type WorkoutPreferences } from '@/domain/workouts/workoutRows';
+import { useProfile } from '@/hooks/profile';
+import { useToday } from '@/hooks/today';
 import { offerUndo } from '@/hooks/undo';
 import { saveWorkoutPlan, useWorkoutPlan } from '@/hooks/workouts/plan';
 
 import { WorkoutsGate } from './WorkoutsGate';
-
-const FIRST_PREFERENCES: WorkoutPreferences = {
-  days_per_week: 3,
-  minutes: 15,
-  focus: ['full', 'legs', 'upper'],
-  gentle_only: true,
-};
 
 const NUMBER_QUESTIONS = [
   { name: 'days_per_week', question: 'workouts.plan.days', choices: [1, 2, 3, 4, 5, 6, 7] },
@@ -34,9 +31,11 @@ const NUMBER_QUESTIONS = [
 
 function PreferencesForm(): ReactNode {
   const { t } = useTranslation();
+  const { birth_date, activity } = useProfile();
+  const suggested = firstPreferences(ageOn(birth_date, useToday()), activity);
   const { control, handleSubmit, setError } = useForm<WorkoutPreferences>({
     resolver: zodResolver(workoutPreferencesSchema),
-    defaultValues: workoutPreferencesSchema.parse(useWorkoutPlan()?.plan ?? FIRST_PREFERENCES),
+    defaultValues: workoutPreferencesSchema.parse(useWorkoutPlan()?.plan ?? suggested),
   });
   const save = (preferences: WorkoutPreferences): void => {
     const undo = saveWorkoutPlan(preferences);

@@ -5,6 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { Button, type ButtonKind } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import type { WorkoutToStart } from '@/domain/workouts/session';
+import { useToday } from '@/hooks/today';
+import type { ActiveChallenge } from '@/hooks/workouts/challenges';
 import { startWorkout, useOpenWorkout } from '@/hooks/workouts/session';
 
 export function showSession(): void {
@@ -49,5 +51,22 @@ export function StartButton({ workout, label, kind }: StartButtonProps): ReactNo
         />
       )}
     </>
+  );
+}
+
+export function StartChallengeDay({ challenge, standing, kind }: ActiveChallenge & { kind: ButtonKind }): ReactNode {
+  const { t } = useTranslation();
+  const { day, sets } = standing.next;
+  const early = standing.dueOn > useToday();
+  return (
+    <StartButton
+      kind={kind}
+      label={t(early ? 'workouts.challenge.startEarly' : 'workouts.challenge.start', { day })}
+      workout={{
+        title: t('workouts.challenge.sessionTitle', { title: challenge.title, day }),
+        sets,
+        challengeDay: { challenge_id: challenge.id, attempt: standing.attempt, day },
+      }}
+    />
   );
 }

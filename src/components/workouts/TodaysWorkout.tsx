@@ -6,16 +6,15 @@ import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Layout';
 import { SummaryCard } from '@/components/ui/SummaryCard';
 import { Text } from '@/components/ui/Text';
-import { weekdayOf } from '@/domain/dates/localDate';
-import { weekdaysFrom } from '@/domain/workouts/schedule';
-import { useRowsOn } from '@/hooks/rows';
+import { datesFrom, DAYS_IN_WEEK, shiftDate, weekdayOf } from '@/domain/dates/localDate';
 import { useToday } from '@/hooks/today';
-import { useWorkoutPlan } from '@/hooks/workouts/plan';
+import { useNextChallenge } from '@/hooks/workouts/challenges';
+import { useIsPlanDoneToday, useWorkoutPlan } from '@/hooks/workouts/plan';
 import { useOpenWorkout } from '@/hooks/workouts/session';
-import { formatWeekday } from '@/i18n/format';
+import { formatDate } from '@/i18n/format';
 import { formatOutline, formatPlanDayTitle } from '@/i18n/workoutsFormat';
 
-import { showSession, StartButton } from './StartButton';
+import { showSession, StartButton, StartChallengeDay } from './StartButton';
 
 function Summary({ title, message, children }: { title: string; message: string; children?: ReactNode }): ReactNode {
   return (
@@ -31,13 +30,27 @@ function Summary({ title, message, children }: { title: string; message: string;
   );
 }
 
-/** The one thing to do next: go on with a workout, start today's, or make a plan. */
+export function PlanInvitation(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Summary title={t('workouts.home.noPlanTitle')} message={t('workouts.home.noPlanMessage')}>
+      <Button
+        kind="secondary"
+        label={t('workouts.home.makePlan')}
+        onPress={() => router.push('/workout/preferences')}
+      />
+    </Summary>
+  );
+}
+
+/** The one thing to do next: go on with a workout, start today's from the plan or a challenge, or make a plan. */
 export function TodaysWorkout(): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
   const open = useOpenWorkout();
   const week = useWorkoutPlan()?.week;
-  const logs = useRowsOn('workout_log', today);
+  const isPlanDone = useIsPlanDoneToday();
+  const joined = useNextChallenge();
   if (open) {
     return (
       <Summary title={t('workouts.home.open')} message={open.title}>
@@ -47,32 +60,30 @@ export function TodaysWorkout(): ReactNode {
   }
 
   const weekday = weekdayOf(today);
-  const next = weekdaysFrom(weekday + 1).find((day) => week?.has(day));
-  if (!week || next === undefined) {
+  const sets = week?.get(weekday);
+  if (sets && !isPlanDone) {
     return (
-      <Summary title={t('workouts.home.noPlanTitle')} message={t('workouts.home.noPlanMessage')}>
-        <Button
-          kind="secondary"
-          label={t('workouts.home.makePlan')}
-          onPress={() => router.push('/workout/preferences')}
-        />
+      <Summary title={t('workouts.home.today')} message={formatOutline(sets)}>
+        <StartButton kind="secondary" workout={{ title: formatPlanDayTitle(weekday), sets }} />
+      </Summary>
+    );
+  }
+  if (joined && joined.standing.dueOn <= today) {
+    return (
+      <Summary title={joined.challenge.title} message={formatOutline(joined.standing.next.sets)}>
+        <StartChallengeDay {...joined} kind="secondary" />
       </Summary>
     );
   }
 
-  const sets = week.get(weekday);
-  const title = formatPlanDayTitle(weekday);
-  if (sets && !logs.some((log) => log.title === title)) {
-    return (
-      <Summary title={t('workouts.home.today')} message={formatOutline(sets)}>
-        <StartButton kind="secondary" workout={{ title, sets }} />
-      </Summary>
-    );
-  }
+  const next = datesFrom(shiftDate(today, 1), DAYS_IN_WEEK).find((date) => week?.has(weekdayOf(date)));
+  const [nextDate] = [next, joined?.standing.dueOn].filter((date) => date !== undefined).sort();
+  if (!nextDate) return <PlanInvitation />;
+  const isDone = isPlanDone || joined?.standing.lastDoneOn === today;
   return (
     <Summary
-      title={t(sets ? 'workouts.home.doneTitle' : 'workouts.home.restTitle')}
-      message={t('workouts.home.next', { weekday: formatWeekday(next) })}
+      title={t(isDone ? 'workouts.home.doneTitle' : 'workouts.home.restTitle')}
+      message={t('workouts.home.next', { date: formatDate(nextDate, 'long') })}
     />
   );
 }

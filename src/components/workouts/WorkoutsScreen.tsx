@@ -9,7 +9,7 @@ import { LinkCard } from '@/components/ui/LinkCard';
 import { Text } from '@/components/ui/Text';
 import { isOffered } from '@/domain/workouts/effort';
 import { useExercises } from '@/hooks/catalogData';
-import { useChallengeViews } from '@/hooks/workouts/challenges';
+import { useChallengeViews, useNextChallenge } from '@/hooks/workouts/challenges';
 import { useWorkoutPlan } from '@/hooks/workouts/plan';
 import { formatPlanSummary, formatStanding } from '@/i18n/workoutsFormat';
 
@@ -50,6 +50,8 @@ function Challenges(): ReactNode {
 export function WorkoutsScreen(): ReactNode {
   const { t } = useTranslation();
   const plan = useWorkoutPlan()?.plan;
+  // A challenge takes the top card, which otherwise offers to make a plan.
+  const offersPlan = useNextChallenge() !== undefined && !plan;
   const count = useExercises().items.filter(isOffered).length;
   return (
     <TabScreen title={t('common.tab.workouts')}>
@@ -62,6 +64,14 @@ export function WorkoutsScreen(): ReactNode {
               title={t('workouts.plan.title')}
               detail={formatPlanSummary(plan)}
               onPress={() => router.push('/workout/plan')}
+            />
+          )}
+          {offersPlan && (
+            <LinkCard
+              icon="calendar-outline"
+              title={t('workouts.home.makePlan')}
+              detail={t('workouts.home.noPlanTitle')}
+              onPress={() => router.push('/workout/preferences')}
             />
           )}
           <LinkCard

@@ -11,9 +11,18 @@ export interface ChallengeDay {
   done: boolean;
 }
 
+interface UnderWay {
+  status: 'active';
+  attempt: number;
+  next: ChallengeDay;
+  dueOn: LocalDate;
+  lastDoneOn: LocalDate | undefined;
+}
+
 export type ChallengeStanding = { days: ChallengeDay[]; workouts: number; workoutsDone: number } & (
-  { status: 'open' } | { status: 'done' } | { status: 'active'; attempt: number; next: ChallengeDay; dueOn: LocalDate }
+  { status: 'open' } | { status: 'done' } | UnderWay
 );
+export type ActiveStanding = Extract<ChallengeStanding, UnderWay>;
 
 export function completedDayId({ challenge_id, attempt, day }: ChallengeDayKey): string {
   return `${challenge_id}:${attempt}:${day}`;
@@ -47,6 +56,7 @@ export function standingIn(
   const next = workouts.find(({ done }) => !done);
   if (!next || current.status === 'done') return { ...counts, status: 'done' };
   const last = workouts[workouts.indexOf(next) - 1];
-  const dueOn = last ? shiftDate(doneOn.get(last.day)!, next.day - last.day) : current.started;
-  return { ...counts, status: 'active', attempt: current.attempt, next, dueOn };
+  const lastDoneOn = last && doneOn.get(last.day);
+  const dueOn = lastDoneOn ? shiftDate(lastDoneOn, next.day - last.day) : current.started;
+  return { ...counts, status: 'active', attempt: current.attempt, next, dueOn, lastDoneOn };
 }

@@ -39,8 +39,9 @@ export function wholeMinutes(seconds: number): number {
   return Math.max(1, Math.round(seconds / 60));
 }
 
+/** The last set needs no rest after it. */
 export function minutesFor(sets: readonly ExerciseSet[]): number {
-  return wholeMinutes(sets.reduce((sum, set) => sum + secondsFor(set), 0));
+  return wholeMinutes(sets.reduce((sum, set) => sum + secondsFor(set), -REST_SECONDS));
 }
 
 /** Each different set once, in order, with how often it comes round. */

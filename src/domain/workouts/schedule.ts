@@ -1,4 +1,5 @@
 import { DAYS_IN_WEEK, type Weekday } from '@/domain/dates/localDate';
+import type { Activity } from '@/domain/profile/profile';
 
 import { isOffered, REST_SECONDS, secondsFor, setWithin, type ExerciseSet } from './effort';
 import { FOCUS_AREAS, type Exercise } from './exercise';
@@ -6,6 +7,8 @@ import { SETS_A_DAY, type WorkoutPlan, type WorkoutPreferences } from './workout
 
 /** Few enough to remember. A longer workout repeats them in rounds. */
 const EXERCISES_A_DAY = 8;
+const HARDER_A_DAY = 5;
+const GENTLE_FROM_AGE = 65;
 
 /** The sets of each workout day. A weekday that it lacks is a rest day. */
 export type WorkoutWeek = Map<Weekday, ExerciseSet[]>;
@@ -41,21 +44,38 @@ function fillDay(circuit: readonly Exercise[], minutes: number): ExerciseSet[] {
   return sets;
 }
 
+/** Those that the day before used go to the back, for variety. */
+function movedOn(pool: readonly Exercise[], sets: readonly ExerciseSet[]): Exercise[] {
+  const isUsed = (exercise: Exercise): boolean => sets.some((set) => set.exercise === exercise);
+  return [...pool.filter((exercise) => !isUsed(exercise)), ...pool.filter(isUsed)];
+}
+
+/** A gentle exercise warms up, the harder ones follow, and more gentle ones fill the circuit. */
+function circuitOf(gentle: readonly Exercise[], harder: readonly Exercise[]): Exercise[] {
+  const hard = harder.slice(0, Math.max(HARDER_A_DAY, EXERCISES_A_DAY - gentle.length));
+  return [...gentle.slice(0, 1), ...hard, ...gentle.slice(1)].slice(0, EXERCISES_A_DAY);
+}
+
 /** Empty when no exercise suits the preferences. */
 function buildWeek(preferences: WorkoutPreferences, exercises: readonly Exercise[], first: Weekday): WorkoutWeek {
-  const suitable = exercises.filter((exercise) => suits(exercise, preferences));
-  const pool = inTurns(suitable.sort((a, b) => Number(b.gentle) - Number(a.gentle) || (a.id < b.id ? -1 : 1)));
+  const suitable = exercises.filter((exercise) => suits(exercise, preferences)).sort((a, b) => (a.id < b.id ? -1 : 1));
   const week: WorkoutWeek = new Map();
-  if (pool.length === 0) return week;
-  let next = 0;
+  if (suitable.length === 0) return week;
+  let gentle = inTurns(suitable.filter((exercise) => exercise.gentle));
+  let harder = inTurns(suitable.filter((exercise) => !exercise.gentle));
   for (const weekday of workoutWeekdays(preferences.days_per_week, first)) {
-    const circuit = [...pool.slice(next), ...pool.slice(0, next)].slice(0, EXERCISES_A_DAY);
-    const sets = fillDay(circuit, preferences.minutes);
+    const sets = fillDay(circuitOf(gentle, harder), preferences.minutes);
     week.set(weekday, sets);
-    // The next day carries on through the pool, for variety.
-    next = (next + Math.min(sets.length, circuit.length)) % pool.length;
+    gentle = movedOn(gentle, sets);
+    harder = movedOn(harder, sets);
   }
   return week;
+}
+
+/** What the form starts with. Only someone under 65 who already exercises is offered the harder ones unasked. */
+export function firstPreferences(age: number, activity: Activity): WorkoutPreferences {
+  const isFit = age < GENTLE_FROM_AGE && (activity === 'moderate' || activity === 'active');
+  return { days_per_week: 3, minutes: 15, focus: ['full', 'legs', 'upper'], gentle_only: !isFit };
 }
 
 /** Undefined when no exercise suits the preferences. */

@@ -1,7 +1,13 @@
 import { readRow, readRows, writeRows } from '@/db/rows';
 import type { LocalDate } from '@/domain/dates/localDate';
 import type { RowChange } from '@/domain/sync/rowKinds';
-import { completedDayId, joined, standingIn, type ChallengeStanding } from '@/domain/workouts/challenges';
+import {
+  completedDayId,
+  joined,
+  standingIn,
+  type ActiveStanding,
+  type ChallengeStanding,
+} from '@/domain/workouts/challenges';
 import type { Challenge } from '@/domain/workouts/exercise';
 import type { ChallengeDayKey } from '@/domain/workouts/workoutRows';
 import { useChallenges, useExercises } from '@/hooks/catalogData';
@@ -24,6 +30,18 @@ export function useChallengeViews(): ChallengeView[] {
     const enrollment = enrollments.find(({ id }) => id === challenge.id);
     return { challenge, standing: standingIn(challenge, enrollment, completed, exercises) };
   });
+}
+
+export interface ActiveChallenge {
+  challenge: Challenge;
+  standing: ActiveStanding;
+}
+
+/** Of those under way, the one whose next day is due first. */
+export function useNextChallenge(): ActiveChallenge | undefined {
+  return useChallengeViews()
+    .flatMap(({ challenge, standing }) => (standing.status === 'active' ? [{ challenge, standing }] : []))
+    .sort((a, b) => a.standing.dueOn.localeCompare(b.standing.dueOn))[0];
 }
 
 export function joinChallenge(id: string): RowChange[] {

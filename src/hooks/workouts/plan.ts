@@ -1,17 +1,24 @@
 import { readRow, writeRows } from '@/db/rows';
 import { weekdayOf } from '@/domain/dates/localDate';
 import type { RowChange } from '@/domain/sync/rowKinds';
-import { makeWorkoutPlan, weekOf, type WorkoutWeek } from '@/domain/workouts/schedule';
+import { makeWorkoutPlan, weekdaysFrom, weekOf, type WorkoutWeek } from '@/domain/workouts/schedule';
 import type { WorkoutPlan, WorkoutPreferences } from '@/domain/workouts/workoutRows';
 import { useExercises } from '@/hooks/catalogData';
-import { useRow } from '@/hooks/rows';
-import { todayNow } from '@/hooks/today';
+import { useRow, useRowsOn } from '@/hooks/rows';
+import { todayNow, useToday } from '@/hooks/today';
+import { formatPlanDayTitle } from '@/i18n/workoutsFormat';
 import { exerciseCatalog } from '@/stores/catalog';
 
 export function useWorkoutPlan(): { plan: WorkoutPlan; week: WorkoutWeek } | undefined {
   const plan = useRow('workout_plan', 'workout_plan');
   const { byId } = useExercises();
   return plan && { plan, week: weekOf(plan, byId) };
+}
+
+/** Any day's workout counts, since the plan lets a member do them in another order. */
+export function useIsPlanDoneToday(): boolean {
+  const titles = weekdaysFrom(0).map(formatPlanDayTitle);
+  return useRowsOn('workout_log', useToday()).some(({ title }) => title !== undefined && titles.includes(title));
 }
 
 /** A first plan starts today, and a changed one keeps its first weekday. Undefined when no exercise suits. */

@@ -4,18 +4,25 @@ import { Vibration } from 'react-native';
 
 import { PROFILE } from '@/db/__tests__/sampleRows';
 import { readRow, readRows } from '@/db/rows';
+import { shiftDate, weekdayOf } from '@/domain/dates/localDate';
 import { FOUR_DAYS, MARCHING, SQUATS } from '@/domain/workouts/__tests__/examples';
+import { todayNow } from '@/hooks/today';
 import { dismissNotice } from '@/hooks/undo';
 import { joinChallenge } from '@/hooks/workouts/challenges';
-import { startWorkout } from '@/hooks/workouts/session';
+import { saveWorkoutPlan } from '@/hooks/workouts/plan';
+import { finishWorkout, startWorkout, takeWorkoutStep } from '@/hooks/workouts/session';
+import { formatDate } from '@/i18n/format';
+import { formatPlanDayTitle } from '@/i18n/workoutsFormat';
 import { signInForTest } from '@/stores/__tests__/signedIn';
 import { subscribeForTest } from '@/stores/__tests__/subscribed';
 import { exerciseCatalog } from '@/stores/catalog';
 
 import { ChallengeScreen } from '../ChallengeScreen';
 import { ExerciseScreen } from '../ExerciseScreen';
+import { PlanScreen } from '../PlanScreen';
 import { PreferencesScreen } from '../PreferencesScreen';
 import { SessionScreen } from '../SessionScreen';
+import { TodaysWorkout } from '../TodaysWorkout';
 
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 jest.useFakeTimers();
@@ -77,6 +84,29 @@ test('a challenge can be joined, left by mistake, and finished', async () => {
   }
   expect(screen.getByText('You finished this challenge')).toBeOnTheScreen();
   expect(readRow('challenge_enrollment', FOUR_DAYS.id)?.status).toBe('done');
+});
+
+test('the top card offers the challenge day that is due, and then says when the next one is', async () => {
+  joinChallenge(FOUR_DAYS.id);
+  await render(<TodaysWorkout />);
+  await press('Start day 1');
+  await act(() => {
+    takeWorkoutStep('done');
+    finishWorkout(70);
+  });
+  expect(screen.getByText('Done for today')).toBeOnTheScreen();
+  expect(
+    screen.getByText(`Your next workout is on ${formatDate(shiftDate(todayNow(), 1), 'long')}.`),
+  ).toBeOnTheScreen();
+});
+
+test("another day's workout from the plan counts as today's", async () => {
+  saveWorkoutPlan({ days_per_week: 7, minutes: 5, focus: ['cardio'], gentle_only: true });
+  startWorkout({ title: formatPlanDayTitle(weekdayOf(shiftDate(todayNow(), 1))), sets });
+  takeWorkoutStep('done');
+  finishWorkout(70);
+  await render(<PlanScreen />);
+  expect(screen.getByText('Done for today')).toBeOnTheScreen();
 });
 
 test('starting a workout never replaces the one under way', async () => {
