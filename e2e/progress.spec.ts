@@ -95,7 +95,7 @@ test('charts are readable over 7 and 90 days, and leave gaps', async ({ page, re
   await openAs(page, member, '/progress');
   const dots = page.getByTestId('plot').first().locator('circle');
   await expect(dots).toHaveCount(6);
-  await expect(page.getByText(/^1,300 ml a day on average, over 5 earlier days/)).toBeVisible();
+  await expect(page.getByText(/^1,300 ml a day on average, from 5 days before today/)).toBeVisible();
   await expectReadable(page, 'progress-7');
 
   await openAs(page, member, '/progress', { textSize: 'largest' });

@@ -18,13 +18,13 @@ interface TileProps {
   name: string;
   value: number | undefined;
   unit?: string;
-  /** When it was measured. */
-  when?: string;
+  /** When it was measured, or where it comes from. */
+  note?: string;
 }
 
 const TILE_WIDTH = 130;
 
-function Tile({ icon, name, value, unit, when }: TileProps): ReactNode {
+function Tile({ icon, name, value, unit, note }: TileProps): ReactNode {
   const { t } = useTranslation();
   const { cramped, textScale } = useLook();
   const figure = value === undefined ? undefined : formatNumber(value);
@@ -34,7 +34,7 @@ function Tile({ icon, name, value, unit, when }: TileProps): ReactNode {
       nested
       accessible
       role="group"
-      aria-label={[`${name}: ${said}`, when].filter(Boolean).join('. ')}
+      aria-label={[`${name}: ${said}`, note].filter(Boolean).join('. ')}
       style={{ flexGrow: 1, flexShrink: 1, flexBasis: TILE_WIDTH * textScale, gap: SPACE.tiny }}
     >
       <Row wrap style={{ rowGap: 0 }}>
@@ -45,9 +45,9 @@ function Tile({ icon, name, value, unit, when }: TileProps): ReactNode {
       <Text variant="small" strong>
         {name}
       </Text>
-      {when ? (
+      {note ? (
         <Text variant="small" color="quiet">
-          {when}
+          {note}
         </Text>
       ) : null}
     </Card>
@@ -58,8 +58,12 @@ export function ActivityCard(): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
   const status = useHealthStatus();
-  const { connected, steps, kcal, heartRate, fromSamples } = useActivityToday();
-  const burned = <Tile icon="flame" name={t('health.kind.active_kcal')} value={kcal} />;
+  const { connected, steps, kcal, workoutKcal, heartRate, fromSamples } = useActivityToday();
+  const workouts =
+    kcal === workoutKcal ? t('health.fromWorkouts') : t('health.withWorkouts', { amount: formatNumber(workoutKcal) });
+  const burned = (
+    <Tile icon="flame" name={t('health.kind.active_kcal')} value={kcal} note={workoutKcal > 0 ? workouts : undefined} />
+  );
 
   if (!connected) {
     return (
@@ -87,7 +91,7 @@ export function ActivityCard(): ReactNode {
           name={t('health.kind.heart_rate')}
           value={heartRate?.value}
           unit={t('health.beats')}
-          when={measured}
+          note={measured}
         />
       </Row>
       {fromSamples && (

@@ -16,6 +16,8 @@ export interface Activity {
   connected: boolean;
   steps: number | undefined;
   kcal: number | undefined;
+  /** What today's workouts burned, by our estimate. */
+  workoutKcal: number;
   heartRate: HealthSample | undefined;
   fromSamples: boolean;
 }
@@ -38,6 +40,7 @@ export function activityOn(
     steps: steps?.value,
     // A watch that was worn has counted our workouts already, so the two are never added.
     kcal: Math.max(burned?.value ?? 0, workoutKcal) || undefined,
+    workoutKcal,
     heartRate,
     fromSamples: [steps, burned, heartRate].some((sample) => sample?.read_by === SAMPLE_READER),
   };

@@ -1,5 +1,6 @@
 import { readRow, writeRows } from '@/db/rows';
 import type { LocalDate } from '@/domain/dates/localDate';
+import { energySteps } from '@/domain/targets/dailyTargets';
 import { readTargets } from '@/hooks/profile';
 import { todayNow } from '@/hooks/today';
 import { offerUndo } from '@/hooks/undo';
@@ -20,6 +21,8 @@ export function setWeight(date: LocalDate, kg: number | null): void {
       ? t('progress.log.deleted', { day })
       : t('progress.log.saved', { day, weight: formatBodyWeight(kg, profile.units) }),
   ];
+  const isAtGoal = energySteps(after.basis).deficit < energySteps(before.basis).deficit;
+  if (kg !== null && isAtGoal) sentences.push(t('progress.log.goalReached'));
   if (after.kcal !== before.kcal || after.water_ml !== before.water_ml) {
     const water = formatWater(after.water_ml, profile.units);
     sentences.push(t('progress.log.newTargets', { calories: formatCalories(after.kcal), water }));

@@ -32,7 +32,7 @@ test("the store's calories already hold our own workout", async () => {
   signIn({ kind: 'workout_log', id: 'walk', data: { date, at: 1, minutes: 20, kcal: 120, items: [], title: 'Walk' } });
   await checkHealth(store('granted', dayTotal('active_kcal', date, 350)));
   await render(<ActivityCard />);
-  expect(screen.getByLabelText('Calories burned: 350')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Calories burned: 350. About 120 in workouts')).toBeOnTheScreen();
 });
 
 test("a phone left in a drawer doesn't undo the one that was carried", async () => {

@@ -39,7 +39,7 @@ test('each chart has its sentence, in the units of the member, and is drawn once
   await render(<ProgressScreen />);
   expect(screen.getByText(/^Down 2.2 lb, from 176.4 lb/)).toBeOnTheScreen();
   expect(screen.getByText('Your goal: 154.3 lb')).toBeOnTheScreen();
-  expect(screen.getByText(/^625 calories on the only earlier day.* Today so far: 312 calories.$/)).toBeOnTheScreen();
+  expect(screen.getByText(/^You had 625 calories on one earlier day. Today so far: 312 calories.$/)).toBeOnTheScreen();
   expect(screen.getByText(/^57 of \d+ g$/)).toBeOnTheScreen();
   expect(screen.getByText('Today so far: 17 fl oz.')).toBeOnTheScreen();
 
@@ -75,6 +75,14 @@ test('a weight that moves the targets says so, and Undo restores the very same t
   await press('Undo');
   expect(readRow('weight_log', daysAgo(0))).toBeUndefined();
   expect(readTargets(PROFILE)).toMatchObject(before);
+});
+
+test('reaching the goal explains why the calorie target goes up', async () => {
+  signIn([weight(daysAgo(1), 71)]);
+  await render(<LogWeightScreen />);
+  await type('69.9');
+  await press('Save weight');
+  expect(screen.getByText(/You have reached your goal weight.* Your daily targets are now/)).toBeOnTheScreen();
 });
 
 test('a weight for an earlier day lands on that day, and a bad one stays in the field', async () => {
