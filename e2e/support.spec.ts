@@ -148,7 +148,7 @@ test('messages and a photo written offline wait through a relaunch, then go once
   await allowSocket(true);
   await goOnline(page);
   await expect(page.getByText('Sent', { exact: true })).toHaveCount(2);
-  await expect(page.getByTestId('message-auto').filter({ hasText: '988' })).toHaveCount(1);
+  await expect(page.getByTestId('message-auto').filter({ hasText: 'Call 988' })).toHaveCount(1);
   const { messages, urgent } = await onlyThreadOf(request, member);
   expect(messages.filter(({ sender }) => sender === 'member').map(({ text }) => text)).toEqual([
     'This is my screen',

@@ -1,4 +1,6 @@
-import type { Features } from './features';
+import type { Features } from '@/domain/help/features';
+
+import { lessons, thinned } from './lessons';
 
 export interface Example<Label> {
   label: Label;
@@ -10,20 +12,11 @@ export interface Guess<Label> {
   chance: number;
 }
 
-type Vector = { row: Float64Array; value: number }[];
+type Vector = [row: Float64Array, value: number][];
 
 const PASSES = 12;
 const LEARNING_RATE = 3;
 const SHRINKAGE = 0.0005;
-/** One feature in this many is hidden at each step, so that no example is learned by a single word. */
-const HIDE_EVERY = 4;
-/** A prime above any number of examples: stepping by it visits each once, with the labels mixed. */
-const STRIDE = 104_729;
-
-function thinned(vector: Vector, pass: number): Vector {
-  const kept = vector.filter((_, at) => (at + pass) % HIDE_EVERY !== 0);
-  return kept.map(({ row, value }) => ({ row, value: (value * HIDE_EVERY) / (HIDE_EVERY - 1) }));
-}
 
 /** Multinomial logistic regression, fitted by stochastic gradient descent. The same examples give the same weights. */
 export class Classifier<Label> {
@@ -35,13 +28,9 @@ export class Classifier<Label> {
     for (const name of new Set(examples.flatMap(({ features }) => [...features.keys()])))
       this.weights.set(name, new Float64Array(this.labels.length));
 
-    const vectors = examples.map(({ features }) => this.vectorOf(features));
-    for (let step = 0; step < PASSES * examples.length; step++) {
-      const at = (step * STRIDE) % examples.length;
-      const rate = LEARNING_RATE * (1 - step / (PASSES * examples.length));
-      const pass = Math.floor(step / examples.length);
-      this.learn(thinned(vectors[at], pass), this.labels.indexOf(examples[at].label), rate);
-    }
+    const vectors = examples.map(({ label, features }) => ({ label, vector: this.vectorOf(features) }));
+    for (const { example, pass, rate } of lessons(vectors, PASSES))
+      this.learn(thinned(example.vector, pass), this.labels.indexOf(example.label), LEARNING_RATE * rate);
   }
 
   /** Every label, the likeliest first. */
@@ -53,7 +42,7 @@ export class Classifier<Label> {
   private learn(vector: Vector, right: number, rate: number): void {
     const errors = this.chancesOf(vector);
     errors[right] -= 1;
-    for (const { row, value } of vector)
+    for (const [row, value] of vector)
       for (let at = 0; at < row.length; at++) row[at] -= rate * (errors[at] * value + SHRINKAGE * row[at]);
   }
 
@@ -63,15 +52,15 @@ export class Classifier<Label> {
     let squares = 0;
     for (const [name, value] of features) {
       const row = this.weights.get(name);
-      if (row) vector.push({ row, value });
+      if (row) vector.push([row, value]);
       if (row || /^[a-z]+$/.test(name)) squares += value * value;
     }
-    return vector.map(({ row, value }) => ({ row, value: value / Math.sqrt(squares) }));
+    return vector.map(([row, value]) => [row, value / Math.sqrt(squares)]);
   }
 
   private chancesOf(vector: Vector): Float64Array {
     const scores = new Float64Array(this.labels.length);
-    for (const { row, value } of vector) for (let at = 0; at < row.length; at++) scores[at] += row[at] * value;
+    for (const [row, value] of vector) for (let at = 0; at < row.length; at++) scores[at] += row[at] * value;
     let total = 0;
     for (let at = 0; at < scores.length; at++) total += scores[at] = Math.exp(scores[at]);
     for (let at = 0; at < scores.length; at++) scores[at] /= total;

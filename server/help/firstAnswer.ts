@@ -1,10 +1,11 @@
 import { answerTextOf, articlesOf } from '@/domain/help/article';
+import { bareCourtesy, withoutCourtesies } from '@/domain/help/courtesies';
 import { HELP_LIBRARY } from '@/domain/help/library';
 import type { HelpTopic } from '@/domain/help/topics';
-import { soundsUrgent, wordsOfConcern } from '@/domain/help/urgent';
+import { soundsUrgent } from '@/domain/help/urgent';
 
-import { bareCourtesy, withoutCourtesies } from './courtesies';
-import { buildMatcher, readIndirectEmergencies, readPhrasings, type Intent, type Matcher } from './matching';
+import { buildMatcher, type Matcher } from './matching';
+import type { Intent } from './phrasings';
 
 export interface FirstAnswer {
   /** Null when no article is a sure match. */
@@ -15,15 +16,13 @@ export interface FirstAnswer {
 }
 
 const SURE_FROM = 0.33;
-/** A second net, for what the rules miss. It needn't be the likeliest guess: a missed emergency costs the most. */
-const URGENT_FROM = 0.25;
 const NEAR_FROM = 0.04;
 const MOST_NEAREST = 3;
 
 const WITHOUT_ARTICLE = {
   // Most emergencies that the matching misses end here.
   unsure:
-    'No help article is a sure match for this. A person from our team will read your message and reply here. If you or someone else feels very unwell or is in danger, do not wait: call 911.',
+    'No help article is a sure match for this. A person from our team will read your message and reply here. If you or someone else feels very unwell or is in danger, do not wait: call 911. If you are in despair, call or text 988.',
   photo: 'An automatic answer can’t look at photos, but a person from our team will. A few words about it will help.',
   person: 'This answer is automatic. A person from our team will read your message and reply here.',
   greeting: 'Hello. Write your question here in your own words. A person from our team reads your messages too.',
@@ -36,13 +35,10 @@ let matcher: Matcher | undefined;
 
 /** Learns the phrasings, once. The server does so as it starts, so that no member waits for it. */
 export function prepareMatcher(): Matcher {
-  return (matcher ??= buildMatcher([...readPhrasings(), ...readIndirectEmergencies()]));
+  return (matcher ??= buildMatcher());
 }
 
 const isTopic = (intent: Intent): intent is HelpTopic => ANSWER_TEXTS.has(intent);
-
-const suspectsEmergency = (guesses: ReturnType<Matcher>): boolean =>
-  guesses.some(({ label, chance }) => label === 'urgent' && chance >= URGENT_FROM);
 
 function fromArticle(topic: HelpTopic): FirstAnswer {
   return { topic, text: ANSWER_TEXTS.get(topic) ?? '', nearest: [] };
@@ -59,12 +55,7 @@ export function firstAnswer(text: string): FirstAnswer {
   const courtesy = bareCourtesy(text);
   if (courtesy) return withoutArticle(courtesy);
 
-  const question = withoutCourtesies(text);
-  const all = prepareMatcher()(question);
-  // The second look is without harmless phrases, such as a phone that fell on the floor.
-  if (suspectsEmergency(all) && suspectsEmergency(prepareMatcher()(wordsOfConcern(question))))
-    return fromArticle('urgent');
-  const guesses = all.filter((guess) => guess.label !== 'urgent');
+  const guesses = prepareMatcher()(withoutCourtesies(text));
   const [{ label, chance }] = guesses;
   if (chance >= SURE_FROM && isTopic(label)) return fromArticle(label);
   if (chance >= SURE_FROM && label === 'person') return withoutArticle('person');

@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { BelowFold } from '@/components/ui/BelowFold';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Layout';
@@ -36,16 +37,18 @@ export function ArticleScreen(): ReactNode {
         <OwnFigures topic={article.topic} />
         <ArticleAction article={article} />
       </Card>
-      {article.more.map(({ heading, text }) => (
-        <Column key={heading} gap="tiny">
-          <Text variant="heading" level={2} color="spruce">
-            {heading}
-          </Text>
-          <MarkedText marked={text} />
-        </Column>
-      ))}
-      {/* In an emergency, writing to us is the wrong thing to do first. */}
-      {article.topic !== 'urgent' && <AskAPerson />}
+      <BelowFold>
+        {article.more.map(({ heading, text }) => (
+          <Column key={heading} gap="tiny">
+            <Text variant="heading" level={2} color="spruce">
+              {heading}
+            </Text>
+            <MarkedText marked={text} />
+          </Column>
+        ))}
+        {/* In an emergency, writing to us is the wrong thing to do first. */}
+        {article.topic !== 'urgent' && <AskAPerson />}
+      </BelowFold>
     </Screen>
   );
 }

@@ -1,13 +1,16 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { BelowFold } from '@/components/ui/BelowFold';
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
 import { Screen } from '@/components/ui/Screen';
 import { EmptyState } from '@/components/ui/States';
 import { LONGEST_SEARCH, searchArticles } from '@/domain/help/search';
+import { useFirstRows } from '@/hooks/firstFrame';
 import { useHelpLibrary } from '@/hooks/help/library';
 import { useReader } from '@/hooks/help/reader';
+import { useUrgentAmong } from '@/hooks/help/urgency';
 import { announce } from '@/services/screenReader';
 
 import { ArticleLinks } from './ArticleLinks';
@@ -15,20 +18,24 @@ import { AskAPerson } from './AskAPerson';
 
 /** Fewer letters match nothing, and "No article found" would greet the first keystroke. */
 const SHORTEST_SEARCH = 2;
+const LINKS_IN_SIGHT = 6;
 
 function Shelves(): ReactNode {
   const { shelves } = useHelpLibrary();
   const signedOut = useReader() === 'signedOut';
   // Whoever comes from the sign-in screen most likely can't get in.
   const leading = shelves.filter(({ articles }) => signedOut && articles.some(({ topic }) => topic === 'sign-in'));
-  return [...new Set([...leading, ...shelves])].map((shelf) => <ArticleLinks key={shelf.title} {...shelf} />);
+  const drawn = useFirstRows([...new Set([...leading, ...shelves])], ({ articles }) => articles, LINKS_IN_SIGHT);
+  return drawn.map(([{ title }, articles]) => <ArticleLinks key={title} title={title} articles={articles} />);
 }
 
 export function ArticlesScreen(): ReactNode {
   const { t } = useTranslation();
   const { articles } = useHelpLibrary();
   const [typed, setTyped] = useState('');
-  const found = typed.trim().length >= SHORTEST_SEARCH ? searchArticles(articles, typed) : undefined;
+  const searching = typed.trim().length >= SHORTEST_SEARCH;
+  const urgent = useUrgentAmong(searching ? [typed] : []).length > 0;
+  const found = searching ? searchArticles(articles, typed, urgent) : undefined;
   const outcome = found?.length ? t('help.search.found', { count: found.length }) : t('help.search.noneTitle');
   return (
     <Screen title={t('help.title')}>
@@ -54,7 +61,9 @@ export function ArticlesScreen(): ReactNode {
       ) : (
         <Shelves />
       )}
-      <AskAPerson />
+      <BelowFold>
+        <AskAPerson />
+      </BelowFold>
     </Screen>
   );
 }

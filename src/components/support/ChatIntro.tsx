@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { BelowFold } from '@/components/ui/BelowFold';
 import { LinkCard } from '@/components/ui/LinkCard';
 import { Text } from '@/components/ui/Text';
 import { useMemberThreads } from '@/hooks/support/memberThreads';
@@ -20,21 +21,23 @@ export function ChatIntro({ onShowEarlier }: { onShowEarlier: () => void }): Rea
         {t('support.intro.title')}
       </Text>
       <Text>{t('support.intro.message')}</Text>
-      <TeamStatus />
-      <LinkCard
-        icon="book-outline"
-        title={t('support.articles')}
-        detail={t('support.intro.articlesDetail')}
-        onPress={() => router.push('/help')}
-      />
-      {hasEarlier && (
+      <BelowFold>
+        <TeamStatus />
         <LinkCard
-          icon="chatbubbles-outline"
-          title={t('support.earlier.title')}
-          detail={t('support.earlier.detail')}
-          onPress={onShowEarlier}
+          icon="book-outline"
+          title={t('support.articles')}
+          detail={t('support.intro.articlesDetail')}
+          onPress={() => router.push('/help')}
         />
-      )}
+        {hasEarlier && (
+          <LinkCard
+            icon="chatbubbles-outline"
+            title={t('support.earlier.title')}
+            detail={t('support.earlier.detail')}
+            onPress={onShowEarlier}
+          />
+        )}
+      </BelowFold>
     </ScrollView>
   );
 }

@@ -1,5 +1,5 @@
 import { Chat, defaultTheme, type MessageType } from '@flyerhq/react-native-chat-ui';
-import { createContext, use, useEffect, useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
+import { createContext, use, useEffect, useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   ScrollView,
@@ -14,6 +14,7 @@ import { Column } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import type { ChatLine } from '@/domain/support/conversation';
 import type { Side } from '@/domain/support/thread';
+import { usePastFirstFrame } from '@/hooks/firstFrame';
 import { useToday } from '@/hooks/today';
 import { formatMoment, senderName } from '@/i18n/supportFormat';
 import { announce } from '@/services/screenReader';
@@ -23,7 +24,17 @@ import { SPACE } from '@/theme/tokens';
 import { Bubble } from './Bubble';
 import { useRevealNewest, type Reveal } from './revealNewest';
 
+const ROWS_IN_SIGHT = 6;
+
 const ListContext = createContext<{ side: Side; reveal: Reveal } | null>(null);
+
+function Moment({ words }: { words: string }): ReactNode {
+  return (
+    <Text variant="small" color="quiet" centered style={styles.date}>
+      {words}
+    </Text>
+  );
+}
 
 /**
  * Stands in for the library's own row, which wraps a message in a button (hiding an answer's buttons from screen
@@ -42,9 +53,7 @@ function MessageRow({
   return (
     <View style={style} onLayout={measure}>
       {item.type === 'dateHeader' ? (
-        <Text variant="small" color="quiet" centered style={styles.date}>
-          {item.text}
-        </Text>
+        <Moment words={item.text} />
       ) : (
         <Bubble line={item.metadata as ChatLine} side={side} />
       )}
@@ -82,13 +91,11 @@ interface MessageListProps {
   children?: ReactNode;
 }
 
-export function MessageList({ lines, side, children }: MessageListProps): ReactNode {
+function ScrollingMessages({ lines, side, children }: MessageListProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useLook();
   const today = useToday();
-  const newest = lines[lines.length - 1];
-  const reveal = useRevealNewest(newest.id);
-  useAnnounceArrivals(newest, side);
+  const reveal = useRevealNewest(lines[lines.length - 1].id);
   const messages = lines
     .map((line): MessageType.Custom => ({
       type: 'custom',
@@ -118,6 +125,7 @@ export function MessageList({ lines, side, children }: MessageListProps): ReactN
           showsVerticalScrollIndicator: true,
           keyboardShouldPersistTaps: 'handled',
           removeClippedSubviews: false,
+          initialNumToRender: ROWS_IN_SIGHT,
           onLayout: ({ nativeEvent }) => reveal.onListHeight(nativeEvent.layout.height),
           onScroll: ({ nativeEvent }) => reveal.onScroll(nativeEvent.contentOffset.y),
           // The library types its list's items as arrays, which they are not.
@@ -139,8 +147,28 @@ export function MessageList({ lines, side, children }: MessageListProps): ReactN
   );
 }
 
+/** The list is slow to set up, so it follows the tap's first frame. A first message shows at once, where the list will put it. */
+export function MessageList(props: MessageListProps): ReactNode {
+  const { lines, side } = props;
+  const today = useToday();
+  const [justBegun] = useState(lines.length === 1);
+  useAnnounceArrivals(lines[lines.length - 1], side);
+  if (usePastFirstFrame()) return <ScrollingMessages {...props} />;
+  return (
+    <View style={styles.standIn}>
+      {justBegun && (
+        <>
+          <Moment words={formatMoment(lines[0].at, today)} />
+          <Bubble line={lines[0]} side={side} />
+        </>
+      )}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   list: { flex: 1 },
+  standIn: { flex: 1, overflow: 'hidden' },
   // The list is upside down, so this puts a short conversation at the top.
   content: { flexGrow: 1, justifyContent: 'flex-end' },
   date: { marginTop: SPACE.medium },

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Layout';
+import { lacksEmergencyAdvice } from '@/domain/support/conversation';
 import { useUnreadReplies } from '@/hooks/support';
 import type { Conversation } from '@/hooks/support/conversation';
 import { useAskToNotify } from '@/hooks/support/memberThreads';
@@ -50,6 +51,7 @@ export function NextSteps({ threadId, conversation, onNewQuestion, onShowEarlier
       {answered && status !== 'closed' && (
         <Button kind="secondary" icon="checkmark" label={t('support.solved')} onPress={solve} />
       )}
+      {lacksEmergencyAdvice(lines, status) && <Banner icon="call-outline" message={t('support.whomToCall')} />}
       <Standing {...conversation} />
       {status === 'open' && askToNotify && (
         <Button kind="secondary" icon="notifications-outline" label={t('support.notify.ask')} onPress={askToNotify} />

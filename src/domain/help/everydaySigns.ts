@@ -84,7 +84,7 @@ const COLLAPSE = [
   'bleeding(?! (?:me|us) dry)|(?:lots? of|much|pool of|passing|losing) blood(?! (?:sugar|pressure|tests?|work)\\b)|blood (?:everywhere|all over|pouring|in (?:my|the) (?:stool|toilet))',
   near(`${VOMIT}|brought up`, 'coffee grounds|black|red|all (?:day|night)|for (?:\\S+ )?days', 5),
   near('stools?|poo|poop|bowel\\w*', 'black|tar|tarry|blood\\w*'),
-  'agony|doubled over|(?:worst|awful|dreadful|horrible|horrendous|searing|stabbing|crushing) (?:\\S+ )?pains?|(?:send|get) (?:for )?(?:a doctor|somebody|someone) (?:quick\\w*|now|please)|send help',
+  'agony|doubled over|(?:worst|awful|dreadful|horrible|horrendous|searing|stabbing|crushing) (?:\\S+ )?pains?|(?:send|get) (?:for )?(?:a doctor|somebody|someone) (?:quick\\w*|now|please)|send help|(?:get|fetch) me (?:some )?help',
   '(?:something|somethings) (?:is )?(?:very|badly|terribly|seriously|really) wrong with (?:me|him|her)|(?:go|get|going) to (?:the )?(?:er|a e|hospital) (?:now|or)',
   '(?:foot|bottom) of the stairs|(?:funny|odd|wrong) angle|pouring (?:with )?blood|(?:hes|shes) not with it',
 ];

@@ -3,7 +3,6 @@ import { stemmer } from 'stemmer';
 
 import { paragraphsOf, type Article } from './article';
 import { plainWords } from './plainWords';
-import { soundsUrgent } from './urgent';
 
 export const LONGEST_SEARCH = 200;
 const MOST_FOUND = 6;
@@ -32,8 +31,8 @@ function indexOf(articles: readonly Article[]): MiniSearch {
   return index;
 }
 
-/** Best first. Words may be unfinished or misspelled, and words of an emergency put that article on top. */
-export function searchArticles(articles: readonly Article[], typed: string): Article[] {
+/** Best first. Words may be unfinished or misspelled, and words that sound `urgent` put the emergency article on top. */
+export function searchArticles(articles: readonly Article[], typed: string, urgent: boolean): Article[] {
   const index = indexOf(articles);
   const query = typed.slice(0, LONGEST_SEARCH);
   const hits = index.search(query, {
@@ -41,6 +40,6 @@ export function searchArticles(articles: readonly Article[], typed: string): Art
     fuzzy: (term) => term.length > 3 && index.search(term, { fuzzy: false }).length === 0 && 0.3,
   });
   const found = hits.filter(({ score }) => score >= hits[0].score * WEAKEST_SHARE).map(({ id }) => articles[id]);
-  const emergency = soundsUrgent(query) ? articles.filter(({ topic }) => topic === 'urgent') : [];
+  const emergency = urgent ? articles.filter(({ topic }) => topic === 'urgent') : [];
   return [...new Set([...emergency, ...found])].slice(0, MOST_FOUND);
 }

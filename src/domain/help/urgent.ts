@@ -1,88 +1,31 @@
-import { HARMLESS_PHRASES } from './harmlessPhrases';
-import { isOneSlipFrom, plainWords } from './plainWords';
-import { URGENT_SIGNS } from './urgentSigns';
+import { urgentChance } from './urgentChance';
+import { urgentSigns } from './urgentSigns';
+import { wordsOfConcern } from './wordsOfConcern';
 
 export const EMERGENCY_GUIDANCE =
   'If you or someone else may be in danger, call 911 or your local emergency number now. Do not wait for a reply here. ' +
   'If you are thinking of harming yourself, or are struggling with eating, you are not alone: call or text 988 in the United States, at any hour.';
 
-/** Worth reading through a typing slip. */
-const TELLING_WORDS = (
-  'chest breath breathe breathing breathless fainted fainting collapsed unconscious suicide suicidal overdose overdosed ' +
-  'ambulance anorexia anorexic bulimia bulimic laxatives seizure swollen swelling throat tongue myself slurred attack ' +
-  'stroke starving vomiting purging choking anaphylaxis anaphylactic disorder dizzy ' +
-  'insulin glucose diabetic bleeding unresponsive palpitations paralyzed swallow swallowed headache confused wheezing gasping'
-).split(' ');
+/** Under a half, since a missed emergency costs more than a needless warning. */
+const LIKELY_FROM = 0.3;
+/** Out of its setting, many a sentence sounds a little alarming. */
+const SENTENCE_LIKELY_FROM = 0.8;
 
-/** Real words that are one slip from a telling word. */
-const LOOKALIKES = new Set(
-  (
-    'cheat chess crest chet cheats chests chefs breadth breach wreath painted painting tainted smelling spelling selling dwelling ' +
-    'shelling swilling threat blurred attach strike stoke store stoked strode stroked strokes starting staring ' +
-    'starring urging cooking fizzy blending breeding shallow wallow shallowed grasping'
-  ).split(' '),
-);
-
-/** Spellings by ear, which no single slip explains, and short forms. */
-const HEARD_AS = {
-  cant: 'cannot couldnt carnt cnt',
-  breath: 'breth breff',
-  breathe: 'breeth breethe breave brethe',
-  breathing: 'breething brething breeving',
-  heart: 'hart haert ticker',
-  pain: 'pian pane payn',
-  faint: 'feint',
-  fainted: 'fanted feinted',
-  collapsed: 'colapst collapst clapsed',
-  unconscious: 'unconshus unconcous unconsious unconcious',
-  stroke: 'stroak strok',
-  seizure: 'seezure siezure seisure seizer sezure',
-  tongue: 'tounge tung toung',
-  throat: 'throte troat',
-  swollen: 'swolen swole swoll',
-  numb: 'num nume',
-  dizzy: 'dizy dissy',
-  sugar: 'sugars suger sugers shugar',
-  blood: 'blud bood',
-  ambulance: 'ambulence amblance ambalance',
-  suicide: 'suiside sucide sewicide',
-  myself: 'meself',
-  'want to': 'wanna',
-  'going to': 'gonna',
-};
-const SPELLINGS = new Map(
-  Object.entries(HEARD_AS).flatMap(([word, spellings]) => spellings.split(' ').map((typed) => [typed, word] as const)),
-);
-
-function mended(word: string): string {
-  const spelled = SPELLINGS.get(word);
-  if (spelled) return spelled;
-  if (word.length < 4 || LOOKALIKES.has(word) || TELLING_WORDS.includes(word)) return word;
-  return TELLING_WORDS.find((telling) => isOneSlipFrom(word, telling)) ?? word;
-}
-
-/** The words that an emergency is looked for in: slips mended, and harmless phrases taken out. */
-export function wordsOfConcern(text: string): string {
-  return plainWords(text)
-    .map(mended)
-    .join(' ')
-    .replace(/\b(can|could) not\b/g, 'cant')
-    .replace(/\b(do|did|does|have|has|is|was) not\b/g, '$1nt')
-    .replace(/\bwill not\b/g, 'wont')
-    .replace(/\bmy self\b/g, 'myself')
-    .replace(HARMLESS_PHRASES, '_');
-}
-
-function hasUrgentSign(text: string): boolean {
-  const sentence = wordsOfConcern(text);
-  return URGENT_SIGNS.some((sign) => sign.test(sentence));
-}
-
-/**
- * Whether a message may describe an emergency. It runs on the phone too, so that guidance shows offline. A needless
- * warning costs little, so "no chest pain" counts.
- */
-export function soundsUrgent(text: string): boolean {
+/** Each look for an emergency in turn, true where it sees one. All are short, so a screen can draw between them. */
+export function* urgencyChecks(text: string): Generator<boolean> {
+  const passages: string[] = [];
   // Some signs run across sentences, and some need a sentence's end: "I stopped eating", but not "eating meat".
-  return [...new Set([text, ...text.split(/[.!?\n]+/)])].some(hasUrgentSign);
+  for (const passage of new Set([text, ...text.split(/[.!?\n]+/)])) {
+    const words = wordsOfConcern(passage);
+    passages.push(words);
+    yield false;
+    yield urgentChance(words) >= (passage === text ? LIKELY_FROM : SENTENCE_LIKELY_FROM);
+  }
+  for (const sign of urgentSigns()) yield passages.some((words) => sign.test(words));
+}
+
+/** Whether a message may describe an emergency. A needless warning costs little, so "no chest pain" counts. */
+export function soundsUrgent(text: string): boolean {
+  for (const seen of urgencyChecks(text)) if (seen) return true;
+  return false;
 }

@@ -209,7 +209,7 @@ const EATING_DISORDER = [
   ),
 ];
 
-export const URGENT_SIGNS = [
+const PATTERNS = [
   HEART,
   BREATHING,
   COLLAPSE,
@@ -219,4 +219,11 @@ export const URGENT_SIGNS = [
   SELF_HARM,
   EATING_DISORDER,
   ...EVERYDAY_SIGNS,
-].map((patterns) => new RegExp(anyOf(patterns)));
+].flat();
+
+const compiled: RegExp[] = [];
+
+/** Compiled one at a time, as they are first reached: all at once would stall a phone. */
+export function* urgentSigns(): Generator<RegExp> {
+  for (const [at, pattern] of PATTERNS.entries()) yield (compiled[at] ??= new RegExp(anyOf([pattern])));
+}

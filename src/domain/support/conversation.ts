@@ -1,4 +1,4 @@
-import { EMERGENCY_GUIDANCE, soundsUrgent } from '@/domain/help/urgent';
+import { EMERGENCY_GUIDANCE } from '@/domain/help/urgent';
 
 import type { Outgoing, OutgoingMessage } from './outgoing';
 import type { Message, Side, Thread, ThreadStatus } from './thread';
@@ -18,7 +18,7 @@ export interface ChatLine extends Omit<Message, 'seq'> {
 
 const OTHER_SIDE: Record<Side, Side> = { member: 'agent', agent: 'member' };
 
-function linesOfUnsent(unsent: OutgoingMessage, side: Side): ChatLine[] {
+function linesOfUnsent(unsent: OutgoingMessage, side: Side, urgentTexts: readonly string[]): ChatLine[] {
   const { id, text, written_at, refusal } = unsent;
   const blank = { attachment_url: null, topic: null, nearest: [], at: written_at };
   const line: ChatLine = {
@@ -29,12 +29,20 @@ function linesOfUnsent(unsent: OutgoingMessage, side: Side): ChatLine[] {
     sender: side,
     delivery: refusal === null ? 'sending' : 'refused',
   };
-  if (side === 'agent' || !soundsUrgent(text)) return [line];
+  if (!urgentTexts.includes(text)) return [line];
   return [line, { ...blank, id: `${id}-guidance`, sender: 'auto', topic: 'urgent', text: EMERGENCY_GUIDANCE }];
 }
 
-/** Oldest first: what the server has, in its order, then what waits in `queued`, which is this thread's part of the outbox. */
-export function chatLines(thread: Thread | undefined, queued: readonly Outgoing[], side: Side): ChatLine[] {
+/**
+ * Oldest first: what the server has, in its order, then what waits in `queued`, which is this thread's part of the outbox.
+ * An unsent message with one of `urgentTexts` is followed by the guidance that the server would give.
+ */
+export function chatLines(
+  thread: Thread | undefined,
+  queued: readonly Outgoing[],
+  side: Side,
+  urgentTexts: readonly string[] = [],
+): ChatLine[] {
   const messages = thread?.messages ?? [];
   const seenUpTo = thread?.[`${OTHER_SIDE[side]}_seen_seq`] ?? 0;
   const lines = messages.map((message): ChatLine => {
@@ -42,7 +50,7 @@ export function chatLines(thread: Thread | undefined, queued: readonly Outgoing[
   });
   for (const entry of queued)
     if (entry.kind === 'message' && !messages.some(({ id }) => id === entry.id))
-      lines.push(...linesOfUnsent(entry, side));
+      lines.push(...linesOfUnsent(entry, side, urgentTexts));
   // A message written offline, or by a slow clock, must not date itself before the one above it.
   let latest = 0;
   return lines.map((line) => ({ ...line, at: (latest = Math.max(latest, line.at)) }));
@@ -54,6 +62,13 @@ export function expectedStatus(thread: Thread | undefined, queued: readonly Outg
     if (entry.kind === 'solved') return 'closed';
     return entry.kind === 'message' && entry.refusal === null ? 'open' : status;
   }, thread?.status);
+}
+
+/** Any message may be an emergency that was missed. So while no person has replied, the chat ends by saying whom to call. */
+export function lacksEmergencyAdvice(lines: readonly ChatLine[], status: ThreadStatus | undefined): boolean {
+  const last = lines.at(-1);
+  if (last?.sender === 'auto' && last.text.includes('911')) return false;
+  return status === 'open' || last?.delivery === 'refused';
 }
 
 /** The other side's messages that are on this device and not yet marked as seen, here or on the server. */

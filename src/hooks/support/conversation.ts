@@ -9,6 +9,7 @@ import { enqueue, outbox } from '@/stores/support/outbox';
 import { useSupportStore } from '@/stores/support/state';
 import { catchUp } from '@/stores/support/threads';
 
+import { useUrgentAmong } from '../help/urgency';
 import { useUserValue } from '../rows';
 import { useAppInFront } from './inFront';
 
@@ -47,7 +48,8 @@ export function useConversation(threadId: string, side: Side): Conversation {
     if (focused && inFront && unseenUpTo) enqueue(threadId, { kind: 'seen', seq: unseenUpTo });
   }, [focused, inFront, threadId, unseenUpTo]);
 
-  const lines = chatLines(thread, queued, side);
+  const unsent = queued.flatMap((entry) => (side === 'member' && entry.kind === 'message' ? [entry.text] : []));
+  const lines = chatLines(thread, queued, side, useUrgentAmong(unsent));
   return {
     thread,
     lines,

@@ -2,6 +2,7 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { router, useLocalSearchParams } from 'expo-router';
 import { Linking } from 'react-native';
 
+import { PROFILE, water } from '@/db/__tests__/sampleRows';
 import { answerTextOf, articlesOf } from '@/domain/help/article';
 import { HELP_LIBRARY } from '@/domain/help/library';
 import { HELP_TOPICS } from '@/domain/help/topics';
@@ -16,22 +17,16 @@ import { ArticleScreen } from '../ArticleScreen';
 import { ArticlesScreen } from '../ArticlesScreen';
 import { AutomaticAnswer } from '../AutomaticAnswer';
 
-const PROFILE: RowChange = {
+// She is 70 all year, so her targets are the same on any date.
+const MEMBER: RowChange = {
   kind: 'profile',
   id: 'profile',
   data: {
-    sex: 'female',
+    ...PROFILE,
     birth_date: `${new Date().getFullYear() - 70}-01-01`,
-    height_cm: 163,
-    weight_start_kg: 76,
-    goal_kg: 76,
-    activity: 'light',
-    units: 'metric',
     disliked_tags: ['mushroom'],
     disliked_foods: ['liver'],
     diet_flags: ['vegan'],
-    health_sync: false,
-    created_at: 0,
   },
 };
 
@@ -52,19 +47,19 @@ async function openArticle(topic: string) {
 beforeEach(() => {
   jest.clearAllMocks();
   useHelpStore.setState({ ...useHelpStore.getInitialState(), askedAt: Date.now() });
-  signInForTest({ rows: [PROFILE] });
+  signInForTest({ rows: [MEMBER] });
 });
 
 describe('an automatic answer', () => {
   it.each([
-    ['targets', /Your target is 1,743 calories a day\.At rest, your body uses about 1,268 calories/],
+    ['targets', /Your target is 1,546 calories a day\.At rest, your body uses about 1,320 calories/],
     ['water', /logged 500 ml of your 2,750 ml/],
-    ['net-carbs', /no food today\.Your limit is 174 g of carbs/],
-    ['weight', /latest weight is 76 kg/],
+    ['net-carbs', /no food today\.Your limit is 155 g of carbs/],
+    ['weight', /latest weight is 80 kg/],
     ['diets', /chosen: Vegan/],
     ['dislikes', /mushrooms and liver/],
   ])("on %s fills in the member's figures", async (topic, figures) => {
-    signInForTest({ rows: [PROFILE, { kind: 'water_log', id: 'w', data: { date: todayNow(), at: 1, ml: 500 } }] });
+    signInForTest({ rows: [MEMBER, water('w', todayNow(), 500)] });
     await render(answerOn(topic));
     expect(screen.getByTestId('own-figures')).toHaveTextContent(figures);
   });
@@ -121,6 +116,12 @@ describe('the articles', () => {
     expect(button('Swap a meal')).toBeNull();
     await press('Write to us');
     expect(router.dismissTo).toHaveBeenCalledWith('/support');
+  });
+
+  it('put the emergency first when the search sounds like one', async () => {
+    await render(<ArticlesScreen />);
+    await fireEvent.changeText(screen.getByLabelText('Search the articles'), 'my throat is closing');
+    expect(await screen.findByRole('button', { name: 'In an emergency' })).toBeOnTheScreen();
   });
 
   it("take the server's text once it comes", async () => {

@@ -54,10 +54,10 @@ describe("the member's chat", () => {
   it('says "Sending", "Sent" and "Seen" in words, and gives emergency guidance offline', async () => {
     server.fault = () => 'offline';
     await render(<SupportScreen />);
-    await send('I have chest pain');
-    expect(screen.getByLabelText('You: I have chest pain')).toBeOnTheScreen();
+    await send('He has gone gray and I get no answer out of him');
+    expect(screen.getByLabelText('You: He has gone gray and I get no answer out of him')).toBeOnTheScreen();
     expect(screen.getByText('Sending')).toBeOnTheScreen();
-    expect(screen.getByTestId('message-auto')).toHaveTextContent(/Automatic answer.*911/s);
+    expect(await screen.findByTestId('message-auto')).toHaveTextContent(/Automatic answer.*911/s);
     expect(await screen.findByText(/It is saved on this device/)).toBeOnTheScreen();
 
     server.fault = () => undefined;
@@ -67,6 +67,22 @@ describe("the member's chat", () => {
     server.threads.set(thread.id, { ...thread, version: 9, agent_seen_seq: 1 });
     await act(catchUp);
     expect(screen.getByText('Seen')).toBeOnTheScreen();
+  });
+
+  it('says whom to call under any message that has no answer, until a person replies', async () => {
+    const advice = /Do not wait for us: call 911/;
+    server.fault = () => 'offline';
+    await render(<SupportScreen />);
+    await send('Question');
+    await screen.findByText(/It is saved on this device/);
+    expect(screen.getByText(advice)).toBeOnTheScreen();
+
+    server.fault = () => undefined;
+    await act(outboxQueue.run);
+    expect(screen.getByText(advice)).toBeOnTheScreen();
+    server.add([...server.threads.keys()][0], 'agent', { text: 'Answer' });
+    await act(catchUp);
+    expect(screen.queryByText(advice)).toBeNull();
   });
 
   it('announces a reply, marks it as seen, and closes on "That solved it"', async () => {

@@ -8,6 +8,7 @@ import { answerTextOf, articlesOf, HELP_SCREENS, paragraphsOf, splitAtNames } fr
 import { HELP_LIBRARY } from '../library';
 import { searchArticles } from '../search';
 import { HELP_TOPICS } from '../topics';
+import { soundsUrgent } from '../urgent';
 
 const ARTICLES = articlesOf(HELP_LIBRARY);
 
@@ -44,7 +45,7 @@ describe('the articles', () => {
 });
 
 describe('search', () => {
-  const topicsFor = (typed: string) => searchArticles(ARTICLES, typed).map(({ topic }) => topic);
+  const topicsFor = (typed: string) => searchArticles(ARTICLES, typed, soundsUrgent(typed)).map(({ topic }) => topic);
 
   it.each([
     ['password', 'sign-in'],

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
-import { chatLines, threadToResume, unreadReplies } from '../conversation';
+import { chatLines, lacksEmergencyAdvice, threadToResume, unreadReplies } from '../conversation';
 import { charactersOverLimit, excerptOf, tidyMessage } from '../messageText';
 import type { Outgoing } from '../outgoing';
 import { newMessageSchema, type Thread } from '../thread';
@@ -129,6 +129,13 @@ describe("the member's view", () => {
       text: 'Later',
       at: answered.messages[3].at,
     });
+  });
+
+  it('says whom to call under a refused message, but not twice over', () => {
+    const refused = chatLines(answered, [{ ...unsent, refusal: 'Too large' }], 'member');
+    expect(lacksEmergencyAdvice(refused, 'answered')).toBe(true);
+    expect(lacksEmergencyAdvice(chatLines(answered, [unsent], 'member'), 'open')).toBe(true);
+    expect(lacksEmergencyAdvice(chatLines(answered, [unsent], 'member', ['Later']), 'open')).toBe(false);
   });
 
   it('opens at an unread reply or an unsent message, however old', () => {

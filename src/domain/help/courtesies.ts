@@ -1,4 +1,4 @@
-import { plainWords } from '@/domain/help/plainWords';
+import { plainWords } from './plainWords';
 
 const GREETINGS =
   'hello|hi|hiya|hey|howdy|greetings|good (?:morning|afternoon|evening|day)|how are you|dear (?:sirs?|madam|team|support)(?: or madam)?|to whom it may concern';

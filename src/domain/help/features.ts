@@ -1,14 +1,17 @@
-import { readFileSync } from 'node:fs';
-
 import { distance } from 'fastest-levenshtein';
 import { stemmer } from 'stemmer';
 
-import { isOneSlipFrom, plainWords } from '@/domain/help/plainWords';
-
-import { serverFile } from '../paths';
+import { isOneSlipFrom, plainWords } from './plainWords';
 
 /** What is noticed in a message, each with its strength. */
 export type Features = Map<string, number>;
+
+export interface Lexicon {
+  /** For the stems of each phrase, the groups of like words that it is in, with spaces between. */
+  groups: Record<string, string>;
+  /** For each first letter, the known words, commonest first, with spaces between. */
+  words: Record<string, string>;
+}
 
 const STRENGTH = { word: 1, filler: 0.25, wordPair: 0.5, group: 1.15, groupPair: 0.6 };
 const LONGEST_PHRASE = 4;
@@ -28,12 +31,7 @@ const SHORT_FORMS: [RegExp, string][] = [
   [/\bu\b/g, 'you'],
 ];
 
-export function readLines(file: string): string[] {
-  const lines = readFileSync(serverFile(`help/${file}`), 'utf8').split('\n');
-  return lines.map((line) => line.trim()).filter((line) => line && !line.startsWith('#'));
-}
-
-function wordsOf(text: string): string[] {
+export function wordsOf(text: string): string[] {
   const spoken = SHORT_FORMS.reduce((line, [long, short]) => line.replace(long, short), plainWords(text).join(' '));
   return spoken.split(' ').filter(Boolean);
 }
@@ -44,32 +42,19 @@ const UNSTEMMED = new Set(
     writing living expecting fitness nursing marketing marked advertisers companies personal generated steps records training`),
 );
 
-const stemOf = (word: string): string => (UNSTEMMED.has(word) ? word.replace('helpings', 'helping') : stemmer(word));
+export const stemOf = (word: string): string =>
+  UNSTEMMED.has(word) ? word.replace('helpings', 'helping') : stemmer(word);
+
+/** A member may type "constructor". */
+export function entryOf<Value>(table: Record<string, Value>, name: string): Value | undefined {
+  return Object.hasOwn(table, name) ? table[name] : undefined;
+}
 
 /** Turns text into features, reading through typing slips in the words that it knows. */
 export class FeatureReader {
-  private readonly groupsOfPhrase = new Map<string, string[]>();
-  private readonly uses = new Map<string, number>();
-  private readonly stems = new Set<string>();
-  private readonly byFirstLetter = new Map<string, string[]>();
+  private readonly byFirstLetter = new Map<string, { words: string[]; stems: Set<string> }>();
 
-  constructor(knownTexts: readonly string[]) {
-    const groupLines = readLines('wordGroups.txt');
-    for (const line of groupLines) {
-      const [group, phrases] = line.split(':');
-      for (const phrase of phrases.split(',')) {
-        const key = wordsOf(phrase).map(stemOf).join(' ');
-        this.groupsOfPhrase.set(key, [...(this.groupsOfPhrase.get(key) ?? []), group]);
-      }
-    }
-    for (const word of [...knownTexts, ...groupLines].flatMap(wordsOf))
-      this.uses.set(word, (this.uses.get(word) ?? 0) + 1);
-    for (const [word] of [...this.uses].sort(([, a], [, b]) => b - a)) {
-      this.stems.add(stemOf(word));
-      if (!this.byFirstLetter.has(word[0])) this.byFirstLetter.set(word[0], []);
-      this.byFirstLetter.get(word[0])?.push(word);
-    }
-  }
+  constructor(private readonly lexicon: Lexicon) {}
 
   read(text: string): Features {
     const features: Features = new Map();
@@ -94,13 +79,26 @@ export class FeatureReader {
 
   private groupsFrom(stems: string[], at: number): string[] {
     const lengths = Array.from({ length: Math.min(LONGEST_PHRASE, stems.length - at) }, (_, index) => index + 1);
-    return lengths.flatMap((length) => this.groupsOfPhrase.get(stems.slice(at, at + length).join(' ')) ?? []);
+    return lengths.flatMap(
+      (length) => entryOf(this.lexicon.groups, stems.slice(at, at + length).join(' '))?.split(' ') ?? [],
+    );
+  }
+
+  /** Stemmed a letter at a time, so that a phone's first message doesn't wait for the whole lexicon. */
+  private knownWords(firstLetter: string): { words: string[]; stems: Set<string> } {
+    let known = this.byFirstLetter.get(firstLetter);
+    if (!known) {
+      const words = this.lexicon.words[firstLetter]?.split(' ') ?? [];
+      this.byFirstLetter.set(firstLetter, (known = { words, stems: new Set(words.map(stemOf)) }));
+    }
+    return known;
   }
 
   /** The commonest known word that is a slip away. A short word may only have lost a letter, or swapped two. */
   private mended(word: string): string {
-    if (word.length < SHORTEST_MENDED || /\d/.test(word) || this.stems.has(stemOf(word))) return word;
-    const known = this.byFirstLetter.get(word[0]) ?? [];
+    if (word.length < SHORTEST_MENDED || /\d/.test(word)) return word;
+    const { words: known, stems } = this.knownWords(word[0]);
+    if (stems.has(stemOf(word))) return word;
     const sorted = (letters: string): string => [...letters].sort().join('');
     const likely = (other: string): boolean =>
       word.length > 5 || other.length > word.length || sorted(other) === sorted(word);
