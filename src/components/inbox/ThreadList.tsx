@@ -8,17 +8,38 @@ import { Field } from '@/components/ui/Field';
 import { Column } from '@/components/ui/Layout';
 import { EmptyState } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
-import { LONGEST_SEARCH, type InboxList } from '@/domain/support/inbox';
+import { LONGEST_SEARCH, type InboxList, type InboxPage } from '@/domain/support/inbox';
 import { THREAD_STATUSES } from '@/domain/support/thread';
+import { usePastFirstFrame } from '@/hooks/firstFrame';
 import { useInbox } from '@/hooks/inbox/inbox';
 import { formatNumber } from '@/i18n/format';
 
 import { FetchNotice } from './FetchNotice';
 import { ThreadRow } from './ThreadRow';
 
+const FIRST_THREADS = 4;
+
 interface ThreadListProps {
   selectedId?: string;
   onOpen: (threadId: string) => void;
+}
+
+function ThreadRows({
+  page,
+  selectedId,
+  onOpen,
+  onMore,
+}: ThreadListProps & { page: InboxPage; onMore: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const whole = usePastFirstFrame();
+  return (
+    <>
+      {(whole ? page.threads : page.threads.slice(0, FIRST_THREADS)).map((thread) => (
+        <ThreadRow key={thread.id} thread={thread} selected={thread.id === selectedId} onOpen={onOpen} />
+      ))}
+      {whole && page.next ? <Button kind="secondary" label={t('inbox.more')} onPress={onMore} /> : null}
+    </>
+  );
 }
 
 export function ThreadList({ selectedId, onOpen }: ThreadListProps): ReactNode {
@@ -76,15 +97,7 @@ export function ThreadList({ selectedId, onOpen }: ThreadListProps): ReactNode {
           message={t(`inbox.empty.${shown}.message`)}
         />
       )}
-      {inbox.data?.threads.map((thread) => (
-        <ThreadRow
-          key={thread.id}
-          thread={thread}
-          selected={thread.id === selectedId}
-          onPress={() => onOpen(thread.id)}
-        />
-      ))}
-      {inbox.data?.next ? <Button kind="secondary" label={t('inbox.more')} onPress={inbox.showMore} /> : null}
+      {inbox.data && <ThreadRows page={inbox.data} selectedId={selectedId} onOpen={onOpen} onMore={inbox.showMore} />}
     </Column>
   );
 }

@@ -11,9 +11,9 @@ import { Column, Pinned, Row } from '@/components/ui/Layout';
 import { Loading } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import type { Thread } from '@/domain/support/thread';
-import { toggleClosed } from '@/hooks/inbox/closing';
 import { useMemberDetails, useOtherViewers } from '@/hooks/inbox/inbox';
 import { useStanding } from '@/hooks/inbox/standing';
+import { toggleClosed } from '@/hooks/inbox/threadActions';
 import { useServerAction } from '@/hooks/serverAction';
 import { useConversation } from '@/hooks/support/conversation';
 import { useShortOfRoom } from '@/hooks/support/keyboard';
@@ -25,6 +25,7 @@ import { SPACE } from '@/theme/tokens';
 
 import { MemberFacts } from './MemberFacts';
 import { SavedReplyPicker } from './SavedReplyPicker';
+import { Urgency } from './Urgency';
 
 function ThreadHeader({ thread, withBack }: { thread: Thread; withBack: boolean }): ReactNode {
   const { t } = useTranslation();
@@ -55,7 +56,11 @@ function ThreadHeader({ thread, withBack }: { thread: Thread; withBack: boolean 
       {withBack && status}
       {closing.failure ? <Banner tone="error" message={closing.failure} /> : null}
       {others.length > 0 && (
-        <Banner tone="attention" icon="eye-outline" message={t('inbox.viewers', { who: formatList(others) })} />
+        <Banner
+          tone="attention"
+          icon="eye-outline"
+          message={t('inbox.viewers', { who: formatList(others), count: others.length })}
+        />
       )}
     </Column>
   );
@@ -75,11 +80,21 @@ function FailureNotice({ failure }: { failure: Failure }): ReactNode {
   );
 }
 
+function MemberCard({ threadId }: { threadId: string }): ReactNode {
+  const member = useMemberDetails(threadId).data;
+  return (
+    member && (
+      <Card nested>
+        <MemberFacts {...member} />
+      </Card>
+    )
+  );
+}
+
 /** A conversation as an agent works on it: a whole screen on a phone, and beside the list on a wide one. */
 export function ThreadPane({ threadId, withBack = false }: { threadId: string; withBack?: boolean }): ReactNode {
   const { t } = useTranslation();
   const { thread, lines, failure, stalled } = useConversation(threadId, 'agent');
-  const member = useMemberDetails(threadId).data;
   const shortOfRoom = useShortOfRoom();
   const styles = useStyles();
   const [picking, setPicking] = useState(false);
@@ -100,19 +115,13 @@ export function ThreadPane({ threadId, withBack = false }: { threadId: string; w
     <Column fill gap="none">
       <Pinned>{!shortOfRoom && <ThreadHeader thread={thread} withBack={withBack} />}</Pinned>
       <MessageList lines={lines} side="agent">
-        {thread.urgent && thread.status === 'open' && (
-          <Banner tone="attention" title={t('inbox.urgent.mark')} message={t('inbox.urgent.note')} />
-        )}
+        <Urgency thread={thread} />
         {stalled ? (
           <Banner tone="attention" icon="cloud-offline-outline" message={t('inbox.stalled')} />
         ) : (
           failure && <FailureNotice failure={failure} />
         )}
-        {member && (
-          <Card nested>
-            <MemberFacts {...member} />
-          </Card>
-        )}
+        <MemberCard threadId={threadId} />
       </MessageList>
       <Pinned>
         <Column style={styles.composer}>
@@ -120,7 +129,7 @@ export function ThreadPane({ threadId, withBack = false }: { threadId: string; w
             <Button
               pill
               kind="secondary"
-              label={t('inbox.saved.short')}
+              label={t(withBack ? 'inbox.saved.short' : 'inbox.saved.title')}
               spokenLabel={t('inbox.saved.title')}
               onPress={() => setPicking(true)}
             />

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCardStyles } from '@/components/ui/Card';
@@ -7,7 +7,7 @@ import { Row } from '@/components/ui/Layout';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import type { InboxThread } from '@/domain/support/inbox';
-import { useOtherViewers } from '@/hooks/inbox/inbox';
+import { fetchAhead, useOtherViewers } from '@/hooks/inbox/inbox';
 import { useStanding } from '@/hooks/inbox/standing';
 import { formatList } from '@/i18n/format';
 import { stylesFrom } from '@/theme/look';
@@ -16,10 +16,10 @@ import { SPACE } from '@/theme/tokens';
 interface ThreadRowProps {
   thread: InboxThread;
   selected: boolean;
-  onPress: () => void;
+  onOpen: (threadId: string) => void;
 }
 
-export function ThreadRow({ thread, selected, onPress }: ThreadRowProps): ReactNode {
+function ThreadCard({ thread, selected, onOpen }: ThreadRowProps): ReactNode {
   const { t } = useTranslation();
   const { card } = useCardStyles();
   const styles = useStyles();
@@ -27,12 +27,13 @@ export function ThreadRow({ thread, selected, onPress }: ThreadRowProps): ReactN
   const others = useOtherViewers(thread.id);
   const urgent = thread.urgent && thread.status === 'open' ? t('inbox.urgent.mark') : '';
   const latest = thread.latest_text || t('support.photo.name');
-  const viewers = others.length > 0 ? t('inbox.viewers', { who: formatList(others) }) : '';
+  const viewers = others.length > 0 ? t('inbox.viewers', { who: formatList(others), count: others.length }) : '';
   return (
     <Tappable
       label={[urgent, thread.member_email, latest, standing, viewers].filter(Boolean).join('. ')}
       {...{ 'aria-current': selected }}
-      onPress={onPress}
+      onPressIn={() => fetchAhead(thread.id)}
+      onPress={() => onOpen(thread.id)}
       style={[card, styles.row, Boolean(urgent) && styles.urgent, selected && styles.selected]}
     >
       {urgent ? (
@@ -58,6 +59,13 @@ export function ThreadRow({ thread, selected, onPress }: ThreadRowProps): ReactN
     </Tappable>
   );
 }
+
+/** A reload brings a new copy of every thread, and only those with a new version have changed. */
+export const ThreadRow = memo(
+  ThreadCard,
+  (before, now) =>
+    before.thread.version === now.thread.version && before.selected === now.selected && before.onOpen === now.onOpen,
+);
 
 const useStyles = stylesFrom(({ colors }) => ({
   row: { gap: SPACE.tiny, borderWidth: 2 },

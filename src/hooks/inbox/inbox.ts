@@ -1,8 +1,10 @@
 import { useEffect, useState } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 
 import type { InboxList, InboxPage, MemberDetails } from '@/domain/support/inbox';
 import { supportApi } from '@/services/supportApi';
 import { useSupportStore } from '@/stores/support/state';
+import { fetchThread } from '@/stores/support/threads';
 
 import { useSession } from '../session';
 import { type Fetched, useFetched } from './fetched';
@@ -16,8 +18,8 @@ function useInboxRevision(): number {
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout> | undefined;
     const stop = useSupportStore.subscribe((state, before) => {
-      if (state.inboxRevision === before.inboxRevision) return;
-      timer ??= setTimeout(() => {
+      if (timer || state.inboxRevision === before.inboxRevision) return;
+      timer = setTimeout(() => {
         timer = undefined;
         setRevision((last) => last + 1);
       }, REFRESH_AT_MOST_EVERY_MS);
@@ -63,6 +65,11 @@ export function useInbox(list: InboxList, typedSearch: string): Fetched<InboxPag
   return { ...fetched, showMore: () => setShown({ key, pages: pages + 1 }) };
 }
 
+/** Starts fetching a thread while the finger is still down. Its screen fetches too, and reports any failure. */
+export function fetchAhead(threadId: string): void {
+  fetchThread(threadId).catch(() => undefined);
+}
+
 export function useMemberDetails(threadId: string): Fetched<MemberDetails> {
   const lastSeq = useSupportStore(({ threads }) => threads[threadId]?.last_seq);
   return useFetched(threadId, () => supportApi.member(threadId), lastSeq);
@@ -71,6 +78,11 @@ export function useMemberDetails(threadId: string): Fetched<MemberDetails> {
 /** The addresses of the other agents who have this thread open. */
 export function useOtherViewers(threadId: string): string[] {
   const own = useSession().account?.email;
-  const viewers = useSupportStore((state) => state.viewers);
-  return viewers.filter(({ thread_id, email }) => thread_id === threadId && email !== own).map(({ email }) => email);
+  return useSupportStore(
+    useShallow(({ viewers }) => [
+      ...new Set(
+        viewers.filter(({ thread_id, email }) => thread_id === threadId && email !== own).map(({ email }) => email),
+      ),
+    ]),
+  );
 }

@@ -1,5 +1,6 @@
-import type { Thread } from '@/domain/support/thread';
+import { type Thread, threadSummarySchema } from '@/domain/support/thread';
 import { t } from '@/i18n';
+import { api } from '@/services/api';
 import { announce } from '@/services/screenReader';
 import { supportApi } from '@/services/supportApi';
 import { watchAccount } from '@/stores/sendQueue';
@@ -16,4 +17,12 @@ export async function toggleClosed({ id, status, messages }: Thread): Promise<vo
   if (!sameUser()) return;
   receiveThreads([changed]);
   announce(t(`inbox.status.${changed.status}`));
+}
+
+export async function toggleUrgent({ id, urgent, messages }: Thread): Promise<void> {
+  const sameUser = watchAccount();
+  const { data } = await api.post(`/support/threads/${id}/urgent`, { urgent: !urgent, seq: messages.length });
+  if (!sameUser()) return;
+  receiveThreads([threadSummarySchema.parse(data)]);
+  announce(t(urgent ? 'inbox.urgent.unmarked' : 'inbox.urgent.marked'));
 }
