@@ -1,3 +1,5 @@
+import { FOOD_TAGS } from '@/domain/recipes/tags';
+
 import { t } from '.';
 import labels from './en/catalog.json';
 
@@ -19,4 +21,10 @@ export function rowLabel(path: string): string {
 export function spokenFieldLabel(path: string, field = fieldLabel(path)): string {
   const row = rowLabel(path);
   return row ? t('catalog.ofRow', { field, row }) : field;
+}
+
+/** An imported draft can hold a tag that is not ours, which is shown as it is. */
+export function tagLabel(tag: string): string {
+  const known = FOOD_TAGS.find((candidate) => candidate === tag);
+  return known ? t(`common.tag.${known}`) : tag;
 }

@@ -1,12 +1,13 @@
 import { create } from 'zustand';
 
 import type { CatalogEntry, CatalogKind, Versioned } from '@/domain/catalog/entries';
+import { sortedByTitle } from '@/domain/catalog/entrySearch';
 import { api } from '@/services/api';
 
 import { useSessionStore } from './session';
 
 export interface StaffList<Kind extends CatalogKind = CatalogKind> {
-  /** Undefined until the server has answered once. */
+  /** By title. Undefined until the server has answered once. */
   rows?: Versioned<CatalogEntry<Kind>>[];
   etag?: string;
   /** Why the last load failed. */
@@ -39,7 +40,8 @@ export async function loadStaffList(kind: CatalogKind): Promise<void> {
     });
     if (status === 200 && !Array.isArray(data[kind])) throw new Error('The reply is not a list of entries.');
     if (latestLoads[kind] !== load) return;
-    update(kind, { error: undefined, ...(status === 200 && { rows: data[kind], etag: headers.etag }) });
+    if (status === 200) update(kind, { error: undefined, rows: sortedByTitle(data[kind]), etag: headers.etag });
+    else if (useStaffCatalogStore.getState()[kind].error) update(kind, { error: undefined });
   } catch (error) {
     if (latestLoads[kind] === load) update(kind, { error });
   }
@@ -50,7 +52,7 @@ function showSaved(kind: CatalogKind, saved: Versioned<CatalogEntry>): void {
   if (!rows) return;
   // A load that left before the save would bring back the older entry.
   latestLoads[kind] = undefined;
-  update(kind, { rows: [...rows.filter(({ entry }) => entry.id !== saved.entry.id), saved] });
+  update(kind, { rows: sortedByTitle([...rows.filter(({ entry }) => entry.id !== saved.entry.id), saved]) });
 }
 
 /** Gives the entry's new version. Rejects with the api's error. */

@@ -35,7 +35,7 @@ function UnsavedEdits(): ReactNode {
             key={`${values.kind}/${values.id}`}
             icon="create-outline"
             title={valuesTitle(values) || t('catalog.untitled')}
-            detail={t('catalog.list.unsavedDetail')}
+            detail={t(`catalog.list.unsavedDetail.${values.kind}`)}
             onPress={() => openEntry(values.kind, values.id)}
           />
         ))}

@@ -3,11 +3,11 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
+import { BelowFold } from '@/components/ui/BelowFold';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Layout';
 import { entryState } from '@/domain/catalog/entries';
 import type { ChallengeValues } from '@/domain/catalog/entryForms';
-import { searchEntries } from '@/domain/catalog/entrySearch';
 import { useFreshStaffList, useStaffExercises } from '@/hooks/catalog/staffLists';
 
 import { PartError, PickerPart, TextPart } from './formParts';
@@ -24,7 +24,8 @@ function TaskFields({ path }: { path: string }): ReactNode {
     <>
       <PickerPart
         name={`${path}.exercise_id`}
-        options={searchEntries(offered, '').map(({ id, name }) => ({ value: id, label: name }))}
+        values={offered.map(({ id }) => id)}
+        labelOf={(id) => exercises.get(id)?.name ?? id}
         onChosen={(id) => {
           const next = exercises.get(id);
           if (next && next.unit !== chosen?.unit) setValue(`${path}.amount`, String(next.default_amount));
@@ -58,13 +59,15 @@ export function ChallengeForm(): ReactNode {
         <TextPart name="title" />
         <TextPart name="days" inputMode="numeric" />
       </Card>
-      <RowsCard
-        name="tasks"
-        hint={t('catalog.challenge.tasksHint')}
-        addLabel={t('catalog.challenge.addTask')}
-        newRow={() => ({ day: getValues('tasks').at(-1)?.day ?? '1', exercise_id: '', amount: '' })}
-        Fields={TaskFields}
-      />
+      <BelowFold>
+        <RowsCard
+          name="tasks"
+          hint={t('catalog.challenge.tasksHint')}
+          addLabel={t('catalog.challenge.addTask')}
+          newRow={() => ({ day: getValues('tasks').at(-1)?.day ?? '1', exercise_id: '', amount: '' })}
+          Fields={TaskFields}
+        />
+      </BelowFold>
     </>
   );
 }

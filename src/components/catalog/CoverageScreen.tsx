@@ -67,8 +67,11 @@ function Report({ recipes }: { recipes: Recipe[] }): ReactNode {
     <>
       {complete ? <Summary rows={rows} /> : <Text strong>{t('catalog.coverage.working')}</Text>}
       <Tiles>
-        {rows.map(({ diet, cells }) => (
+        {rows.map(({ diet, counts, cells }) => (
           <Card key={diet} title={diet === 'none' ? t('catalog.coverage.anyDiet') : t(`common.diet.${diet}`)}>
+            <Text variant="small" color="quiet">
+              {counts.map(({ meal, count }) => t(`catalog.coverage.count.${meal}`, { count })).join(' · ')}
+            </Text>
             {spansOf(cells).map((span) => (
               <SpanLine key={span.least} span={span} />
             ))}

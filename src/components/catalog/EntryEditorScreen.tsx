@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, type ScrollView } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
+import { BelowFold } from '@/components/ui/BelowFold';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { Row } from '@/components/ui/Layout';
@@ -129,7 +130,9 @@ export function EntryEditorScreen({ kind, id, stored }: EntryEditorScreenProps):
         )}
         <ProblemSummary />
         <Form />
-        {unsaved && <Button kind="quiet" label={t('catalog.editor.discard')} onPress={() => setAsking('discard')} />}
+        <BelowFold>
+          {unsaved && <Button kind="quiet" label={t('catalog.editor.discard')} onPress={() => setAsking('discard')} />}
+        </BelowFold>
       </Screen>
       {asking === 'delete' && (
         <Dialog

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { BelowFold } from '@/components/ui/BelowFold';
 import { Button } from '@/components/ui/Button';
 import { ChipChoice } from '@/components/ui/Chip';
 import { Field } from '@/components/ui/Field';
@@ -11,15 +12,20 @@ import { EmptyState } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { type CatalogEntry, type CatalogKind, ENTRY_STATES, entryState, entryTitle } from '@/domain/catalog/entries';
 import { searchEntries } from '@/domain/catalog/entrySearch';
-import { formatCalories } from '@/i18n/format';
+import { usePastFirstFrame } from '@/hooks/firstFrame';
+import { dismissNotice } from '@/hooks/undo';
+import { formatCalories, formatNumber } from '@/i18n/format';
 
 import { Tiles } from './Tiles';
 
-const ENTRIES_A_PAGE = 30;
+const ENTRIES_A_PAGE = 20;
+const FIRST_ENTRIES = 3;
 const FILTERS = ['current', ...ENTRY_STATES] as const;
 type Filter = (typeof FILTERS)[number];
 
 export function openEntry(kind: CatalogKind, id: string): void {
+  // The last entry's "is published" would read as news of this one.
+  dismissNotice();
   router.push({ pathname: '/staff/catalog/[kind]/[id]', params: { kind, id } });
 }
 
@@ -47,49 +53,63 @@ function EntryCard({ kind, entry }: { kind: CatalogKind; entry: CatalogEntry }):
   );
 }
 
-export function EntryList({ kind, entries }: { kind: CatalogKind; entries: CatalogEntry[] }): ReactNode {
+function EntryCards({ kind, entries }: { kind: CatalogKind; entries: readonly CatalogEntry[] }): ReactNode {
   const { t } = useTranslation();
-  const [view, setView] = useState({ typed: '', filter: 'current' as Filter, most: ENTRIES_A_PAGE });
-  const typed = useDeferredValue(view.typed);
-  if (entries.length === 0)
-    return (
-      <EmptyState icon="book-outline" title={t(`catalog.list.empty.${kind}`)} message={t('catalog.list.emptyHint')} />
-    );
-
-  const found = searchEntries(entries, typed).filter((entry) => passes(entry, view.filter));
+  const [most, setMost] = useState(ENTRIES_A_PAGE);
+  const drawn = usePastFirstFrame() ? most : FIRST_ENTRIES;
   return (
     <>
-      <Field
-        label={t('common.search')}
-        inputMode="search"
-        autoCorrect={false}
-        value={view.typed}
-        onChangeText={(text) => setView({ ...view, typed: text, most: ENTRIES_A_PAGE })}
-      />
-      <ChipChoice
-        label={t('catalog.list.stateChoice')}
-        options={FILTERS.map((value) => ({ value, label: t(`catalog.list.filter.${value}`) }))}
-        value={view.filter}
-        onChange={(filter) => setView({ ...view, filter, most: ENTRIES_A_PAGE })}
-      />
-      {found.length === 0 ? (
-        <EmptyState icon="search" title={t('catalog.list.noMatch')} message={t('catalog.list.noMatchHint')} />
-      ) : (
-        <Text variant="heading" level={2}>
-          {t(`catalog.list.count.${kind}`, { count: found.length })}
-        </Text>
-      )}
       <Tiles>
-        {found.slice(0, view.most).map((entry) => (
+        {entries.slice(0, drawn).map((entry) => (
           <EntryCard key={entry.id} kind={kind} entry={entry} />
         ))}
       </Tiles>
-      {found.length > view.most && (
-        <Button
-          kind="secondary"
-          label={t('catalog.list.more')}
-          onPress={() => setView({ ...view, most: view.most + ENTRIES_A_PAGE })}
+      <BelowFold>
+        {entries.length > most && (
+          <Button kind="secondary" label={t('catalog.list.more')} onPress={() => setMost(most + ENTRIES_A_PAGE)} />
+        )}
+      </BelowFold>
+    </>
+  );
+}
+
+export function EntryList({ kind, entries }: { kind: CatalogKind; entries: CatalogEntry[] }): ReactNode {
+  const { t } = useTranslation();
+  const [typed, setTyped] = useState('');
+  const [filter, setFilter] = useState<Filter>('current');
+  const searched = useDeferredValue(typed);
+  const found = searchEntries(entries, searched).filter((entry) => passes(entry, filter));
+  if (entries.length === 0)
+    return (
+      <EmptyState
+        icon="book-outline"
+        title={t(`catalog.list.empty.${kind}`)}
+        message={t(`catalog.list.emptyHint.${kind}`)}
+      />
+    );
+
+  return (
+    <>
+      <Field label={t('common.search')} inputMode="search" autoCorrect={false} value={typed} onChangeText={setTyped} />
+      <ChipChoice
+        label={t('catalog.list.stateChoice')}
+        options={FILTERS.map((value) => ({ value, label: t(`catalog.list.filter.${value}`) }))}
+        value={filter}
+        onChange={setFilter}
+      />
+      {found.length === 0 ? (
+        <EmptyState
+          icon="search"
+          title={t('catalog.list.noMatch')}
+          message={t(searched.trim() ? 'catalog.list.noMatchHint' : `catalog.list.noneIn.${filter}`)}
         />
+      ) : (
+        <>
+          <Text variant="heading" level={2}>
+            {t(`catalog.list.count.${kind}`, { count: found.length, amount: formatNumber(found.length) })}
+          </Text>
+          <EntryCards key={filter} kind={kind} entries={found} />
+        </>
       )}
     </>
   );

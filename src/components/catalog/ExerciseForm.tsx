@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { BelowFold } from '@/components/ui/BelowFold';
 import { Card } from '@/components/ui/Card';
 import { FOCUS_AREAS, exerciseSchema } from '@/domain/workouts/exercise';
 
@@ -22,10 +23,14 @@ export function ExerciseForm(): ReactNode {
         <ChipsPart name="focus" options={focusAreas} />
         <ChipsPart name="unit" options={units} />
         <TextPart name="default_amount" inputMode="numeric" />
-        <TextPart name="description" multiline numberOfLines={8} hint={t('catalog.exercise.descriptionHint')} />
-        <TickPart name="gentle" label={t('catalog.exercise.gentle')} detail={t('catalog.exercise.gentleDetail')} />
+        <BelowFold>
+          <TextPart name="description" multiline numberOfLines={8} hint={t('catalog.exercise.descriptionHint')} />
+          <TickPart name="gentle" label={t('catalog.exercise.gentle')} detail={t('catalog.exercise.gentleDetail')} />
+        </BelowFold>
       </Card>
-      <PhotoCard />
+      <BelowFold>
+        <PhotoCard />
+      </BelowFold>
     </Tiles>
   );
 }

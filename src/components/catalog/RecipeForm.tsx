@@ -2,12 +2,14 @@ import type { ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { BelowFold } from '@/components/ui/BelowFold';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Layout';
 import { BLANK_INGREDIENT, type RecipeValues } from '@/domain/catalog/entryForms';
 import { sortedIngredient } from '@/domain/catalog/typedIngredient';
-import { FOOD_CATEGORIES, MEAL_TYPES } from '@/domain/recipes/recipe';
+import { FOOD_CATEGORIES, type FoodCategory, MEAL_TYPES } from '@/domain/recipes/recipe';
 import { FOOD_TAGS } from '@/domain/recipes/tags';
+import { tagLabel } from '@/i18n/catalogFormat';
 
 import { ChipsPart, PartError, PickerPart, TextPart, TickPart } from './formParts';
 import { NutritionCard } from './NutritionCard';
@@ -16,12 +18,12 @@ import { RowsCard } from './RowsCard';
 import { TagsCard } from './TagsCard';
 import { Tiles } from './Tiles';
 
+const TAG_CHOICES = ['', ...FOOD_TAGS];
+
 function IngredientFields({ path }: { path: string }): ReactNode {
   const { t } = useTranslation();
   const name: string = useWatch({ name: `${path}.name` }) ?? '';
   const usualAisle = sortedIngredient({ ...BLANK_INGREDIENT, name }).category;
-  const categories = FOOD_CATEGORIES.map((value) => ({ value, label: t(`common.category.${value}`) }));
-  const tags = FOOD_TAGS.map((value) => ({ value, label: t(`common.tag.${value}`) }));
   return (
     <>
       <Row wrap>
@@ -31,8 +33,17 @@ function IngredientFields({ path }: { path: string }): ReactNode {
         <TextPart name={`${path}.unit`} basis={100} autoCapitalize="none" autoCorrect={false} />
       </Row>
       <Row wrap>
-        <PickerPart name={`${path}.category`} options={categories} assumed={usualAisle} />
-        <PickerPart name={`${path}.tag`} options={[{ value: '', label: t('catalog.recipe.noTag') }, ...tags]} />
+        <PickerPart
+          name={`${path}.category`}
+          values={FOOD_CATEGORIES}
+          labelOf={(category) => t(`common.category.${category as FoodCategory}`)}
+          assumed={usualAisle}
+        />
+        <PickerPart
+          name={`${path}.tag`}
+          values={TAG_CHOICES}
+          labelOf={(tag) => (tag ? tagLabel(tag) : t('catalog.recipe.noTag'))}
+        />
       </Row>
       <PartError name={`${path}.category`} />
       <PartError name={`${path}.tag`} />
@@ -58,21 +69,25 @@ export function RecipeForm(): ReactNode {
             <TickPart name="sample" label={t('catalog.recipe.sample')} detail={t('catalog.recipe.sampleDetail')} />
           )}
         </Card>
-        <RowsCard
-          name="ingredients"
-          hint={t('catalog.recipe.ingredientsHint')}
-          addLabel={t('catalog.recipe.addIngredient')}
-          newRow={() => BLANK_INGREDIENT}
-          Fields={IngredientFields}
-        />
+        <BelowFold>
+          <RowsCard
+            name="ingredients"
+            hint={t('catalog.recipe.ingredientsHint')}
+            addLabel={t('catalog.recipe.addIngredient')}
+            newRow={() => BLANK_INGREDIENT}
+            Fields={IngredientFields}
+          />
+        </BelowFold>
       </Column>
       <Column>
-        <TagsCard />
-        <Card title={t('catalog.recipe.method')}>
-          <TextPart name="steps" multiline numberOfLines={12} hint={t('catalog.recipe.stepsHint')} />
-        </Card>
-        <NutritionCard />
-        <PhotoCard />
+        <BelowFold>
+          <TagsCard />
+          <Card title={t('catalog.recipe.method')}>
+            <TextPart name="steps" multiline numberOfLines={12} hint={t('catalog.recipe.stepsHint')} />
+          </Card>
+          <NutritionCard />
+          <PhotoCard />
+        </BelowFold>
       </Column>
     </Tiles>
   );

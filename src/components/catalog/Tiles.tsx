@@ -1,4 +1,4 @@
-import { Children, type ReactNode } from 'react';
+import { Children, isValidElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Column } from '@/components/ui/Layout';
@@ -14,7 +14,10 @@ export function Tiles({ children }: { children: ReactNode }): ReactNode {
   return (
     <View style={{ flexDirection: 'row', flexWrap: 'wrap', margin: -SPACE.medium / 2 }}>
       {Children.toArray(children).map((child, position) => (
-        <Column key={position} style={{ width: paired ? '50%' : '100%', padding: SPACE.medium / 2 }}>
+        <Column
+          key={isValidElement(child) ? child.key : position}
+          style={{ width: paired ? '50%' : '100%', padding: SPACE.medium / 2 }}
+        >
           {child}
         </Column>
       ))}

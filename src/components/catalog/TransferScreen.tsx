@@ -6,12 +6,14 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { shareCatalogFile, useCatalogImport } from '@/hooks/catalog/transfer';
+import { shareCatalogFile, shareExampleFile, useCatalogImport } from '@/hooks/catalog/transfer';
 import { useServerAction } from '@/hooks/serverAction';
 
 function ImportCard(): ReactNode {
   const { t } = useTranslation();
   const { step, chooseFile, confirm } = useCatalogImport();
+  const example = useServerAction();
+  const changesNothing = step.state === 'checked' && step.report.added + step.report.replaced === 0;
   return (
     <Card title={t('catalog.import.title')}>
       <Text color="quiet">{t('catalog.import.explain')}</Text>
@@ -22,8 +24,10 @@ function ImportCard(): ReactNode {
         busy={step.state === 'busy'}
         onPress={chooseFile}
       />
-      {step.state === 'checked' && (
+      {changesNothing && <Banner announced message={t('catalog.import.nothingNew', { name: step.file.name })} />}
+      {step.state === 'checked' && !changesNothing && (
         <Banner
+          announced
           title={t('catalog.import.checked', { name: step.file.name })}
           message={t('catalog.import.report', step.report)}
         >
@@ -31,7 +35,12 @@ function ImportCard(): ReactNode {
         </Banner>
       )}
       {step.state === 'imported' && (
-        <Banner tone="good" title={t('catalog.import.done')} message={t('catalog.import.report', step.report)} />
+        <Banner
+          announced
+          tone="good"
+          title={t('catalog.import.done')}
+          message={t('catalog.import.report', step.report)}
+        />
       )}
       {step.state === 'failed' && (
         <Banner tone="error" message={step.message}>
@@ -42,6 +51,8 @@ function ImportCard(): ReactNode {
           ))}
         </Banner>
       )}
+      <Button kind="quiet" label={t('catalog.import.example')} onPress={() => example.run(shareExampleFile)} />
+      {example.failure ? <Banner tone="error" message={example.failure} /> : null}
     </Card>
   );
 }

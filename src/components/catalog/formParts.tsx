@@ -63,17 +63,23 @@ export function TickPart({ name, label, detail }: { name: string; label: string;
   return <OptionRow label={label} detail={detail} checked={value} onPress={() => onChange(!value)} />;
 }
 
-interface OptionSheetProps {
+interface Choices {
+  values: readonly string[];
+  /** Only the chosen value's label is needed until the sheet opens. */
+  labelOf: (value: string) => string;
+}
+
+interface OptionSheetProps extends Choices {
   title: string;
-  options: Option[];
   value: string;
   onChoose: (value: string) => void;
   onClose: () => void;
 }
 
-function OptionSheet({ title, options, value, onChoose, onClose }: OptionSheetProps): ReactNode {
+function OptionSheet({ title, values, labelOf, value, onChoose, onClose }: OptionSheetProps): ReactNode {
   const { t } = useTranslation();
   const [typed, setTyped] = useState('');
+  const options = values.map((one) => ({ value: one, label: labelOf(one) }));
   const found = options.filter(({ label }) => plainWords(label).includes(plainWords(typed)));
   return (
     <Sheet title={title} onClose={onClose}>
@@ -81,28 +87,26 @@ function OptionSheet({ title, options, value, onChoose, onClose }: OptionSheetPr
         <Field label={t('common.search')} value={typed} onChangeText={setTyped} />
       )}
       <ChipChoice label={title} options={found.slice(0, MOST_OPTIONS_SHOWN)} value={value} onChange={onChoose} />
+      {found.length === 0 && <Text color="quiet">{t(typed ? 'catalog.list.noMatch' : 'catalog.noChoices')}</Text>}
+      {found.length > MOST_OPTIONS_SHOWN && <Text color="quiet">{t('catalog.moreChoices')}</Text>}
     </Sheet>
   );
 }
 
-/** A choice among many, made in a sheet. Its problem goes in a `PartError` under the row. */
-export function PickerPart({
-  name,
-  options,
-  assumed = '',
-  onChosen,
-}: {
+interface PickerPartProps extends Choices {
   name: string;
-  options: Option[];
   /** What holds until a choice is made. */
   assumed?: string;
   onChosen?: (value: string) => void;
-}): ReactNode {
+}
+
+/** A choice among many, made in a sheet. Its problem goes in a `PartError` under the row. */
+export function PickerPart({ name, values, labelOf, assumed = '', onChosen }: PickerPartProps): ReactNode {
   const { t } = useTranslation();
   const { value: picked, onChange } = useController({ name }).field;
   const value = picked || assumed;
   const [open, setOpen] = useState(false);
-  const chosen = options.find((option) => option.value === value)?.label ?? (value || t('catalog.choose'));
+  const chosen = values.includes(value) ? labelOf(value) : value || t('catalog.choose');
   const label = t('catalog.chosen', { field: fieldLabel(name), value: chosen });
   return (
     <>
@@ -116,7 +120,8 @@ export function PickerPart({
       {open && (
         <OptionSheet
           title={spokenFieldLabel(name)}
-          options={options}
+          values={values}
+          labelOf={labelOf}
           value={value}
           onClose={() => setOpen(false)}
           onChoose={(choice) => {

@@ -1,6 +1,6 @@
 import type { FoodTag } from '@/domain/recipes/tags';
 
-interface DietWords {
+export interface TagWords {
   /** Foods that need the tag, singular, as alternatives of a pattern. */
   foods: string;
   /** Phrases that hold such a word and are another food. They are struck out before the search. */
@@ -59,7 +59,7 @@ const DIET_WORDS = {
     lookalikes: 'water chestnut|chestnut mushroom',
   },
   peanut: { foods: 'peanut|groundnut' },
-} satisfies Partial<Record<FoodTag, DietWords>>;
+} satisfies Partial<Record<FoodTag, TagWords>>;
 type DietTag = keyof typeof DIET_WORDS;
 
 const FROM_ANIMALS: readonly DietTag[] = ['poultry', 'meat', 'fish', 'shellfish', 'egg', 'dairy', 'honey'];
@@ -78,12 +78,6 @@ function wholeWords(alternatives: string, flags?: string): RegExp {
   return new RegExp(`\\b(?:${alternatives})(?:e?s)?\\b`, flags);
 }
 
-const MATCHERS = (Object.entries(DIET_WORDS) as [DietTag, DietWords][]).map(([tag, { foods, lookalikes }]) => ({
-  tag,
-  foods: wholeWords(foods),
-  lookalikes: lookalikes ? wholeWords(lookalikes, 'g') : undefined,
-}));
-
 /** Lower case, without accents or punctuation, for comparing what people typed. */
 export function plainWords(text: string): string {
   return text
@@ -94,12 +88,27 @@ export function plainWords(text: string): string {
     .trim();
 }
 
+/** Gives the function that finds a table's tags in a name. Its patterns are built at first use. */
+export function tagFinder(table: Partial<Record<FoodTag, TagWords>>): (ingredientName: string) => FoodTag[] {
+  let matchers: { tag: FoodTag; foods: RegExp; lookalikes?: RegExp }[] | undefined;
+  return (ingredientName) => {
+    const name = plainWords(ingredientName);
+    matchers ??= (Object.entries(table) as [FoodTag, TagWords][]).map(([tag, { foods, lookalikes }]) => ({
+      tag,
+      foods: wholeWords(foods),
+      lookalikes: lookalikes ? wholeWords(lookalikes, 'g') : undefined,
+    }));
+    return matchers
+      .filter(({ foods, lookalikes }) => foods.test(name) && (!lookalikes || foods.test(name.replace(lookalikes, '|'))))
+      .map(({ tag }) => tag);
+  };
+}
+
+const dietTagsIn = tagFinder(DIET_WORDS);
+
 /** The diet tags that an ingredient's name calls for. It knows common English foods, so it is a net and no guarantee. */
 export function dietTagsNeededBy(ingredientName: string): FoodTag[] {
   const name = plainWords(ingredientName);
-  const excused = LABELS.flatMap(([label, tags]) => (label.test(name) ? tags : []));
-  return MATCHERS.filter(
-    ({ tag, foods, lookalikes }) =>
-      foods.test(name) && !excused.includes(tag) && (!lookalikes || foods.test(name.replace(lookalikes, '|'))),
-  ).map(({ tag }) => tag);
+  const excused: FoodTag[] = LABELS.flatMap(([label, tags]) => (label.test(name) ? tags : []));
+  return dietTagsIn(name).filter((tag) => !excused.includes(tag));
 }

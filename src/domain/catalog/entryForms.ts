@@ -7,9 +7,9 @@ import type { Challenge, Exercise } from '@/domain/workouts/exercise';
 
 import type { CatalogEntry, CatalogKind, FieldProblem } from './entries';
 import { entryInputSchemas } from './entryInput';
-import { publishingProblems } from './publishChecks';
+import { publishingProblems, tagsToAdd } from './publishChecks';
 import { amountAsTyped, numberAsTyped } from './typedFields';
-import { sortedIngredient } from './typedIngredient';
+import { hidesAmount, sortedIngredient } from './typedIngredient';
 
 const text = z.string();
 const STEP_NUMBERING = /^\s*(?:step \d{1,2}\s*[.):–-]?|\d{1,2}\s*[.):–-](?!\s*\d)|\d{1,2}[.)]\s|[-*]\s|•)\s*/i;
@@ -70,7 +70,7 @@ export type EntryValues = z.infer<typeof entryValuesSchema>;
 
 export const BLANK_INGREDIENT = { name: '', qty: '', unit: '', category: '', tag: '' };
 
-export function blankValues(kind: CatalogKind, id: string): EntryValues {
+export function blankValues(kind: CatalogKind, id: string, author = ''): EntryValues {
   const shared = { id, published: false };
   const picture = { image_url: null, photo_id: null };
   if (kind === 'challenges') return { kind, ...shared, title: '', days: '', tasks: [] };
@@ -78,7 +78,7 @@ export function blankValues(kind: CatalogKind, id: string): EntryValues {
     const words = { name: '', focus: '', unit: 'reps', default_amount: '', description: '' };
     return { kind, ...shared, ...picture, ...words, gentle: false };
   }
-  const words = { title: '', author: '', meal_type: '', servings: '', steps: '', ...byNutrient(() => '') };
+  const words = { title: '', author, meal_type: '', servings: '', steps: '', ...byNutrient(() => '') };
   return { kind, ...shared, ...picture, ...words, tags: [], ingredients: [BLANK_INGREDIENT], sample: false };
 }
 
@@ -138,6 +138,7 @@ function recipeInput({ kind: _kind, photo_id: _photo, ...values }: RecipeValues)
   return {
     ...values,
     ...(nutritionLater && byNutrient(() => 0)),
+    tags: values.published ? [...values.tags, ...tagsToAdd(values)] : values.tags,
     ingredients: filledIngredients(values.ingredients),
     // The app numbers the steps itself.
     steps: values.steps
@@ -153,6 +154,14 @@ function inputOf(values: EntryValues): object {
   return input;
 }
 
+function hiddenAmounts(values: EntryValues): FieldProblem[] {
+  if (values.kind !== 'recipes' || !values.published) return [];
+  const message = 'The name holds a number. Put the amount here, or type “to taste”.';
+  return values.ingredients.flatMap((line, position) =>
+    hidesAmount(line) ? { field: `ingredients.${position}.qty`, message } : [],
+  );
+}
+
 export type FormReading = { entry: CatalogEntry; problems: [] } | { entry?: undefined; problems: FieldProblem[] };
 
 /** By the same schemas and checks as the server. Each problem's `field` is a field of the form. */
@@ -161,6 +170,7 @@ export function readValues(values: EntryValues, exercises: ReadonlyMap<string, E
   const problems = entry
     ? publishingProblems(entry, exercises)
     : error.issues.map(({ path, message }) => ({ field: path.join('.'), message }));
+  problems.push(...hiddenAmounts(values));
   if (entry && problems.length === 0) return { entry, problems: [] };
   return {
     problems: problems.map(({ field, message }) => ({

@@ -4,6 +4,7 @@ import { FOOD_TAGS } from '@/domain/recipes/tags';
 import type { Challenge, Exercise } from '@/domain/workouts/exercise';
 
 import { dietTagsNeededBy } from './dietWords';
+import { dislikeTagsIn } from './dislikeWords';
 import { type CatalogEntry, type FieldProblem, entryState } from './entries';
 
 const MOST_KCAL_A_SERVING = 2000;
@@ -61,21 +62,31 @@ function unknownTag(tag: string, field: string): FieldProblem[] {
   return problemIf(!KNOWN_TAGS.has(tag), field, `Members cannot choose the tag "${tag}". Use one from the list.`);
 }
 
-/** Diet tags that the ingredients' names call for and that the recipe lacks, with each ingredient's position. */
-export function missingDietTags({
-  tags,
-  ingredients,
-}: {
+interface Tagged {
   tags: readonly string[];
   ingredients: readonly { name: string; tag: string }[];
-}): { position: number; tag: string }[] {
-  const held = new Set([...tags, ...ingredients.map(({ tag }) => tag)]);
-  return ingredients.flatMap(({ name, tag: own }, position) => {
+}
+
+function tagsHeldBy({ tags, ingredients }: Tagged): Set<string> {
+  return new Set([...tags, ...ingredients.map(({ tag }) => tag)]);
+}
+
+/** Diet tags that the ingredients' names call for and that the recipe lacks, with each ingredient's position. */
+function missingDietTags(recipe: Tagged): { position: number; tag: string }[] {
+  const held = tagsHeldBy(recipe);
+  return recipe.ingredients.flatMap(({ name, tag: own }, position) => {
     // A member who dislikes "meat" means beef and pork too.
     const implied = own === 'beef' || own === 'pork' ? ['meat'] : [];
     const needed = new Set([...dietTagsNeededBy(name), ...implied]);
     return [...needed].filter((tag) => !held.has(tag)).map((tag) => ({ position, tag }));
   });
+}
+
+/** Every tag that the ingredients' names show and the recipe lacks, for diets and for dislikes. */
+export function tagsToAdd(recipe: Tagged): string[] {
+  const held = tagsHeldBy(recipe);
+  const dislikes = recipe.ingredients.flatMap(({ name }) => dislikeTagsIn(name)).filter((tag) => !held.has(tag));
+  return [...new Set([...missingDietTags(recipe).map(({ tag }) => tag), ...dislikes])];
 }
 
 function recipeProblems(recipe: Recipe): FieldProblem[] {
@@ -121,7 +132,7 @@ function challengeProblems({ days, tasks }: Challenge, exercises: ExercisesById)
   ];
 }
 
-/** What must be put right before members may see an entry. A draft may have any of these. */
+/** What must be fixed before members may see an entry. A draft may have any of these. */
 export function publishingProblems(entry: CatalogEntry, exercises: ExercisesById): FieldProblem[] {
   if (entryState(entry) !== 'published') return [];
   if ('ingredients' in entry) return recipeProblems(entry);

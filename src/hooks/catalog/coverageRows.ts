@@ -1,10 +1,13 @@
 import { useEffect, useState } from 'react';
 
 import { COVERAGE_DIETS, COVERAGE_KCAL, type Coverage, coverageOf } from '@/domain/plans/coverage';
-import type { Recipe } from '@/domain/recipes/recipe';
+import { menuFor, NO_TASTES } from '@/domain/plans/menu';
+import { MEAL_TYPES, type MealType, type Recipe } from '@/domain/recipes/recipe';
 
 export interface CoverageRow {
   diet: (typeof COVERAGE_DIETS)[number];
+  /** How many published recipes of each meal suit the diet. */
+  counts: { meal: MealType; count: number }[];
   cells: { kcal: number; coverage: Coverage }[];
 }
 
@@ -18,7 +21,9 @@ export function useCoverageRows(recipes: readonly Recipe[]): { rows: CoverageRow
     if (!diet) return;
     const turn = setTimeout(() => {
       const cells = COVERAGE_KCAL.map((kcal) => ({ kcal, coverage: coverageOf(worked.recipes, diet, kcal) }));
-      setWorked({ ...worked, rows: [...worked.rows, { diet, cells }] });
+      const { allowed } = menuFor(worked.recipes, { ...NO_TASTES, diet_flags: diet === 'none' ? [] : [diet] });
+      const counts = MEAL_TYPES.map((meal) => ({ meal, count: allowed[meal].length }));
+      setWorked({ ...worked, rows: [...worked.rows, { diet, counts, cells }] });
     });
     return () => clearTimeout(turn);
   }, [worked]);

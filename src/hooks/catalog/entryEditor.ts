@@ -1,6 +1,8 @@
 import { useEffect, useState } from 'react';
 import { type FieldErrors, type ResolverResult, set, useForm, type UseFormReturn } from 'react-hook-form';
+import { z } from 'zod';
 
+import { userValue } from '@/db/userValues';
 import type { CatalogEntry, CatalogKind, Versioned } from '@/domain/catalog/entries';
 import {
   type EntryValues,
@@ -35,6 +37,9 @@ export interface EntryEditor {
   revert: () => void;
 }
 
+/** The author of the last recipe that this editor added, which the next one starts with. */
+const lastAuthor = userValue('catalog-author', z.string(), '');
+
 function resolve(values: EntryValues, exercises: Exercises = new Map()): ResolverResult<EntryValues, CatalogEntry> {
   const { entry, problems } = readValues(values, exercises);
   if (entry) return { values: entry, errors: {} };
@@ -56,7 +61,7 @@ async function withPhoto(entry: CatalogEntry, photoId: string | null): Promise<{
 
 export function useEntryEditor(kind: CatalogKind, id: string, stored?: Versioned<CatalogEntry>): EntryEditor {
   const startingPoint = (): { values: EntryValues; version: number } => ({
-    values: stored ? valuesOf(stored.entry) : blankValues(kind, id),
+    values: stored ? valuesOf(stored.entry) : blankValues(kind, id, lastAuthor.read()),
     version: stored?.version ?? 0,
   });
   const [opened] = useState(() => readEdit(kind, id) ?? startingPoint());
@@ -77,14 +82,14 @@ export function useEntryEditor(kind: CatalogKind, id: string, stored?: Versioned
         callback: ({ values, isSubmitted }) => {
           if (typedText(values) === base.text) forgetEdit(kind, id);
           else keepEdit({ values: entryValuesSchema.parse(values), version: base.version });
-          // Putting one field right can settle a problem shown at another.
+          // Fixing one field can settle a problem shown at another.
           if (isSubmitted) void form.trigger();
         },
       }),
     [form, kind, id, base],
   );
 
-  function dropEdit(photoId = queuedPhotoOf(form.getValues())): void {
+  function dropEdit(photoId: string | null): void {
     forgetEdit(kind, id);
     if (photoId) discardPhoto(photoId);
   }
@@ -105,9 +110,10 @@ export function useEntryEditor(kind: CatalogKind, id: string, stored?: Versioned
     const values = entryValuesSchema.parse(form.getValues());
     const { entry, sent } = await withPhoto(checked, queuedPhotoOf(values));
     const savedVersion = await saveStaffEntry(kind, entry, version);
+    if (version === 0 && 'author' in entry) lastAuthor.write(entry.author);
     setBase({ text: typedText(valuesOf(entry)), version: savedVersion });
     const typedSince = typedText(form.getValues()) !== typedText(values);
-    if (sent && !typedSince) dropEdit();
+    if (sent && !typedSince) dropEdit(queuedPhotoOf(values));
     else keepEdit({ values: entryValuesSchema.parse(form.getValues()), version: savedVersion });
     return sent ? 'saved' : 'savedWithoutPhoto';
   }
@@ -130,7 +136,7 @@ export function useEntryEditor(kind: CatalogKind, id: string, stored?: Versioned
     async archive() {
       setFailure(undefined);
       const archived = await attempt('delete', () => archiveStaffEntry(kind, id).then(() => true));
-      if (archived) dropEdit();
+      if (archived) dropEdit(queuedPhotoOf(form.getValues()));
       return archived ?? false;
     },
     revert() {

@@ -19,6 +19,6 @@ export function useFreshStaffList<Kind extends CatalogKind>(kind: Kind): StaffLi
 }
 
 export function useStaffExercises(): ReadonlyMap<string, Exercise> {
-  const { rows = [] } = useStaffList('exercises');
-  return new Map(rows.map(({ entry }) => [entry.id, entry]));
+  const { rows } = useStaffList('exercises');
+  return new Map(rows?.map(({ entry }) => [entry.id, entry]));
 }

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { type ImportReport, LARGEST_CATALOG_FILE_MB, importReportSchema } from '@/domain/catalog/catalogFile';
+import { EXAMPLE_FILE } from '@/domain/catalog/exampleFile';
 import { t } from '@/i18n';
 import { api, failureOf } from '@/services/api';
 import { pickDocument } from '@/services/documents';
@@ -72,4 +73,8 @@ export function useCatalogImport(): {
 export async function shareCatalogFile(): Promise<void> {
   const { data } = await api.get('/catalog/export', { timeout: TRANSFER_TIMEOUT_MS });
   await shareJsonFile(`catalog-${todayNow()}.json`, data);
+}
+
+export function shareExampleFile(): Promise<void> {
+  return shareJsonFile('catalog-example.json', EXAMPLE_FILE);
 }

@@ -6,7 +6,8 @@ import { recipeSchema } from '@/domain/recipes/recipe';
 import { describeProblem, readCatalogFile } from '../catalogFile';
 import { type RecipeValues, BLANK_INGREDIENT, blankValues, readValues, valuesOf } from '../entryForms';
 import { ingredientInputSchema } from '../entryInput';
-import { searchEntries } from '../entrySearch';
+import { searchEntries, sortedByTitle } from '../entrySearch';
+import { EXAMPLE_FILE } from '../exampleFile';
 import { amountAsTyped } from '../typedFields';
 import { recipeOf } from './someEntries';
 
@@ -106,5 +107,12 @@ describe('search', () => {
     ['tomatoes dinner', ['Tomato soup']],
     ['rice snack', ['Crème with berries']],
     ['ice', []],
-  ])('for "%s"', (words, titles) => expect(searchEntries(entries, words).map(({ title }) => title)).toEqual(titles));
+  ])('for "%s"', (words, titles) => {
+    const listed = sortedByTitle(entries.map((entry) => ({ entry, version: 1 }))).map(({ entry }) => entry);
+    expect(searchEntries(listed, words).map(({ title }) => title)).toEqual(titles);
+  });
+});
+
+it('reads the example file', () => {
+  expect(read(EXAMPLE_FILE)).toMatchObject({ recipes: [{ published: false }], problems: [] });
 });

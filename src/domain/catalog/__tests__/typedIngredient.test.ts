@@ -23,6 +23,11 @@ describe('an ingredient as an editor types it', () => {
     ['2% milk', '', ['', '', '2% milk']],
     ['5 spice powder', '', ['', '', '5 spice powder']],
     ['anchovies', '', ['', '', 'anchovies']],
+    ['2-3 cherry tomatoes', '', ['2-3', '', 'cherry tomatoes']],
+    ['1 to 2 tbsp oil', '', ['1 to 2', 'tbsp', 'oil']],
+    ['2 tomatoes', '', ['2', '', 'tomatoes']],
+    ['1 (14 oz) can diced tomatoes', '', ['1', 'can', 'diced tomatoes (14 oz)']],
+    ['salt and pepper, to taste', '', ['', '', 'salt and pepper']],
     ['garlic', '2-3', ['2-3', '', 'garlic']],
   ])('reads the name %j with the amount %j', (name, qty, boxes) => {
     const line = sortedIngredient({ ...blank, name, qty });
@@ -31,6 +36,7 @@ describe('an ingredient as an editor types it', () => {
 
   it('gets its usual aisle, unless one was chosen', () => {
     expect(sortedIngredient({ ...blank, name: '1 large onion, chopped' }).category).toBe('produce');
+    expect(sortedIngredient({ ...blank, name: '30g feta, crumbled' }).category).toBe('dairy');
     expect(sortedIngredient({ ...blank, name: 'onion', category: 'other' }).category).toBe('other');
   });
 
@@ -44,6 +50,32 @@ describe('an ingredient as an editor types it', () => {
     expect(read({ ingredients: [{ ...blank, name: 'garlic', qty: '2-3' }] }).problems).toEqual([
       { field: 'ingredients.0.qty', message: 'Use one number, not a range.' },
     ]);
+  });
+
+  it.each([
+    ['juice of 1 lemon', '', true],
+    ['zest of ½ orange', '', true],
+    ['juice of 1 lemon', 'to taste', false],
+    ['milk, 1.5% fat', '', false],
+    ['5 spice powder', '', false],
+    ['Chinese 5-spice', '', false],
+  ])('is asked for the amount in %j with %j before publishing: %j', (name, qty, asked) => {
+    const { problems } = read({ published: true, ingredients: [{ ...blank, name, qty, category: 'other' }] });
+    expect(problems.map(({ field }) => field)).toEqual(asked ? ['ingredients.0.qty'] : []);
+  });
+
+  it.each([
+    ['8 oz mushrooms, sliced', ['mushroom']],
+    ['bacon', ['meat', 'pork']],
+    ['turkey bacon', ['poultry']],
+    ['Jalapeños', ['spicy']],
+    ['olive oil', []],
+    ['green beans', []],
+    ['red pepper flakes', ['spicy']],
+  ])('gives a published recipe the tags that %j shows', (name, tags) => {
+    expect(read({ published: true, ingredients: [{ ...blank, name, category: 'other' }] }).entry).toMatchObject({
+      tags,
+    });
   });
 
   it('is looked up with a capital T as a tablespoon', () => {
