@@ -6,22 +6,11 @@ import { SignOutButton } from '@/components/auth/SignOutButton';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { EmptyState, Loading } from '@/components/ui/States';
-import { useEntitlementUpkeep } from '@/hooks/entitlement';
-import { useHealthUpkeep } from '@/hooks/health/healthSync';
-import { usePlanUpkeep } from '@/hooks/plans/planUpkeep';
-import { useOptionalProfile, useTargetsUpkeep } from '@/hooks/profile';
+import { useOptionalProfile } from '@/hooks/profile';
 import { useSession } from '@/hooks/session';
 import { syncNow, useSyncStatus } from '@/hooks/syncStatus';
 
 import { PlainStack } from './PlainStack';
-
-function MemberUpkeep(): null {
-  useEntitlementUpkeep();
-  useTargetsUpkeep();
-  usePlanUpkeep();
-  useHealthUpkeep();
-  return null;
-}
 
 /** Until the first pull, a missing profile may only be one that this device hasn't fetched. */
 function FirstPull(): ReactNode {
@@ -51,10 +40,5 @@ export function MemberLayout(): ReactNode {
   if (status !== 'signedIn') return null;
   if (!rowsReady) return <FirstPull />;
   if (!profile) return <Redirect href="/onboarding" />;
-  return (
-    <>
-      <MemberUpkeep />
-      <PlainStack />
-    </>
-  );
+  return <PlainStack />;
 }

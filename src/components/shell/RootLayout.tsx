@@ -12,6 +12,7 @@ import { useNoticeEndsWithScreen } from '@/hooks/undo';
 import { FONT_FILES } from '@/theme/fonts';
 
 import { LookProvider } from './LookProvider';
+import { MemberUpkeep } from './MemberUpkeep';
 import { PlainStack } from './PlainStack';
 
 void SplashScreen.preventAutoHideAsync();
@@ -56,6 +57,7 @@ export function RootLayout(): ReactNode {
   return (
     <LookProvider>
       <AppUpkeep />
+      {role === 'member' && <MemberUpkeep />}
       {(fontsLoaded || fontError) && status !== 'loading' && <RoutesFor role={role} />}
     </LookProvider>
   );
