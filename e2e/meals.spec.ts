@@ -129,11 +129,11 @@ test('the next meal is in sight, and a double tap logs it once and moves nothing
 test('servings stop at a limit and name it, and a kept meal survives planning again', async ({ page, request }) => {
   await visitSmallKitchen(page, request);
   await button(page, 'More for lunch').click();
-  await button(page, 'More: servings of lunch').click();
+  await button(page, 'Bigger: servings of lunch').click();
   await expect(card(page, 'lunch')).toContainText(
     'With 1½ servings, the day would be 6 g over your carb limit of 174 g.',
   );
-  await button(page, 'Less: servings of lunch').click();
+  await button(page, 'Smaller: servings of lunch').click();
   await expect(notice(page)).toContainText('Lunch is now 1 serving.');
   await undo(page);
 
@@ -278,7 +278,7 @@ test('the text size is remembered, and the day is read aloud until another is ch
     .poll(() => heard)
     .toContain('Lunch: Barley and leek risotto, 1¼ servings, 500 calories and 45 grams of net carbs.');
   await expect(button(page, 'Stop reading')).toBeVisible();
-  await dayTile(page, 'Wednesday').click();
+  await button(page, 'Next day').click();
   await expect.poll(() => heard.at(-1)).toBe('(stopped)');
 });
 
@@ -307,4 +307,28 @@ test('an empty catalog and a missing subscription each say what to do', async ({
     await expect(page.getByRole('button', { name: /^Buy/ })).toBeVisible();
     await expect(page.getByText(/risotto|serving/)).toHaveCount(0);
   }
+});
+
+test('recipes that fail to load at first say why, and Try again brings the meals', async ({ page, request }) => {
+  await page.route('**/api/recipes', (route) => route.abort('internetdisconnected'));
+  await visit(page, request);
+  await expect(page.getByRole('heading', { name: 'No connection' })).toBeVisible();
+
+  await page.route('**/api/recipes', (route) => route.fulfill({ status: 503 }));
+  await button(page, 'Try again').click();
+  await expect(page.getByRole('heading', { name: 'The recipes did not load' })).toBeVisible();
+
+  await page.unroute('**/api/recipes');
+  await button(page, 'Try again').click();
+  await expect(page.getByTestId(/^meal-/)).toHaveCount(4);
+});
+
+test('in the largest text, arrows step through the days and the week unfolds', async ({ page, request }) => {
+  await visit(page, request, { textSize: 'largest' });
+  await expect(dayTile(page, 'Tuesday')).toBeHidden();
+  await button(page, 'Next day').click();
+  await page.getByRole('button', { name: /^Tomorrow, .*Show the week/ }).click();
+  await expect(dayTile(page, 'Wednesday')).toBeChecked();
+  await button(page, 'Go to today').click();
+  await expect(dayTile(page, 'Tuesday')).toBeChecked();
 });

@@ -2,7 +2,16 @@ import { expect, test } from '@playwright/test';
 
 import { cakeEatenOn, plannedDay } from '@/components/meals/__tests__/smallCatalog';
 
-import { button, dayTile, openRecipe, TUESDAY, visit, visitWithStarchyWednesday } from './mealsKitchen';
+import {
+  button,
+  card,
+  dayTile,
+  openRecipe,
+  TUESDAY,
+  visit,
+  visitSmallKitchen,
+  visitWithStarchyWednesday,
+} from './mealsKitchen';
 import { expectReadable } from './support/readability';
 
 for (const textSize of ['large', 'largest'] as const) {
@@ -33,6 +42,14 @@ for (const textSize of ['large', 'largest'] as const) {
     await expectReadable(page, `week-${textSize}`);
   });
 
+  test(`a small phone opens on the next dish and the first swap in ${textSize} text`, async ({ page, request }) => {
+    await page.setViewportSize({ width: 320, height: 640 });
+    await visitSmallKitchen(page, request, { textSize, at: `${TUESDAY}T12:00` });
+    await expect(card(page, 'lunch').getByText('Barley and leek risotto')).toBeInViewport({ ratio: 0.5 });
+    await button(page, 'Swap lunch').click();
+    await expect(page.getByTestId('choice').first()).toBeInViewport({ ratio: 0.5 });
+  });
+
   test(`a day that needs attention and its sheets are readable in ${textSize} text`, async ({ page, request }) => {
     await visitWithStarchyWednesday(page, request, { textSize, rows: [plannedDay(TUESDAY), cakeEatenOn(TUESDAY)] });
     await button(page, 'Fit the rest of today').click();
@@ -48,6 +65,7 @@ for (const textSize of ['large', 'largest'] as const) {
     await expectReadable(page, `text-size-${textSize}`);
     await button(page, 'Close').click();
 
+    if (textSize === 'largest') await page.getByRole('button', { name: 'Show the week' }).click();
     await dayTile(page, 'Wednesday').click();
     await button(page, 'Get closer').click();
     await expectReadable(page, `closer-${textSize}`);

@@ -43,6 +43,10 @@ test('1¼ servings of a recipe for 4 show amounts and figures for 1¼, while coo
   await page.getByRole('radio', { name: 'Whole recipe' }).click();
   await expect(ingredient(page, 'Barley')).toContainText('320 g');
   await page.getByRole('radio', { name: 'My portion' }).click();
+  await button(page, 'Print').click();
+  await expect(page.frameLocator('iframe').locator('body')).toContainText(
+    /Amounts for 1¼ servings.*100 g.*Simmer them/s,
+  );
 
   await button(page, 'Start cooking').click();
   await expect(page.getByRole('heading', { name: 'Get these ready' })).toBeVisible();
@@ -59,7 +63,7 @@ test('1¼ servings of a recipe for 4 show amounts and figures for 1¼, while coo
 
 test('a tripled recipe reads 3 cups and 3 pears, and is logged outside the plan', async ({ page, request }) => {
   await visitSmallKitchen(page, request, { path: '/recipe/pudding' });
-  for (let step = 0; step < 8; step += 1) await button(page, 'More: servings').click();
+  for (let step = 0; step < 8; step += 1) await button(page, 'Bigger: servings').click();
   await expect(ingredient(page, 'Rice')).toContainText('3 cups');
   await expect(ingredient(page, 'Pears')).toContainText('3');
   await button(page, 'Log eaten').dblclick();
@@ -70,7 +74,10 @@ test('a tripled recipe reads 3 cups and 3 pears, and is logged outside the plan'
   );
 });
 
-test('the recipe follows its meal through Swap, Mark disliked and Undo', async ({ page, request }) => {
+test('the recipe follows its meal through Swap and Undo, and stays on show when it is marked disliked', async ({
+  page,
+  request,
+}) => {
   await visitSmallKitchen(page, request);
   await openRecipe(page, 'lunch');
   await button(page, 'Swap lunch').click();
@@ -81,7 +88,9 @@ test('the recipe follows its meal through Swap, Mark disliked and Undo', async (
 
   await button(page, 'Mark disliked').click();
   await expect(notice(page)).toContainText("Barley and leek risotto won't be planned again.");
-  await expect(title(page)).toHaveText(/Tuna salad|Lentil soup/);
+  await expect(page.getByText('You marked this recipe as disliked')).toBeVisible();
+  await expect(title(page)).toHaveText('Barley and leek risotto');
+  await expect(button(page, 'Swap lunch')).toBeHidden();
   await undo(page);
   await page.getByRole('checkbox', { name: 'Favorite' }).click();
   await button(page, 'Log eaten: lunch').click();

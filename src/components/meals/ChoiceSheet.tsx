@@ -4,6 +4,7 @@ import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/ui/Button';
+import { Disclosure } from '@/components/ui/Disclosure';
 import { Field } from '@/components/ui/Field';
 import { Box } from '@/components/ui/host';
 import { Column, Pinned } from '@/components/ui/Layout';
@@ -84,6 +85,18 @@ export function ChoiceSheet({ date, purpose, title, intro, options, whenEmpty, o
     ),
   };
   const entries = [...(options.length > 0 ? choices : [newDay]), close];
+  const search = (
+    <Field
+      label={t('meals.swap.search', { total: formatNumber(options.length) })}
+      placeholder={cramped ? undefined : t('meals.swap.searchHint')}
+      hint={list.outcome}
+      value={list.query}
+      maxLength={80}
+      autoCapitalize="none"
+      returnKeyType="search"
+      onChangeText={list.search}
+    />
+  );
 
   return (
     <LibrarySheet
@@ -98,21 +111,13 @@ export function ChoiceSheet({ date, purpose, title, intro, options, whenEmpty, o
       above={
         options.length > 0 && (
           <Column gap="small" style={styles.inset}>
-            <Text variant="small" color="quiet">
-              {intro}
-            </Text>
-            {list.searchable && (
-              <Field
-                label={t('meals.swap.search', { total: formatNumber(options.length) })}
-                placeholder={cramped ? undefined : t('meals.swap.searchHint')}
-                hint={list.outcome}
-                value={list.query}
-                maxLength={80}
-                autoCapitalize="none"
-                returnKeyType="search"
-                onChangeText={list.search}
-              />
-            )}
+            <Pinned>
+              <Text variant="small" color="quiet">
+                {intro}
+              </Text>
+            </Pinned>
+            {list.searchable &&
+              (cramped ? <Disclosure label={t('meals.swap.openSearch')}>{search}</Disclosure> : search)}
           </Column>
         )
       }

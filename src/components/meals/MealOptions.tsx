@@ -84,6 +84,7 @@ export function MealServings({ date, meal }: MealProps): ReactNode {
       <Stepper
         label={t('meals.servings.label', { meal: mealWord(meal.meal) })}
         value={formatServings(meal.servings)}
+        words={{ less: t('meals.servings.less'), more: t('meals.servings.more') }}
         onLess={handlerFor('less')}
         onMore={handlerFor('more')}
       />

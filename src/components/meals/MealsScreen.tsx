@@ -5,23 +5,23 @@ import type { ScrollView } from 'react-native';
 import { Locked } from '@/components/paywall/Locked';
 import { TabScreen } from '@/components/shell/TabScreen';
 import { BelowFold } from '@/components/ui/BelowFold';
-import { Column, Row } from '@/components/ui/Layout';
+import { Column, Pinned, Row } from '@/components/ui/Layout';
 import type { LocalDate } from '@/domain/dates/localDate';
 import { useChosenDate } from '@/hooks/meals/chosenDate';
 import { useDayPlan } from '@/hooks/plans/planViews';
 import { spokenDay } from '@/i18n/mealsFormat';
+import { useLook } from '@/theme/look';
 
 import { DayFit } from './DayFit';
-import { DayHeading } from './DayHeading';
 import { DayLinks } from './DayLinks';
 import { DayMeals } from './DayMeals';
+import { DayPicker } from './DayPicker';
 import { DayTotals } from './DayTotals';
 import { PlanChanges } from './PlanChanges';
 import { PlanNotices } from './PlanNotices';
 import { RecipesUnavailable, UnplannedDay } from './PlanStates';
 import { ReadAloudButton } from './ReadAloudButton';
 import { TextSizeButton } from './TextSizeButton';
-import { WeekStrip } from './WeekStrip';
 
 export function MealsScreen(): ReactNode {
   const { t } = useTranslation();
@@ -35,31 +35,27 @@ export function MealsScreen(): ReactNode {
   );
 }
 
+// Under this width the week's tiles take two rows.
+const ROOMY_FROM = 360;
+
 function ChosenDay({ scrollToTop }: { scrollToTop: () => void }): ReactNode {
+  const { windowWidth, textScale } = useLook();
   const { date, drawnDate, choose } = useChosenDate();
+  const { status, reload, day } = useDayPlan(date);
+  const plannedDay = status === 'ready' && day.planned ? day : undefined;
   const showDay = (shown: LocalDate): void => {
     choose(shown);
     scrollToTop();
   };
+  // Where room is short, good news waits until after the meals.
+  const fitComesLast = windowWidth / textScale < ROOMY_FROM && day.verdict.fits && !day.canFitRest;
+  const fit = plannedDay && <DayFit day={plannedDay} />;
   return (
-    <>
-      <WeekStrip date={date} onChoose={choose} />
-      <Column>
-        <DayHeading date={date} onChoose={choose} />
-        <DayPlan date={drawnDate} showDay={showDay} />
-      </Column>
-    </>
-  );
-}
-
-function DayPlan({ date, showDay }: { date: LocalDate; showDay: (date: LocalDate) => void }): ReactNode {
-  const { status, reload, day } = useDayPlan(date);
-  const plannedDay = status === 'ready' && day.planned ? day : undefined;
-  return (
-    <>
-      {plannedDay && <DayFit day={plannedDay} />}
+    <Column>
+      <DayPicker date={date} onChoose={choose} />
+      {!fitComesLast && fit}
       <Row wrap>
-        {plannedDay && <ReadAloudButton grow subject={date} lines={() => spokenDay(plannedDay)} />}
+        <Pinned>{plannedDay && <ReadAloudButton grow subject={date} lines={() => spokenDay(plannedDay)} />}</Pinned>
         <TextSizeButton />
       </Row>
       <PlanNotices />
@@ -71,10 +67,21 @@ function DayPlan({ date, showDay }: { date: LocalDate; showDay: (date: LocalDate
         <RecipesUnavailable status={status} reload={reload} />
       )}
       <BelowFold>
-        <DayLinks date={date} />
-        {plannedDay && <DayTotals day={plannedDay} />}
-        {plannedDay && <PlanChanges day={plannedDay} showDay={showDay} />}
+        {fitComesLast && fit}
+        <UnderTheMeals date={drawnDate} showDay={showDay} />
       </BelowFold>
+    </Column>
+  );
+}
+
+function UnderTheMeals({ date, showDay }: { date: LocalDate; showDay: (date: LocalDate) => void }): ReactNode {
+  const { status, day } = useDayPlan(date);
+  const planned = status === 'ready' && day.planned;
+  return (
+    <>
+      <DayLinks date={date} />
+      {planned && <DayTotals day={day} />}
+      {planned && <PlanChanges day={day} showDay={showDay} />}
     </>
   );
 }

@@ -5,6 +5,7 @@ import type { LocalDate } from '@/domain/dates/localDate';
 import type { MealView } from '@/domain/plans/planViews';
 import { useCloserOptions, useSwaps } from '@/hooks/plans/planChoices';
 import { mealWord } from '@/i18n/mealsFormat';
+import { useLook } from '@/theme/look';
 
 import { ChoiceSheet } from './ChoiceSheet';
 
@@ -16,13 +17,18 @@ interface SheetProps {
 /** Every recipe that can take a meal's place and leave a day that fits. */
 export function SwapSheet({ meal, ...sheet }: SheetProps & { meal: MealView }): ReactNode {
   const { t } = useTranslation();
+  const { cramped } = useLook();
   const { options, obstacle = 'no_other_recipe' } = useSwaps(sheet.date, meal.meal);
   return (
     <ChoiceSheet
       {...sheet}
       purpose="swap"
       title={t('meals.card.swapMeal', { meal: mealWord(meal.meal) })}
-      intro={meal.kind === 'planned' ? t('meals.swap.intro', { title: meal.recipe.title }) : t('meals.swap.introEmpty')}
+      intro={
+        meal.kind === 'planned' && !cramped
+          ? t('meals.swap.intro', { title: meal.recipe.title })
+          : t('meals.swap.introShort')
+      }
       options={options}
       whenEmpty={{ title: t('meals.swap.none'), message: t(`meals.swap.obstacle.${obstacle}`) }}
     />

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
+import { Pinned } from '@/components/ui/Layout';
 import { Sheet } from '@/components/ui/Sheet';
 import { TextSizeChoice } from '@/components/ui/TextSizeChoice';
 import { SPACE } from '@/theme/tokens';
@@ -12,15 +13,17 @@ export function TextSizeButton(): ReactNode {
   const title = t('common.textSize.title');
   return (
     <>
-      <Button
-        pill
-        grow
-        kind="secondary"
-        icon="text"
-        label={title}
-        style={{ paddingHorizontal: SPACE.small }}
-        onPress={() => setOpen(true)}
-      />
+      <Pinned>
+        <Button
+          pill
+          grow
+          kind="secondary"
+          icon="text"
+          label={title}
+          style={{ paddingHorizontal: SPACE.small }}
+          onPress={() => setOpen(true)}
+        />
+      </Pinned>
       {open && (
         <Sheet title={title} onClose={() => setOpen(false)}>
           <TextSizeChoice />

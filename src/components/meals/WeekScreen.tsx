@@ -79,7 +79,7 @@ function DayCard({ day, isToday }: { day: DayView; isToday: boolean }): ReactNod
         accessible
         gap="none"
         role="heading"
-        {...{ 'aria-level': 2 }}
+        aria-level={2}
         aria-label={isToday ? t('meals.strip.today', { day: name }) : name}
         style={[styles.band, isToday && styles.today]}
       >

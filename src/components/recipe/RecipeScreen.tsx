@@ -149,6 +149,7 @@ function FreeServings({ servings, onChange }: { servings: number; onChange: (ser
     <Stepper
       label={t('meals.recipe.servings')}
       value={formatServings(servings)}
+      words={{ less: t('meals.servings.less'), more: t('meals.servings.more') }}
       onLess={servings > SERVINGS.min ? () => onChange(servings - SERVINGS.step) : undefined}
       onMore={servings < SERVINGS.max ? () => onChange(servings + SERVINGS.step) : undefined}
     />

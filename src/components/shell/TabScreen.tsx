@@ -63,17 +63,17 @@ export function TabScreen({
   const { t } = useTranslation();
   const styles = useStyles();
   const header = (
-    <Row style={styles.header}>
-      <Text variant="title" level={1} style={styles.title}>
-        {title}
-      </Text>
-      <Pinned>
+    <Pinned>
+      <Row style={styles.header}>
+        <Text variant="title" level={1} style={styles.title}>
+          {title}
+        </Text>
         <Row>
           <HelpLink />
           <HeaderLink icon="settings-outline" label={t('common.settings')} href="/settings" />
         </Row>
-      </Pinned>
-    </Row>
+      </Row>
+    </Pinned>
   );
   return <Screen inTabs header={header} {...rest} />;
 }

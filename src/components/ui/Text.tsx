@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { TextStyle } from 'react-native';
 
-import { stylesFrom, useInks } from '@/theme/look';
+import { stylesFrom, useInks, useLook } from '@/theme/look';
 import { fontSizeOf } from '@/theme/textSize';
 import { TYPE_SIZE, TYPEFACE, type ColorName, type TypeVariant } from '@/theme/tokens';
 
@@ -30,6 +30,9 @@ export function typeStyle(
   };
 }
 
+// On lines of two or three words, an amount would often be parted from its unit.
+const BEFORE_UNIT = /(\d) (?=(?:m?g|kg|ml|lb|cm|oz)\b)/g;
+
 /** The only way text is drawn. It applies the phone's text size itself, together with the app's own. */
 export function Text({
   variant = 'body',
@@ -38,8 +41,10 @@ export function Text({
   centered,
   level,
   style,
+  children,
   ...rest
 }: TextProps): ReactNode {
+  const { cramped } = useLook();
   const inks = useInks();
   const styles = useStyles();
   return (
@@ -47,7 +52,9 @@ export function Text({
       {...(level && { role: 'heading', 'aria-level': level })}
       style={[styles.base, styles[variant], strong && styles.strong, centered && styles.centered, inks[color], style]}
       {...rest}
-    />
+    >
+      {cramped && typeof children === 'string' ? children.replace(BEFORE_UNIT, '$1\u00a0') : children}
+    </Letters>
   );
 }
 

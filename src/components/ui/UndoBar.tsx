@@ -35,6 +35,9 @@ const useStyles = stylesFrom(({ colors, textScale }) => ({
     justifyContent: 'flex-end',
     paddingVertical: SPACE.small,
     paddingHorizontal: SPACE.large,
+    // Parts it from Today's card, which is the same green.
+    borderTopWidth: 3,
+    borderColor: colors.page,
     backgroundColor: colors.summaryFrom,
   },
   message: { flexGrow: 1, flexBasis: 170 * textScale },

@@ -6,7 +6,7 @@ import type { PlannedMeal } from '@/domain/plans/planViews';
 import { isPlanned } from '@/domain/plans/readDay';
 import type { Recipe } from '@/domain/recipes/recipe';
 import { useRecipes } from '@/hooks/catalogData';
-import { useDayPlan, type PlanStatus } from '@/hooks/plans/planViews';
+import { useDayPlan, useRecipeMark, type PlanStatus } from '@/hooks/plans/planViews';
 import { useToday } from '@/hooks/today';
 
 /** Where a recipe stands in the plan. */
@@ -22,7 +22,10 @@ interface OpenedRecipe {
   place: PlanPlace | undefined;
 }
 
-/** The recipe in the screen's address. Opened from a planned meal, it follows that meal through a swap and its Undo. */
+/**
+ * The recipe in the screen's address. Opened from a planned meal, it follows that meal through a swap and its Undo.
+ * A recipe marked disliked stays on show, though its meal has changed.
+ */
 export function useOpenedRecipe(): OpenedRecipe {
   const params = useLocalSearchParams<{ id: string; date?: string; meal?: string }>();
   const today = useToday();
@@ -34,7 +37,8 @@ export function useOpenedRecipe(): OpenedRecipe {
   const [following, setFollowing] = useState(false);
   const matches = meal?.recipe.id === params.id;
   if (matches && !following) setFollowing(true);
-  const place = date && meal && (matches || following) ? { date, meal } : undefined;
+  const disliked = useRecipeMark(params.id) === 'disliked';
+  const place = date && meal && (matches || (following && !disliked)) ? { date, meal } : undefined;
   const recipe = place?.meal.recipe ?? byId.get(params.id);
 
   const shownId = recipe?.id;

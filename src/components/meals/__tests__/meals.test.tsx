@@ -85,7 +85,7 @@ test('a recipe has headings, and a refused step in servings is announced', async
   for (const name of ['Barley and leek risotto', 'Ingredients', 'Steps', 'Nutrition for 1¼ servings']) {
     expect(screen.getByRole('heading', { name })).toBeOnTheScreen();
   }
-  await press('More: servings of lunch');
+  await press('Bigger: servings of lunch');
   expect(announced()).toEqual(['With 1½ servings, the day would be 6 g over your carb limit of 174 g.']);
 });
 
