@@ -48,6 +48,8 @@ export const supportApi = {
     parsed(inboxPageSchema, api.get('/support/inbox', { params })),
   member: (threadId: string): Promise<MemberDetails> =>
     parsed(memberDetailsSchema, api.get(`${THREADS}/${threadId}/member`)),
+  markUrgent: (id: string, urgent: boolean, seq: number): Promise<ThreadSummary> =>
+    parsed(threadSummarySchema, api.post(`${THREADS}/${id}/urgent`, { urgent, seq })),
   savedReplies: async (): Promise<SavedReply[]> => (await parsed(savedReplyListSchema, api.get(SAVED))).replies,
   saveReply: ({ id, ...fields }: SavedReply): Promise<SavedReply> =>
     parsed(savedReplySchema, api.put(`${SAVED}/${id}`, fields)),

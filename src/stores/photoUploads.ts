@@ -10,6 +10,8 @@ import { createSendQueue, finalRefusal, Unsendable, watchAccount } from './sendQ
 import { useSessionStore } from './session';
 
 const UPLOAD_TIMEOUT_MS = 120_000;
+// The server deletes a picture that nothing has used for 30 days.
+const URL_TRUSTED_MS = 7 * 24 * 60 * 60_000;
 
 const uploadSchema = z.object({
   purpose: z.enum(['support', 'catalog']),
@@ -18,6 +20,7 @@ const uploadSchema = z.object({
   /** It stays on the device until `uploadPhoto` asks for it. */
   held: z.boolean(),
   url: z.string().nullable(),
+  sent_at: z.number().optional(),
   refusal: z.string().nullable(),
 });
 export type PhotoUpload = z.infer<typeof uploadSchema>;
@@ -46,7 +49,7 @@ async function keepPhoto(pickedUri: string, upload: Omit<PhotoUpload, 'url' | 'r
 async function send(id: string): Promise<string> {
   const sameUser = watchAccount();
   const upload = photoUploads.read()[id];
-  if (upload?.url) return upload.url;
+  if (upload?.url && Date.now() - (upload.sent_at ?? 0) < URL_TRUSTED_MS) return upload.url;
   try {
     const file = await photoFiles.formPartOf(id);
     if (!file || !upload || !sameUser()) throw new Unsendable(t('support.photo.gone'));
@@ -59,7 +62,7 @@ async function send(id: string): Promise<string> {
       timeout: UPLOAD_TIMEOUT_MS,
     });
     const { url } = z.object({ url: z.string() }).parse(data);
-    record(id, { url, refusal: null });
+    record(id, { url, sent_at: Date.now(), refusal: null });
     return url;
   } catch (error) {
     record(id, { refusal: finalRefusal(error) ?? null });
@@ -67,7 +70,7 @@ async function send(id: string): Promise<string> {
   }
 }
 
-/** The photo's address on the server. It uploads now, unless it already has. */
+/** The photo's address on the server. It uploads now, unless it lately has. */
 export function uploadPhoto(id: string): Promise<string> {
   const sending = inFlight.get(id) ?? send(id).finally(() => inFlight.delete(id));
   inFlight.set(id, sending);

@@ -1,6 +1,6 @@
 import { Children, isValidElement, type ReactNode } from 'react';
-import { View } from 'react-native';
 
+import { Box } from '@/components/ui/host';
 import { Column } from '@/components/ui/Layout';
 import { useLook } from '@/theme/look';
 import { SPACE } from '@/theme/tokens';
@@ -12,7 +12,7 @@ export function Tiles({ children }: { children: ReactNode }): ReactNode {
   const { windowWidth, textScale } = useLook();
   const paired = windowWidth / textScale >= TWO_ACROSS_FROM;
   return (
-    <View style={{ flexDirection: 'row', flexWrap: 'wrap', margin: -SPACE.medium / 2 }}>
+    <Box style={{ flexDirection: 'row', flexWrap: 'wrap', margin: -SPACE.medium / 2 }}>
       {Children.toArray(children).map((child, position) => (
         <Column
           key={isValidElement(child) ? child.key : position}
@@ -21,6 +21,6 @@ export function Tiles({ children }: { children: ReactNode }): ReactNode {
           {child}
         </Column>
       ))}
-    </View>
+    </Box>
   );
 }

@@ -32,8 +32,10 @@ function ThreadCard({ thread, selected, onOpen }: ThreadRowProps): ReactNode {
     <Tappable
       label={[urgent, thread.member_email, latest, standing, viewers].filter(Boolean).join('. ')}
       {...{ 'aria-current': selected }}
-      onPressIn={() => fetchAhead(thread.id)}
-      onPress={() => onOpen(thread.id)}
+      onPress={() => {
+        fetchAhead(thread.id);
+        onOpen(thread.id);
+      }}
       style={[card, styles.row, Boolean(urgent) && styles.urgent, selected && styles.selected]}
     >
       {urgent ? (

@@ -65,7 +65,7 @@ export function useInbox(list: InboxList, typedSearch: string): Fetched<InboxPag
   return { ...fetched, showMore: () => setShown({ key, pages: pages + 1 }) };
 }
 
-/** Starts fetching a thread while the finger is still down. Its screen fetches too, and reports any failure. */
+/** Starts fetching a thread before its screen is drawn. The screen fetches too, and reports any failure. */
 export function fetchAhead(threadId: string): void {
   fetchThread(threadId).catch(() => undefined);
 }

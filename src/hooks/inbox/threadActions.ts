@@ -1,6 +1,5 @@
-import { type Thread, threadSummarySchema } from '@/domain/support/thread';
+import type { Thread } from '@/domain/support/thread';
 import { t } from '@/i18n';
-import { api } from '@/services/api';
 import { announce } from '@/services/screenReader';
 import { supportApi } from '@/services/supportApi';
 import { watchAccount } from '@/stores/sendQueue';
@@ -21,8 +20,8 @@ export async function toggleClosed({ id, status, messages }: Thread): Promise<vo
 
 export async function toggleUrgent({ id, urgent, messages }: Thread): Promise<void> {
   const sameUser = watchAccount();
-  const { data } = await api.post(`/support/threads/${id}/urgent`, { urgent: !urgent, seq: messages.length });
+  const changed = await supportApi.markUrgent(id, !urgent, messages.length);
   if (!sameUser()) return;
-  receiveThreads([threadSummarySchema.parse(data)]);
+  receiveThreads([changed]);
   announce(t(urgent ? 'inbox.urgent.unmarked' : 'inbox.urgent.marked'));
 }

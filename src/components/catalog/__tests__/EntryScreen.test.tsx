@@ -1,4 +1,4 @@
-import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
 import { router, useLocalSearchParams } from 'expo-router';
 
@@ -73,4 +73,19 @@ it('saves the rest when the photo cannot be sent, and adds the photo at the next
   await waitFor(() => expect(router.dismissTo).toHaveBeenCalled());
   expect(put).toHaveBeenLastCalledWith(expect.any(String), exerciseOf({ image_url }), { params: { version: 4 } });
   expect(photoUploads.read()).toEqual({});
+});
+
+it('uploads a photo again when it was sent so long ago that the server may have swept it', async () => {
+  const [old, fresh] = ['0', '1'].map((digit) => `/api/media/${digit.repeat(36)}`);
+  const post = jest.spyOn(api, 'post').mockResolvedValue({ data: { url: old } });
+  await open('exercises', exerciseOf({ id: 'wall-push' }));
+  await press('Choose a photo');
+  await waitFor(() => expect(Object.values(photoUploads.read())).toMatchObject([{ url: old }]));
+  const [[id, upload]] = Object.entries(photoUploads.read());
+  await act(async () => photoUploads.write({ [id]: { ...upload, sent_at: Date.now() - 30 * 24 * 3_600_000 } }));
+
+  post.mockResolvedValue({ data: { url: fresh } });
+  await press('Save changes');
+  await waitFor(() => expect(router.dismissTo).toHaveBeenCalled());
+  expect(put.mock.lastCall[1]).toMatchObject({ image_url: fresh });
 });
