@@ -8,6 +8,7 @@ import { Disclosure } from '@/components/ui/Disclosure';
 import { Field } from '@/components/ui/Field';
 import { Box } from '@/components/ui/host';
 import { Column, Pinned } from '@/components/ui/Layout';
+import { usePanelStyles } from '@/components/ui/Overlay';
 import { EmptyState } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import type { LocalDate } from '@/domain/dates/localDate';
@@ -17,7 +18,7 @@ import { useMealEdits } from '@/hooks/meals/mealEdits';
 import { formatNumber } from '@/i18n/format';
 import { focusOn, returnFocusLater } from '@/services/screenReader';
 import { stylesFrom, useLook } from '@/theme/look';
-import { CORNER, READING_WIDTH, SPACE } from '@/theme/tokens';
+import { SPACE } from '@/theme/tokens';
 
 import { ChoiceRow, type ChoicePurpose } from './ChoiceRow';
 import { BARE_FRAME, LibrarySheet } from './LibrarySheet';
@@ -42,6 +43,7 @@ export function ChoiceSheet({ date, purpose, title, intro, options, whenEmpty, o
   const { t } = useTranslation();
   const { reducedMotion, cramped } = useLook();
   const styles = useStyles();
+  const { scrim, panel } = usePanelStyles();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const edits = useMealEdits();
@@ -132,11 +134,11 @@ export function ChoiceSheet({ date, purpose, title, intro, options, whenEmpty, o
       cancelButtonIndex={entries.length - 1}
       travel={height}
       animated={!reducedMotion}
-      scrim={[styles.scrim, { paddingTop: insets.top + SPACE.wide }]}
+      scrim={[scrim, { paddingTop: insets.top + SPACE.wide }]}
       styles={{
         ...BARE_FRAME,
         // A sheet that is being searched keeps its height, so that the field stays where it is.
-        body: [styles.body, list.searchable && styles.tall],
+        body: [panel, styles.body, list.searchable && styles.tall],
         titleBox: styles.titleBox,
       }}
       onShow={() => focusOn(heading.current)}
@@ -151,16 +153,7 @@ export function ChoiceSheet({ date, purpose, title, intro, options, whenEmpty, o
 const useStyles = stylesFrom(({ colors, cramped }) => {
   const margin = cramped ? SPACE.medium : SPACE.large;
   return {
-    scrim: { backgroundColor: colors.scrim },
-    body: {
-      maxHeight: '100%',
-      maxWidth: READING_WIDTH,
-      borderTopLeftRadius: CORNER.card,
-      borderTopRightRadius: CORNER.card,
-      borderWidth: 1,
-      borderColor: colors.cardOutline,
-      backgroundColor: colors.page,
-    },
+    body: { maxHeight: '100%' },
     tall: { minHeight: '100%' },
     titleBox: {
       height: 'auto',

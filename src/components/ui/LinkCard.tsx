@@ -7,9 +7,8 @@ import { SPACE } from '@/theme/tokens';
 import { useCardStyles } from './Card';
 import { Icon, type IconName } from './Icon';
 import { IconBadge } from './IconBadge';
-import { Column } from './Layout';
 import { Tappable } from './Tappable';
-import { Text } from './Text';
+import { spokenTitleAndDetail, TitleAndDetail } from './TitleAndDetail';
 
 interface LinkCardProps {
   icon?: IconName;
@@ -25,16 +24,9 @@ export function LinkCard({ icon, picture, title, detail, onPress }: LinkCardProp
   const { cramped } = useLook();
   const { card } = useCardStyles();
   return (
-    <Tappable label={detail ? `${title}. ${detail}` : title} onPress={onPress} style={[card, styles.row]}>
+    <Tappable label={spokenTitleAndDetail({ title, detail })} onPress={onPress} style={[card, styles.row]}>
       {!cramped && (picture ?? (icon && <IconBadge name={icon} />))}
-      <Column fill gap="none">
-        <Text strong>{title}</Text>
-        {detail ? (
-          <Text variant="small" color="quiet">
-            {detail}
-          </Text>
-        ) : null}
-      </Column>
+      <TitleAndDetail title={title} detail={detail} />
       {!cramped && <Icon name="chevron-forward" />}
     </Tappable>
   );

@@ -6,7 +6,7 @@ import { CORNER, SPACE } from '@/theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { Column } from './Layout';
 import { Tappable } from './Tappable';
-import { Text } from './Text';
+import { spokenTitleAndDetail, TitleAndDetail } from './TitleAndDetail';
 
 interface OptionRowProps {
   label: string;
@@ -27,21 +27,14 @@ export function OptionRow({ label, detail, role = 'checkbox', checked, onPress }
   const styles = useStyles();
   return (
     <Tappable
-      label={detail ? `${label}. ${detail}` : label}
+      label={spokenTitleAndDetail({ title: label, detail })}
       role={role}
       aria-checked={checked}
       onPress={onPress}
       style={[styles.row, checked && styles.checked]}
     >
       <Icon name={MARKS[role][Number(checked)]} size={cramped ? 18 : 28} />
-      <Column fill gap="none">
-        <Text strong>{label}</Text>
-        {detail ? (
-          <Text variant="small" color="quiet">
-            {detail}
-          </Text>
-        ) : null}
-      </Column>
+      <TitleAndDetail title={label} detail={detail} />
     </Tappable>
   );
 }

@@ -1,5 +1,5 @@
 import { useEffect, useRef, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, View, type Text as PlainText } from 'react-native';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View, type Text as PlainText } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { focusOn, returnFocusLater } from '@/services/screenReader';
@@ -24,7 +24,7 @@ export interface OverlayProps {
  */
 export function Overlay({ title, onClose, children, footer, position }: OverlayProps): ReactNode {
   const { reducedMotion } = useLook();
-  const styles = useStyles();
+  const { scrim, panel } = usePanelStyles();
   const insets = useSafeAreaInsets();
   const heading = useRef<PlainText>(null);
   useEffect(returnFocusLater, []);
@@ -39,11 +39,11 @@ export function Overlay({ title, onClose, children, footer, position }: OverlayP
       onRequestClose={onClose}
       onShow={() => focusOn(heading.current)}
     >
-      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: insets.top + SPACE.wide }]}>
+      <KeyboardAvoidingView behavior="padding" style={[styles.window, scrim, { paddingTop: insets.top + SPACE.wide }]}>
         <View
           accessibilityViewIsModal
           onAccessibilityEscape={onClose}
-          style={[styles.panel, centered ? styles.dialog : { paddingBottom: insets.bottom }]}
+          style={[panel, styles.fitted, centered ? styles.dialog : { paddingBottom: insets.bottom }]}
         >
           <ScrollView
             tabIndex={0}
@@ -67,11 +67,10 @@ export function Overlay({ title, onClose, children, footer, position }: OverlayP
   );
 }
 
-const useStyles = stylesFrom(({ colors }) => ({
-  scrim: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', backgroundColor: colors.scrim },
+/** Also for the swap sheet, whose frame is a library's. */
+export const usePanelStyles = stylesFrom(({ colors }) => ({
+  scrim: { backgroundColor: colors.scrim },
   panel: {
-    flexShrink: 1,
-    width: '100%',
     maxWidth: READING_WIDTH,
     borderTopLeftRadius: CORNER.card,
     borderTopRightRadius: CORNER.card,
@@ -79,8 +78,13 @@ const useStyles = stylesFrom(({ colors }) => ({
     borderColor: colors.cardOutline,
     backgroundColor: colors.page,
   },
+}));
+
+const styles = StyleSheet.create({
+  window: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
+  fitted: { flexShrink: 1, width: '100%' },
   dialog: { width: '92%', maxWidth: 480, marginVertical: 'auto', borderRadius: CORNER.card },
   scroll: { flexGrow: 0, outlineWidth: 0 },
   content: { gap: SPACE.medium, padding: SPACE.large, paddingTop: SPACE.wide },
   footer: { padding: SPACE.large, paddingTop: SPACE.small },
-}));
+});
