@@ -30,8 +30,8 @@ function inTurns(exercises: readonly Exercise[]): Exercise[] {
 
 function fillDay(circuit: readonly Exercise[], minutes: number): ExerciseSet[] {
   const sets: ExerciseSet[] = [];
-  // The last set needs no rest after it.
-  let secondsLeft = minutes * 60 + REST_SECONDS;
+  // The last set needs no rest after it, and under half a minute more still rounds to the minutes asked for.
+  let secondsLeft = minutes * 60 + REST_SECONDS + 29;
   for (let turn = 0, misses = 0; misses < circuit.length && sets.length < SETS_A_DAY; turn += 1) {
     const set = setWithin(circuit[turn % circuit.length], minutes * 60);
     if (secondsFor(set) > secondsLeft) misses += 1;
