@@ -72,6 +72,11 @@ const repainted = (drawing: Drawing, from: RegExp, to: string): Drawing => ({
 // The set's only mushroom is a red toadstool.
 const edibleMushroom = repainted(mushroom, /#F8312F/gi, '#A56953');
 
+// Nor has it a cauliflower or any pale or green bean, and a member who dislikes broccoli should not be shown one.
+const cauliflower = repainted(broccoli, /#008463/gi, '#E2C58E');
+const greenBeans = repainted(repainted(beans, /#9D5044/gi, '#44911B'), /#E39D89/gi, '#C3EF3C');
+const paleBeans = repainted(repainted(beans, /#9D5044/gi, '#D3A55F'), /#E39D89/gi, '#F3E3C3');
+
 /** Turns the brown pieces of meat green, so that the drawing suits any filling. */
 const meatless = (drawing: Drawing): Drawing => repainted(drawing, /#6D4534|#7D4533/gi, '#44911B');
 
@@ -109,7 +114,9 @@ const FOODS: [Drawing, string][] = [
   [cheeseWedge, 'cheese feta mozzarella ricotta cheddar'],
   [glassOfMilk, 'dairy milk'],
   [bowlWithSpoon, 'cottage'],
-  [beans, 'bean lentil chickpea edamame'],
+  [beans, 'bean lentil'],
+  [greenBeans, 'edamame pea soy'],
+  [paleBeans, 'chickpea sesame'],
   [peanuts, 'peanut'],
   [chestnut, 'nut almond walnut cashew pistachio pecan'],
   [avocado, 'avocado guacamole'],
@@ -123,7 +130,8 @@ const FOODS: [Drawing, string][] = [
   [grapes, 'grape raisin'],
   [coconut, 'coconut'],
   [edibleMushroom, 'mushroom'],
-  [broccoli, 'broccoli cauliflower'],
+  [broccoli, 'broccoli'],
+  [cauliflower, 'cauliflower'],
   [leafyGreen, 'spinach cabbage kale celery lettuce'],
   [herb, 'cilantro'],
   [hotPepper, 'spicy'],

@@ -14,3 +14,8 @@ it.each([
   expect(foodDrawingFor(food)).not.toBe(foodDrawingFor(''));
   expect(foodDrawingFor(title)).toBe(foodDrawingFor(food));
 });
+
+it('tells apart foods that the icon set has one picture for', () => {
+  const foods = ['', 'broccoli', 'cauliflower', 'beans', 'edamame', 'chickpeas'];
+  expect(new Set(foods.map(foodDrawingFor)).size).toBe(foods.length);
+});
