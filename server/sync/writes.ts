@@ -1,3 +1,5 @@
+import { ageOn, localDateOf, shiftDate } from '@/domain/dates/localDate';
+import { AGE_YEARS } from '@/domain/profile/profile';
 import { checkRow, isStorable, type RowCheck } from '@/domain/sync/rowChecks';
 import { compareVersions, editedVersion } from '@/domain/sync/rowVersions';
 import { dateOfRow, SYNC_LIMITS, syncRowSchema, type RowResult, type SyncRow } from '@/domain/sync/syncProtocol';
@@ -23,8 +25,16 @@ const NO_ROOM: RowResult = {
 
 const rowKeySchema = syncRowSchema.pick({ kind: true, id: true }).refine(isStorable);
 
+/** By tomorrow's date, for members east of the server. The upper age is not checked, since members grow older. */
+function isUnderAge(now: number, { kind, data }: SyncRow): boolean {
+  if (kind !== 'profile' || !data) return false;
+  return ageOn(String(data.birth_date), shiftDate(localDateOf(now), 1)) < AGE_YEARS.min;
+}
+
 function checkAt(now: number, sent: unknown): RowCheck {
   const check = checkRow(sent);
+  if ('row' in check && isUnderAge(now, check.row))
+    return { reason: 'invalid', message: `birth_date: Members must be at least ${AGE_YEARS.min}` };
   // Such a stamp would beat every honest edit until its time came. Clamping it would hide the change from its device.
   return 'row' in check && check.row.updated_at > now + SYNC_LIMITS.clockLeadMs
     ? { reason: 'clock_ahead', message: "updated_at: Is ahead of the server's clock" }

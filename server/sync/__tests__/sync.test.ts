@@ -329,6 +329,13 @@ describe('the plain routes', () => {
     expect(phone.store.table.find('profile', 'profile')?.data).toEqual(PROFILE);
   });
 
+  it('refuse a profile under 16, and keep one that has passed 100', async () => {
+    const { call } = await member();
+    const bornDaysAgo = (days: number) => call('PUT', '/profile', { ...PROFILE, birth_date: shiftDate(TODAY, -days) });
+    expect((await bornDaysAgo(15 * 366)).json().message).toBe('birth_date: Members must be at least 16');
+    expect((await bornDaysAgo(102 * 366)).statusCode).toBe(200);
+  });
+
   it("replace a date's weight, and name a field that is wrong", async () => {
     const { call } = await member();
     for (const kg of [80, 79.5]) await call('POST', '/logs/weight_log', { date: TODAY, kg });
