@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { type FieldErrors, type ResolverResult, set, useForm, type UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -15,7 +15,13 @@ import {
 import type { Exercise } from '@/domain/workouts/exercise';
 import { failureOf } from '@/services/api';
 import { discardPhoto, uploadPhoto } from '@/stores/photoUploads';
-import { archiveStaffEntry, loadStaffList, saveStaffEntry } from '@/stores/staffCatalog';
+import {
+  archiveStaffEntry,
+  loadStaffList,
+  saveStaffEntry,
+  type StaffList,
+  useStaffCatalogStore,
+} from '@/stores/staffCatalog';
 
 import { failureMessage } from '../serverAction';
 import { useStaffExercises } from './staffLists';
@@ -60,12 +66,12 @@ async function withPhoto(entry: CatalogEntry, photoId: string | null): Promise<{
 }
 
 export function useEntryEditor(kind: CatalogKind, id: string, stored?: Versioned<CatalogEntry>): EntryEditor {
-  const startingPoint = (): { values: EntryValues; version: number } => ({
-    values: stored ? valuesOf(stored.entry) : blankValues(kind, id, lastAuthor.read()),
-    version: stored?.version ?? 0,
+  const startingPoint = (row?: Versioned<CatalogEntry>): { values: EntryValues; version: number } => ({
+    values: row ? valuesOf(row.entry) : blankValues(kind, id, lastAuthor.read()),
+    version: row?.version ?? 0,
   });
-  const [opened] = useState(() => readEdit(kind, id) ?? startingPoint());
-  const [base, setBase] = useState(() => ({ text: typedText(startingPoint().values), version: opened.version }));
+  const [opened] = useState(() => readEdit(kind, id) ?? startingPoint(stored));
+  const [base, setBase] = useState(() => ({ text: typedText(startingPoint(stored).values), version: opened.version }));
   const [busy, setBusy] = useState<EditorAction>();
   const [failure, setFailure] = useState<EntryEditor['failure']>();
   const form = useForm<EntryValues, Exercises, CatalogEntry>({
@@ -118,6 +124,22 @@ export function useEntryEditor(kind: CatalogKind, id: string, stored?: Versioned
     return sent ? 'saved' : 'savedWithoutPhoto';
   }
 
+  function startOver(row?: Versioned<CatalogEntry>): void {
+    const { values, version } = startingPoint(row);
+    const photoId = queuedPhotoOf(form.getValues());
+    form.reset(values);
+    dropEdit(photoId);
+    setBase({ text: typedText(values), version });
+    setFailure(undefined);
+  }
+
+  // The form opens from the list that the device held, which the server's answer can outdate a moment later.
+  const followStored = useEffectEvent(({ rows }: StaffList) => {
+    const row = rows?.find(({ entry }) => entry.id === id);
+    if (row && row.version > base.version && !busy && !readEdit(kind, id)) startOver(row);
+  });
+  useEffect(() => useStaffCatalogStore.subscribe((lists) => followStored(lists[kind])), [kind]);
+
   return {
     form,
     busy,
@@ -139,13 +161,6 @@ export function useEntryEditor(kind: CatalogKind, id: string, stored?: Versioned
       if (archived) dropEdit(queuedPhotoOf(form.getValues()));
       return archived ?? false;
     },
-    revert() {
-      const { values, version } = startingPoint();
-      const photoId = queuedPhotoOf(form.getValues());
-      form.reset(values);
-      dropEdit(photoId);
-      setBase({ text: typedText(values), version });
-      setFailure(undefined);
-    },
+    revert: () => startOver(stored),
   };
 }

@@ -8,6 +8,7 @@ import { readEdit } from '@/hooks/catalog/unsavedEdits';
 import { api } from '@/services/api';
 import { signInForTest, TEST_ACCOUNT } from '@/stores/__tests__/signedIn';
 import { photoQueue, photoUploads } from '@/stores/photoUploads';
+import { useStaffCatalogStore } from '@/stores/staffCatalog';
 
 import { EntryScreen } from '../EntryScreen';
 
@@ -34,6 +35,7 @@ async function open(kind: CatalogKind, entry: CatalogEntry) {
 
 beforeEach(() => {
   jest.clearAllMocks();
+  useStaffCatalogStore.setState(useStaffCatalogStore.getInitialState());
   signInForTest({ account: { ...TEST_ACCOUNT, role: 'editor' } });
   put = jest.spyOn(api, 'put').mockImplementation(async (_path, entry) => ({ data: { entry, version: 4 } }));
 });
@@ -78,7 +80,7 @@ it('saves the rest when the photo cannot be sent, and adds the photo at the next
 it('uploads a photo again when it was sent so long ago that the server may have swept it', async () => {
   const [old, fresh] = ['0', '1'].map((digit) => `/api/media/${digit.repeat(36)}`);
   const post = jest.spyOn(api, 'post').mockResolvedValue({ data: { url: old } });
-  await open('exercises', exerciseOf({ id: 'wall-push' }));
+  await open('exercises', exerciseOf());
   await press('Choose a photo');
   await waitFor(() => expect(Object.values(photoUploads.read())).toMatchObject([{ url: old }]));
   const [[id, upload]] = Object.entries(photoUploads.read());
@@ -88,4 +90,15 @@ it('uploads a photo again when it was sent so long ago that the server may have 
   await press('Save changes');
   await waitFor(() => expect(router.dismissTo).toHaveBeenCalled());
   expect(put.mock.lastCall[1]).toMatchObject({ image_url: fresh });
+});
+
+it('shows a newer version that arrives after opening, unless something was typed', async () => {
+  const arrive = (title: string, version: number) =>
+    act(async () => useStaffCatalogStore.setState({ recipes: { rows: [{ entry: recipeOf({ title }), version }] } }));
+  await open('recipes', recipeOf());
+  await arrive('Theirs', 5);
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Theirs');
+  await fireEvent.changeText(screen.getByLabelText('Title'), 'Mine');
+  await arrive('Theirs again', 6);
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Mine');
 });
