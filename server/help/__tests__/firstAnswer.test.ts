@@ -19,6 +19,10 @@ const HELD_OUT = readLines('__tests__/heldOut.tsv').map((line) => {
   const [intent, text] = line.split('\t');
   return { text, topic: HELP_TOPICS.find((topic) => topic === intent) ?? null };
 });
+const HELD_OUT_URGENCY = readLines('__tests__/heldOutUrgency.tsv').map((line) => {
+  const [kind, text] = line.split('\t');
+  return { text, urgent: kind === 'urgent' };
+});
 
 describe('on questions that it never learned', () => {
   it('is right for 85%, and gives a wrong article for at most 7%', () => {
@@ -29,6 +33,16 @@ describe('on questions that it never learned', () => {
     expect(misses.length / given.length, JSON.stringify(misses, null, 1)).toBeLessThanOrEqual(0.15);
     expect(wrong.length / given.length).toBeLessThanOrEqual(0.07);
     expect(misses.filter(({ topic }) => topic === 'urgent')).toEqual([]);
+  });
+
+  it('catches 90% of emergencies, with a false alarm for at most a fifth of their lookalikes', () => {
+    const [caught, falseAlarms] = [true, false].map((wanted) => {
+      const messages = HELD_OUT_URGENCY.filter(({ urgent }) => urgent === wanted);
+      return messages.filter(({ text }) => soundsUrgent(text)).length / messages.length;
+    });
+    console.info(`Share of emergencies caught: ${caught}. Of ordinary messages taken for one: ${falseAlarms}`);
+    expect(caught).toBeGreaterThanOrEqual(0.9);
+    expect(falseAlarms).toBeLessThanOrEqual(0.2);
   });
 
   it('has not learned them', () => {

@@ -7,10 +7,12 @@ import { Text } from '@/components/ui/Text';
 import { splitAtNames, type Article } from '@/domain/help/article';
 import { useLook } from '@/theme/look';
 
+import { EmergencyAnswer } from './EmergencyAnswer';
+
 /** The names of buttons and screens stand out. */
-export function MarkedText({ marked, strong }: { marked: string; strong?: boolean }): ReactNode {
+export function MarkedText({ marked }: { marked: string }): ReactNode {
   return (
-    <Text strong={strong}>
+    <Text>
       {splitAtNames(marked).map(({ text, isName }, index) => (
         <Fragment key={index}>{isName ? <Text strong>{text}</Text> : text}</Fragment>
       ))}
@@ -37,9 +39,10 @@ function Step({ number, marked }: { number: number; marked: string }): ReactNode
 }
 
 export function ShortAnswer({ article: { topic, summary, steps } }: { article: Article }): ReactNode {
+  if (topic === 'urgent') return <EmergencyAnswer guidance={summary} />;
   return (
     <Column gap="small">
-      <MarkedText marked={summary} strong={topic === 'urgent'} />
+      <MarkedText marked={summary} />
       {steps.map((step, index) => (
         <Step key={step} number={index + 1} marked={step} />
       ))}

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BelowFold } from '@/components/ui/BelowFold';
@@ -33,15 +33,18 @@ export function ArticlesScreen(): ReactNode {
   const { t } = useTranslation();
   const { articles } = useHelpLibrary();
   const [typed, setTyped] = useState('');
-  const searching = typed.trim().length >= SHORTEST_SEARCH;
-  const urgent = useUrgentAmong(searching ? [typed] : []).length > 0;
-  const found = searching ? searchArticles(articles, typed, urgent) : undefined;
+  // The first search builds an index, which must not hold up the letter.
+  const query = useDeferredValue(typed);
+  const searching = query.trim().length >= SHORTEST_SEARCH;
+  const urgent = useUrgentAmong(searching ? [query] : []).length > 0;
+  const found = searching ? searchArticles(articles, query, urgent) : undefined;
   const outcome = found?.length ? t('help.search.found', { count: found.length }) : t('help.search.noneTitle');
   return (
     <Screen title={t('help.title')}>
       <Field
         label={t('help.search.label')}
-        hint={t('help.search.hint')}
+        // With the keyboard open, the results need its room.
+        hint={found ? undefined : t('help.search.hint')}
         value={typed}
         maxLength={LONGEST_SEARCH}
         autoCapitalize="none"

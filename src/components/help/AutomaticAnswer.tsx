@@ -9,6 +9,7 @@ import { useArticle, useHelpLibrary } from '@/hooks/help/library';
 
 import { ArticleAction, openArticle } from './ArticleAction';
 import { ShortAnswer } from './ArticleText';
+import { EmergencyAnswer } from './EmergencyAnswer';
 import { OwnFigures } from './OwnFigures';
 
 interface AutomaticAnswerProps {
@@ -42,7 +43,13 @@ export function AutomaticAnswer({ text, topic, nearest }: AutomaticAnswerProps):
   const unchanged = article && answerTextOf(article) === text;
   return (
     <Column>
-      {unchanged ? <ShortAnswer article={article} /> : <Text strong={topic === 'urgent'}>{text}</Text>}
+      {unchanged ? (
+        <ShortAnswer article={article} />
+      ) : topic === 'urgent' ? (
+        <EmergencyAnswer guidance={text} />
+      ) : (
+        <Text>{text}</Text>
+      )}
       {article ? (
         <>
           <OwnFigures topic={article.topic} />

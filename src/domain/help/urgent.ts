@@ -3,7 +3,7 @@ import { urgentSigns } from './urgentSigns';
 import { wordsOfConcern } from './wordsOfConcern';
 
 export const EMERGENCY_GUIDANCE =
-  'If you or someone else may be in danger, call 911 or your local emergency number now. Do not wait for a reply here. ' +
+  'If you or someone else may be in danger, call 911 or your local emergency number now. Do not wait for a reply here.\n' +
   'If you are thinking of harming yourself, or are struggling with eating, you are not alone: call or text 988 in the United States, at any hour.';
 
 /** Under a half, since a missed emergency costs more than a needless warning. */

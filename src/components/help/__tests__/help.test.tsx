@@ -97,9 +97,13 @@ describe('an automatic answer', () => {
     expect(router.push).toHaveBeenCalledWith({ pathname: '/help/[topic]', params: { topic: 'water' } });
   });
 
-  it('dials in an emergency, and says so where the device cannot', async () => {
+  it.each([
+    ['current', answerOn('urgent')],
+    ['older', <AutomaticAnswer key="older" topic="urgent" text="Older guidance." nearest={[]} />],
+  ])('starts %s guidance with the call, and says so where the device cannot dial', async (_, answer) => {
     jest.spyOn(Linking, 'openURL').mockRejectedValue(new Error('No phone'));
-    await render(answerOn('urgent'));
+    await render(answer);
+    expect(screen.root).toHaveTextContent(/^\W*Call 911.+Call 988/s);
     await press('Call 911');
     expect(Linking.openURL).toHaveBeenCalledWith('tel:911');
     expect(await screen.findByText(/Dial 911 on a phone/)).toBeOnTheScreen();

@@ -155,6 +155,7 @@ export const MEAL_ARTICLES: OwnArticle[] = [
     steps: [],
     more: [
       { heading: 'Where is it?', text: 'Tap **Shopping list** on **Today** or **Meals**. The arrows change the week.' },
+      { heading: 'I don’t see Add item, Print or Share', text: 'Tap **More** at the top first.' },
       {
         heading: 'I already have something',
         text: 'Check it off. If you always do, tap **Details**, then **I always have this**.',
