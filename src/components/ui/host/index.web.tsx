@@ -29,5 +29,5 @@ export const Box: typeof Phone.Box = (props: BoxProps) =>
 export const Letters: typeof Phone.Letters = (props: LettersProps) =>
   element(props['aria-level'] ? `h${props['aria-level']}` : 'div', 'letters', props);
 
-export const Control: typeof Phone.Control = ({ onPress, onPressIn, ...rest }: ControlProps) =>
-  element('button', 'box control', rest as BoxProps, { type: 'button', onClick: onPress, onPointerDown: onPressIn });
+export const Control: typeof Phone.Control = ({ onPress, ...rest }: ControlProps) =>
+  element('button', 'box control', rest as BoxProps, { type: 'button', onClick: onPress });

@@ -31,7 +31,6 @@ export interface LettersProps extends HostProps<TextStyle> {
 
 export interface ControlProps extends HostProps<ViewStyle> {
   disabled?: boolean;
-  onPressIn?: () => void;
   onPress: (event: GestureResponderEvent) => void;
   ref?: Ref<View>;
 }
