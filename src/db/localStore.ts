@@ -119,7 +119,10 @@ export class LocalStore {
     const name = key.slice(this.prefix.length);
     const place = placeOfName(name);
     return this.enqueue(async () => {
-      const text = (await this.read([name])).get(name) ?? null;
+      const stored = await this.read([name, PROGRESS_NAME]);
+      // The other tab is clearing this user away, and starts with the progress. Merging would put our rows back.
+      if (this.savedProgress !== NO_PROGRESS && !stored.has(PROGRESS_NAME)) return;
+      const text = stored.get(name) ?? null;
       if (place) {
         const shelf = this.table.shelfAt(place);
         const wasUnsaved = this.unsavedShelves.has(shelf);

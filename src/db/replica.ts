@@ -5,6 +5,7 @@ import { automaticVersion, compareVersions, editedVersion } from '@/domain/sync/
 import { dateOfRow, rowIdSchema, type RowResult, type SyncReply, type SyncRow } from '@/domain/sync/syncProtocol';
 
 import type { LocalStore } from './localStore';
+import { keyOf } from './rowTable';
 import { viewOf } from './rowViews';
 import { withoutMarks, type LocalRow } from './storedFormat';
 
@@ -55,6 +56,16 @@ export class Replica {
 
   waiting(): LocalRow[] {
     return this.store.table.unsent().filter((row) => !row.rejected);
+  }
+
+  /**
+   * A restamped row waits until storage has its new stamp. Otherwise the next launch would find the old one, put it
+   * right again, and so apply the edit a second time, over later ones.
+   */
+  readyToSend(): LocalRow[] {
+    if (!this.store.saveFailed) return this.waiting();
+    const stored = new Map(this.store.table.storedUnsent().map((row) => [keyOf(row), row]));
+    return this.waiting().filter((row) => compareVersions(stored.get(keyOf(row)) ?? row, row) <= 0);
   }
 
   rejected(): LocalRow[] {

@@ -19,7 +19,7 @@ type TableEvents = {
   onUnreadable(shelf: Shelf, text: string): void;
 };
 
-const keyOf = ({ kind, id }: LocalRow): string => `${kind}:${id}`;
+export const keyOf = ({ kind, id }: LocalRow): string => `${kind}:${id}`;
 
 /** One member's rows in memory. A shelf is parsed when first needed, so a long history doesn't slow the start. */
 export class RowTable {
@@ -64,6 +64,13 @@ export class RowTable {
       if (!shelf.rows && shelf.text !== null && mayHoldId(shelf.text, id)) this.open(shelf);
     }
     return shelfOfId.get(id)?.rows?.get(id);
+  }
+
+  /** The unsent rows as storage has them, which is what the next launch would send. */
+  storedUnsent(): LocalRow[] {
+    return this.shelves().flatMap(({ text }) =>
+      text !== null && mayHoldUnsent(text) ? decodeShelf(text).rows.filter((row) => row.unsent) : [],
+    );
   }
 
   /** Replaces the row whatever its version, moving it if its month changed. */

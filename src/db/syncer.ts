@@ -104,20 +104,17 @@ export class Syncer {
       replica.acceptReply(rows, reply);
 
       const restamped = reply.results.filter(({ reason }) => reason === 'clock_ahead').length;
-      if (restamped > 0) {
-        // Stored before it is sent: after a crash, an old stamp would be put right again, over later edits.
-        await replica.store.save();
-        if (replica.store.saveFailed) return;
-      }
+      // New stamps are stored before they are sent.
+      if (restamped > 0) await replica.store.save();
       restamps = restamped > 0 && restamped === rows.length ? restamps + 1 : 0;
-      if (reply.more || (replica.waiting().length > 0 && restamps < MOST_RESTAMPS)) this.askedAgain = true;
+      if (reply.more || (replica.readyToSend().length > 0 && restamps < MOST_RESTAMPS)) this.askedAgain = true;
     }
   }
 
   private nextPush(): SyncRow[] {
     const rows: SyncRow[] = [];
     let characters = 0;
-    for (const row of this.replica.waiting().slice(0, SYNC_LIMITS.rowsPerPush)) {
+    for (const row of this.replica.readyToSend().slice(0, SYNC_LIMITS.rowsPerPush)) {
       characters += JSON.stringify(row).length;
       if (rows.length > 0 && characters > CHARACTERS_PER_PUSH) break;
       rows.push(withoutMarks(row));

@@ -75,6 +75,27 @@ describe('clocks and ties', () => {
     expect(phone.replica.waiting()[0].updated_at).toBeLessThan(Date.now() + HOUR);
   });
 
+  it("applies a fast clock's edit once, though a full disk keeps its old stamp past a relaunch", async () => {
+    const { phone, tablet } = await member();
+    phone.clockSkew = 48 * HOUR;
+    phone.replica.write([weight(TODAY, 80)]);
+    await phone.store.save();
+    phone.storage.writesLeft = 0;
+    phone.replica.write([water('only in memory', TODAY)]);
+    await syncInTurn(phone, tablet);
+    expect(ids(tablet.store.views.all('water_log'))).toEqual(['only in memory']);
+    expect(kgOn(tablet)).toBeUndefined();
+
+    phone.storage.writesLeft = Infinity;
+    await phone.launch();
+    await syncInTurn(phone, tablet);
+    expect(kgOn(tablet)).toBe(80);
+    tablet.replica.write([weight(TODAY, 79)]);
+    await phone.launch();
+    await syncInTurn(tablet, phone);
+    expect([kgOn(phone), kgOn(tablet)]).toEqual([79, 79]);
+  });
+
   it('breaks a tie by device id, whichever arrives first', async () => {
     const tied = [stamped(weight(TODAY, 70), 5, 'Z'), stamped(weight(TODAY, 71), 5, 'a')];
     for (const order of [tied, tied.toReversed()]) {

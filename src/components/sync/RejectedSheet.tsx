@@ -10,6 +10,7 @@ import { discardChange, resendRejected, useRejectedChanges, type RejectedChange 
 import { formatDate } from '@/i18n/format';
 
 const MOST_SHOWN = 20;
+const REASONS = ['unknown_kind', 'account_full'] as const;
 
 // A kind's first word names its subject.
 const SUBJECTS = [
@@ -37,7 +38,7 @@ function RejectedCard({ change }: { change: RejectedChange }): ReactNode {
         <Text strong>{title}</Text>
         {change.date && <Text variant="small">{formatDate(change.date, 'long')}</Text>}
         <Text variant="small" color="quiet">
-          {t(change.reason === 'unknown_kind' ? 'sync.rejected.notSupported' : 'sync.rejected.notAccepted')}
+          {t(`sync.rejected.reason.${REASONS.find((known) => known === change.reason) ?? 'other'}`)}
         </Text>
       </Column>
       <Button

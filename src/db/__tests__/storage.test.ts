@@ -244,6 +244,23 @@ describe('two tabs of one browser', () => {
     expect(writes).not.toHaveBeenCalled();
   });
 
+  it.each([
+    ['signs out', keepOnlyUnsent],
+    ['deletes the account', eraseUser],
+  ])('put nothing back when one hears of a shelf after the other %s', async (_, clear) => {
+    const { storage, left, right } = await twoTabs();
+    right.replica.write([water('sent', TODAY)]);
+    acknowledgeAll(right.replica);
+    right.replica.write([water('unsent', TODAY)]);
+    await right.store.save();
+    await left.store.close();
+    await clear(storage, USER);
+
+    const cleared = new Map(storage.entries);
+    await right.store.refresh(WATER_KEY).then(() => right.store.save());
+    expect(storage.entries).toEqual(cleared);
+  });
+
   it('both drop a rejected row that one discards', async () => {
     const { left, right } = await twoTabs();
     left.replica.write([water('a', TODAY)]);
