@@ -26,6 +26,18 @@ test('171 lb stays 171 lb, and a profile edit says what the target became', asyn
   await expect(button(page, 'Targets. 1,714 calories a day')).toBeVisible();
 });
 
+test('Profile asks before it saves a weight that is far from the last', async ({ page, request }) => {
+  await openAs(page, await newMember(request), '/settings/profile');
+  await page.getByLabel('Current weight (kg)').fill('167');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('dialog').last()).toContainText(/Is 167 kg right\?.*last weight of 76 kg/);
+  await button(page, 'No, change it').click();
+  await page.getByLabel('Current weight (kg)').fill('86');
+  await button(page, 'Save').click();
+  await button(page, 'Yes, save it').click();
+  await expect(button(page, 'Log weight. Now 86 kg')).toBeVisible();
+});
+
 test('leaving an edited form asks first', async ({ page, request }) => {
   await openAs(page, await newMember(request), '/settings');
   await button(page, /^Diets and dislikes/).click();

@@ -5,16 +5,20 @@ import { useTranslation } from 'react-i18next';
 import { answersOf, profileResolver, type ProfileFigures } from '@/components/profile/profileForm';
 import { goBack } from '@/components/ui/BackButton';
 import { Button } from '@/components/ui/Button';
+import { Dialog } from '@/components/ui/Dialog';
 import { DiscardGuard } from '@/components/ui/DiscardGuard';
 import { Screen } from '@/components/ui/Screen';
 import type { ProfileAnswers } from '@/domain/profile/profileAnswers';
+import { isSurprisingWeight } from '@/domain/progress/weightJump';
 import { useCurrentWeightKg, useProfile } from '@/hooks/profile';
 import { useToday } from '@/hooks/today';
 import { showNotice } from '@/hooks/undo';
+import { formatBodyWeight } from '@/i18n/format';
 
 interface ProfileEditorProps {
   title: string;
-  onSave: (figures: ProfileFigures) => void;
+  /** `newWeightKg` is set when the member changed the weight. */
+  onSave: (figures: ProfileFigures, newWeightKg?: number) => void;
   /** Fields of the profile form. */
   children: ReactNode;
 }
@@ -29,17 +33,30 @@ export function ProfileEditor({ title, onSave, children }: ProfileEditorProps): 
   });
   const [saved, setSaved] = useState(false);
   useEffect(() => (saved ? goBack() : undefined), [saved]);
+  const [doubted, setDoubted] = useState<ProfileFigures>();
+  const store = (figures: ProfileFigures): void => {
+    setDoubted(undefined);
+    onSave(figures, figures.weight_kg === opened.weight_kg ? undefined : figures.weight_kg);
+    setSaved(true);
+  };
   const save = form.handleSubmit(
-    (figures) => {
-      onSave(figures);
-      setSaved(true);
-    },
+    (figures) => (isSurprisingWeight(figures.weight_kg, opened.weight_kg) ? setDoubted(figures) : store(figures)),
     (errors) => showNotice(Object.values(errors)[0].message ?? ''),
   );
   return (
     <FormProvider {...form}>
       <Screen title={title} footer={<Button label={t('common.save')} onPress={save} />}>
         {children}
+        {doubted && (
+          <Dialog
+            title={t('settings.profile.doubt.title', { weight: formatBodyWeight(doubted.weight_kg, opened.units) })}
+            message={t('settings.profile.doubt.message', { last: formatBodyWeight(opened.weight_kg, opened.units) })}
+            confirmLabel={t('settings.profile.doubt.confirm')}
+            cancelLabel={t('settings.profile.doubt.cancel')}
+            onConfirm={() => store(doubted)}
+            onCancel={() => setDoubted(undefined)}
+          />
+        )}
         <DiscardGuard unsaved={form.formState.isDirty && !saved} />
       </Screen>
     </FormProvider>

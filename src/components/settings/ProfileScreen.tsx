@@ -5,7 +5,7 @@ import { ActivityField } from '@/components/profile/ActivityField';
 import { IdentityFields } from '@/components/profile/IdentityFields';
 import { HeightField, WeightField } from '@/components/profile/MeasureFields';
 import type { ProfileFigures } from '@/components/profile/profileForm';
-import { editProfile, readTargets, useCurrentWeightKg, useProfile, useTargets } from '@/hooks/profile';
+import { editProfile, readTargets, useProfile, useTargets } from '@/hooks/profile';
 import { offerUndo } from '@/hooks/undo';
 import { formatCalories } from '@/i18n/format';
 
@@ -14,11 +14,10 @@ import { ProfileEditor } from './ProfileEditor';
 export function ProfileScreen(): ReactNode {
   const { t } = useTranslation();
   const profile = useProfile();
-  const weightBefore = useCurrentWeightKg();
   const kcalBefore = useTargets().kcal;
-  const save = ({ sex, birth_date, height_cm, goal_kg, activity, weight_kg }: ProfileFigures): void => {
+  const save = ({ sex, birth_date, height_cm, goal_kg, activity }: ProfileFigures, newWeightKg?: number): void => {
     const edits = { sex, birth_date, height_cm, goal_kg, activity };
-    const undo = editProfile(edits, weight_kg === weightBefore ? undefined : weight_kg);
+    const undo = editProfile(edits, newWeightKg);
     const { kcal } = readTargets({ ...profile, ...edits });
     offerUndo(
       kcal === kcalBefore
