@@ -98,6 +98,30 @@ test('Add food shows what it did not recognize, and questions an absurd amount',
   await expect(page.getByText('Leave without saving?')).toBeVisible();
 });
 
+test("Add food outlasts the browser's Back and a reload, until it is discarded or saved", async ({ page, request }) => {
+  await openAs(page, await newMember(request));
+  await button(page, 'Add food').click();
+  await lookUp(page, '9000 eggs and a zorblax');
+  await button(page, /^Remove Egg/i).waitFor();
+  await button(page, 'Enter manually').click();
+  await page.getByLabel('Carbs (g)').fill('12');
+  await page.goBack();
+  await button(page, 'Add food').click();
+  await page.reload();
+  await expect(button(page, /^Remove Egg/i)).toBeVisible();
+  await expect(page.getByLabel('Anything else?')).toHaveValue(/zorblax/);
+  await expect(page.getByLabel('Carbs (g)')).toHaveValue('12');
+
+  await button(page, 'Back').click();
+  await button(page, /^Leave/).click();
+  await button(page, 'Add food').click();
+  await expect(page.getByLabel('What did you eat or drink?')).toHaveValue('');
+  await lookUp(page, '1 apple');
+  await button(page, 'Save').click();
+  await button(page, 'Add food').click();
+  await expect(page.getByLabel('What did you eat or drink?')).toHaveValue('');
+});
+
 test('offline, the typed food is kept for a manual entry, and a recent food logs in two taps', async ({
   page,
   request,

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 
 import { goBack } from '@/components/ui/BackButton';
+import { Banner } from '@/components/ui/Banner';
 import { BelowFold } from '@/components/ui/BelowFold';
 import { Button } from '@/components/ui/Button';
 import { DiscardGuard } from '@/components/ui/DiscardGuard';
@@ -11,10 +12,13 @@ import { Column } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { mealAtHour, type EatenFood } from '@/domain/diary/eatenFood';
+import { holdsAnything } from '@/domain/diary/foodDraft';
+import { blankLabel } from '@/domain/diary/labelEntry';
 import { needsChecking, pendingAsTyped, pendingFromLookup, type PendingFood } from '@/domain/diary/pendingFood';
 import type { LookupItem } from '@/domain/lookup/lookupReply';
 import { mealTypeSchema } from '@/domain/recipes/recipe';
 import { logFoods } from '@/hooks/diary/entries';
+import { dropFoodDraft, useFoodDraft } from '@/hooks/diary/foodDraft';
 import { useFoodSearch } from '@/hooks/diary/foodSearch';
 import { useRouteDate } from '@/hooks/routeDate';
 import { useHour, useToday } from '@/hooks/today';
@@ -37,19 +41,30 @@ export function AddFoodScreen(): ReactNode {
   const page = useRef<ScrollView>(null);
   const hour = useHour();
   const askedMeal = mealTypeSchema.safeParse(useLocalSearchParams().meal).data;
-  const [meal, setMeal] = useState(askedMeal ?? mealAtHour(hour));
-  const [list, setList] = useState<PendingFood[]>([]);
-  const [manual, setManual] = useState(false);
+  const { draft, change, restored } = useFoodDraft(date, askedMeal ?? mealAtHour(hour));
+  const { meal, text, list, label } = draft;
   const [saved, setSaved] = useState(false);
-  useEffect(() => (saved ? goBack() : undefined), [saved]);
+  useEffect(() => {
+    if (!saved) return;
+    dropFoodDraft();
+    goBack();
+  }, [saved]);
 
+  const setList = (next: PendingFood[]): void => change(() => ({ list: next }));
+  const openLabel = (): void => change((before) => ({ label: before.label ?? blankLabel(before.text) }));
+  const closeLabel = (): void => change(() => ({ label: null }));
   const addFound = (items: LookupItem[]): void => {
-    setList((before) => [...before, ...items.map((item) => pendingFromLookup(newId(), item))]);
-    setManual(false);
+    const found = items.map((item) => pendingFromLookup(newId(), item));
+    change((before) => ({ list: [...before.list, ...found], label: null }));
     if (list.length === 0) page.current?.scrollTo({ y: 0, animated: false });
     if (items.length > 0) announce(t('diary.add.found', { foods: formatList(items.map(({ name }) => name)) }));
   };
-  const search = useFoodSearch(addFound, () => setManual(true));
+  const search = useFoodSearch({
+    text,
+    setText: (typed) => change(() => ({ text: typed })),
+    onFound: addFound,
+    onFailed: openLabel,
+  });
 
   const save = (foods: EatenFood[], leftOut: string): void => {
     if (saved) return;
@@ -68,7 +83,7 @@ export function AddFoodScreen(): ReactNode {
     else
       save(
         list.map(({ food }) => food),
-        search.text.trim(),
+        text.trim(),
       );
   };
   // A food on its own is logged at once. Beside others, it joins the list.
@@ -76,18 +91,19 @@ export function AddFoodScreen(): ReactNode {
     list.length === 0 ? save([food], '') : setList([...list, pendingAsTyped(newId(), food)]);
   const takeTyped = (food: EatenFood): void => {
     take(food);
-    setManual(false);
+    closeLabel();
     search.setText('');
   };
 
-  const footer = list.length > 0 && !manual && (
+  const footer = list.length > 0 && !label && (
     <Button icon="checkmark" label={t('diary.add.save', { count: list.length })} onPress={saveList} />
   );
   return (
     <Screen title={t('diary.add.title')} footer={footer} scrollRef={page}>
       <Column gap="small">
         {date !== today && <Text strong>{t('diary.add.forDay', { day: formatDate(date, 'long') })}</Text>}
-        <MealChoice value={meal} onChange={setMeal} />
+        {restored && <Banner announced message={t('diary.add.restored')} />}
+        <MealChoice value={meal} onChange={(chosen) => change(() => ({ meal: chosen }))} />
       </Column>
       {list.map((pending) => (
         <PendingFoodCard
@@ -98,27 +114,23 @@ export function AddFoodScreen(): ReactNode {
         />
       ))}
       <FoodSearchBox search={search} first={list.length === 0} />
-      {manual ? (
+      {label ? (
         <LabelForm
-          name={search.text}
+          typed={label}
+          onChange={(typed) => change((before) => ({ label: before.label && typed }))}
           submitLabel={t(list.length === 0 ? 'diary.label.save' : 'diary.label.addToList')}
           onSubmit={takeTyped}
-          onCancel={() => setManual(false)}
+          onCancel={closeLabel}
         />
       ) : (
         <>
-          <Button
-            kind="secondary"
-            icon="create-outline"
-            label={t('diary.add.manual')}
-            onPress={() => setManual(true)}
-          />
+          <Button kind="secondary" icon="create-outline" label={t('diary.add.manual')} onPress={openLabel} />
           <BelowFold>
             <UsualFoods onChoose={take} />
           </BelowFold>
         </>
       )}
-      <DiscardGuard unsaved={!saved && (list.length > 0 || manual || search.text.trim() !== '')} />
+      <DiscardGuard unsaved={!saved && holdsAnything(draft)} onDiscard={dropFoodDraft} />
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { Controller, useForm, useWatch, type FieldErrors, type Resolver } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -32,31 +32,23 @@ const resolver: Resolver<TypedLabel, unknown, EatenFood> = (typed) => {
   return { values: {}, errors: Object.fromEntries(errors) as FieldErrors<TypedLabel> };
 };
 
-const BLANK = {
-  kcal: '',
-  carbs_g: '',
-  fiber_g: '',
-  sugar_g: '',
-  protein_g: '',
-  fat_g: '',
-  cholesterol_mg: '',
-  fiberIs: null,
-};
-
 interface LabelFormProps {
-  name: string;
+  /** What the form opens with. */
+  typed: TypedLabel;
+  onChange: (typed: TypedLabel) => void;
   submitLabel: string;
   onSubmit: (food: EatenFood) => void;
   onCancel: () => void;
 }
 
-export function LabelForm({ name, submitLabel, onSubmit, onCancel }: LabelFormProps): ReactNode {
+export function LabelForm({ typed, onChange, submitLabel, onSubmit, onCancel }: LabelFormProps): ReactNode {
   const { t } = useTranslation();
   const { textScale } = useLook();
-  const { control, handleSubmit } = useForm({
-    resolver,
-    defaultValues: { ...BLANK, name: name.slice(0, FOOD_NAME_LENGTH) },
-  });
+  const { control, handleSubmit, subscribe } = useForm({ resolver, defaultValues: typed });
+  useEffect(
+    () => subscribe({ formState: { values: true }, callback: ({ values }) => onChange({ ...values }) }),
+    [subscribe, onChange],
+  );
   const hasFiber = useWatch({ control, name: 'fiber_g' }).trim() !== '';
   const figures = (keys: NutrientKey[]): ReactNode => (
     <Row wrap style={{ alignItems: 'flex-start' }}>

@@ -5,8 +5,14 @@ import { useTranslation } from 'react-i18next';
 
 import { Dialog } from './Dialog';
 
+interface DiscardGuardProps {
+  unsaved: boolean;
+  /** Called when the member chooses to leave. */
+  onDiscard?: () => void;
+}
+
 /** Asks before the screen is left with unsaved text. To leave after a save, navigate once `unsaved` is false. */
-export function DiscardGuard({ unsaved }: { unsaved: boolean }): ReactNode {
+export function DiscardGuard({ unsaved, onDiscard }: DiscardGuardProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [leave, setLeave] = useState<Parameters<typeof navigation.dispatch>[0] | null>(null);
@@ -21,6 +27,7 @@ export function DiscardGuard({ unsaved }: { unsaved: boolean }): ReactNode {
       cancelLabel={t('common.discard.cancel')}
       onConfirm={() => {
         setLeave(null);
+        onDiscard?.();
         navigation.dispatch(leave);
       }}
       onCancel={() => setLeave(null)}

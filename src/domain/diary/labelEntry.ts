@@ -1,13 +1,26 @@
+import { z } from 'zod';
+
 import { readTypedNumber, type NumberProblem, type NumberRange } from '@/domain/numbers/typedNumber';
 import { NUTRIENT_KEYS, nutrientsFrom, type NutrientKey } from '@/domain/nutrition/nutrients';
 
 import { ENTRY_LIMIT, type EatenFood } from './eatenFood';
+import { FOOD_NAME_LENGTH } from './logRows';
+
+function forEachNutrient<Value>(value: Value): Record<NutrientKey, Value> {
+  return Object.fromEntries(NUTRIENT_KEYS.map((key) => [key, value])) as Record<NutrientKey, Value>;
+}
 
 /** A food typed in from its label. Only the name and the calories are needed. */
-export interface TypedLabel extends Record<NutrientKey, string> {
-  name: string;
+export const typedLabelSchema = z.object({
+  ...forEachNutrient(z.string()),
+  name: z.string(),
   /** A US label counts fiber among the carbs. A UK or EU label lists it apart. */
-  fiberIs: 'included' | 'apart' | null;
+  fiberIs: z.enum(['included', 'apart']).nullable(),
+});
+export type TypedLabel = z.infer<typeof typedLabelSchema>;
+
+export function blankLabel(name: string): TypedLabel {
+  return { ...forEachNutrient(''), name: name.slice(0, FOOD_NAME_LENGTH), fiberIs: null };
 }
 
 export type LabelProblem = NumberProblem | 'noName' | 'whichLabel' | 'overCarbs';

@@ -1,19 +1,29 @@
-import type { FoodAmount, LookupItem, Portion } from '@/domain/lookup/lookupReply';
+import { z } from 'zod';
+
+import { foodAmountSchema, portionSchema, type FoodAmount, type LookupItem } from '@/domain/lookup/lookupReply';
 
 import { foodFromLookup, isOverLimit, type EatenFood } from './eatenFood';
+import { foodLogSchema } from './logRows';
+
+// With the lookup's figures, which have no upper bounds: "900 eggs" waits here to be corrected.
+const unsavedFoodSchema = foodLogSchema.omit({ date: true, eaten_at: true, meal_type: true }).extend({
+  ...foodAmountSchema.omit({ quantity: true, portion: true, portions: true, unknown: true }).shape,
+  grams: z.number().nullable(),
+});
 
 /** A food on the Add food screen, between being found and being saved. */
-export interface PendingFood {
-  key: string;
-  food: EatenFood;
-  portions: readonly Portion[];
+export const pendingFoodSchema = z.object({
+  key: z.string(),
+  food: unsavedFoodSchema,
+  portions: z.array(portionSchema),
   /** Everything that the member's words could have meant, the chosen food too. */
-  candidates: readonly FoodAmount[];
-  assumed: boolean;
-  doubtful: boolean;
+  candidates: z.array(foodAmountSchema),
+  assumed: z.boolean(),
+  doubtful: z.boolean(),
   /** False while its typed amount can't be read. */
-  readable: boolean;
-}
+  readable: z.boolean(),
+});
+export type PendingFood = z.infer<typeof pendingFoodSchema>;
 
 export function pendingFromLookup(key: string, item: LookupItem): PendingFood {
   const { portions, assumed, doubtful } = item;

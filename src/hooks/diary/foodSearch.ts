@@ -20,23 +20,33 @@ export interface FoodSearch {
   search: () => Promise<void>;
 }
 
+interface FoodSearchOptions extends Pick<FoodSearch, 'text' | 'setText'> {
+  onFound: (items: LookupItem[]) => void;
+  onFailed: () => void;
+}
+
 /** What was recognized goes to `onFound` and leaves the text. What wasn't stays there, to be reworded. */
-export function useFoodSearch(onFound: (items: LookupItem[]) => void, onFailed: () => void): FoodSearch {
-  const [{ text, state }, set] = useState<Pick<FoodSearch, 'text' | 'state'>>({ text: '', state: 'idle' });
+export function useFoodSearch({ text, setText, onFound, onFailed }: FoodSearchOptions): FoodSearch {
+  const [state, setState] = useState<FoodSearch['state']>('idle');
   const search = async (): Promise<void> => {
     if (state === 'busy') return;
-    if (text.trim() === '') return set({ text, state: 'empty' });
-    if (text.length > LOOKUP_TEXT_LIMIT) return set({ text, state: 'tooLong' });
+    if (text.trim() === '') return setState('empty');
+    if (text.length > LOOKUP_TEXT_LIMIT) return setState('tooLong');
     Keyboard.dismiss();
-    set({ text, state: 'busy' });
+    setState('busy');
     const reply = await lookUpFood(text).catch(() => null);
     if (!reply) {
-      set({ text, state: 'failed' });
+      setState('failed');
       return onFailed();
     }
     const rest = reply.items.length > 0 ? reply.unmatched.join(', ') : text;
-    set({ text: rest, state: rest ? 'unmatched' : 'idle' });
+    setText(rest);
+    setState(rest ? 'unmatched' : 'idle');
     onFound(reply.items);
   };
-  return { text, state, search, setText: (typed) => set({ text: typed, state: 'idle' }) };
+  const type = (typed: string): void => {
+    setText(typed);
+    setState('idle');
+  };
+  return { text, state, search, setText: type };
 }
