@@ -189,6 +189,17 @@ test('shopping is locked without the general subscription', async ({ page, reque
   await expect(lines(page)).toHaveCount(0);
 });
 
+test('a small screen at the largest text opens on the list itself', async ({ page, request }) => {
+  const [, , wednesday] = laterWeek();
+  await page.setViewportSize({ width: 320, height: 640 });
+  await serveOatRecipes(page);
+  const member = await newMember(request, { rows: [oatsDay(wednesday, 1)] });
+  await openAs(page, member, `/shopping?date=${wednesday}`, { textSize: 'largest' });
+  await expect(line(page, '3 limes')).toBeInViewport({ ratio: 1 });
+  await button(page, 'More').click();
+  await expect(button(page, 'Add item')).toBeInViewport();
+});
+
 for (const textSize of ['large', 'largest'] as const) {
   test(`shopping is readable at the ${textSize} text size`, async ({ page, request }) => {
     const [, , wednesday] = laterWeek();
@@ -206,6 +217,7 @@ for (const textSize of ['large', 'largest'] as const) {
     await expect(page.getByText('Buy 150 g more')).toBeVisible();
     await button(page, 'Check the cupboard (1)').click();
     await line(page, '3 limes').click();
+    if (textSize === 'largest') await button(page, 'More').click();
     await expectReadable(page, `shopping-${textSize}`);
 
     for (const [opener, name] of [

@@ -1,7 +1,7 @@
 import type { LocalDate } from '@/domain/dates/localDate';
 import { nameForCount, nameInUnit } from '@/domain/ingredients/foodNames';
 import { SPOONS_AND_CUPS, type Measure } from '@/domain/ingredients/units';
-import { roundToPlaces } from '@/domain/numbers/rounding';
+import { roundToPlaces, roundToStep } from '@/domain/numbers/rounding';
 import type { PrintedPage, PrintedSection } from '@/domain/printing/printedPage';
 import type { Units } from '@/domain/profile/profile';
 import { inMembersUnit, pooled } from '@/domain/shopping/buyAmounts';
@@ -25,12 +25,20 @@ export function formatAmounts(measures: readonly Measure[]): string {
     .reduce((first, second) => t('shopping.line.both', { first, second }));
 }
 
+/** Nobody measures 0.19 of an apple, so what is not metric goes to the nearest third or eighth. */
+function inKitchenSteps({ amount, unit }: Measure): number {
+  if (['g', 'ml'].includes(unit)) return roundToPlaces(amount, 1);
+  if (['kg', 'l'].includes(unit)) return roundToPlaces(amount, 3);
+  const [thirds, eighths] = [1 / 3, 1 / 8].map((step) => Math.max(step, roundToStep(amount, step)));
+  return Math.abs(thirds - amount) < Math.abs(eighths - amount) ? thirds : eighths;
+}
+
 export function formatExactAmount(need: FoodNeed, uses: readonly FoodUse[], units: Units): string {
-  const exact = exactAmount(uses).map((sum) => {
-    const { amount, unit } = inMembersUnit(sum, need, units);
-    return { amount: roundToPlaces(amount, unit === 'g' || unit === 'ml' ? 1 : 3), unit };
-  });
-  return exact.length > 0 ? formatAmounts(exact) : t('shopping.ingredient.toTaste');
+  const exact = exactAmount(uses).map((sum) => inMembersUnit(sum, need, units));
+  if (exact.length === 0) return t('shopping.ingredient.toTaste');
+  const amount = formatAmounts(exact.map((measure) => ({ ...measure, amount: inKitchenSteps(measure) })));
+  const rounded = exact.some((measure) => Math.abs(inKitchenSteps(measure) - measure.amount) > measure.amount / 100);
+  return rounded ? t('shopping.ingredient.about', { amount }) : amount;
 }
 
 /** Spoons and cups come with the weight or volume that the line's amount was rounded up from. */
@@ -73,7 +81,7 @@ export function formatDays(first: LocalDate, last: LocalDate): string {
   const [from, to] = [
     formatDate(first, oneMonth ? 'dayOfMonth' : 'short'),
     formatDate(last, oneMonth ? 'dayNumber' : 'short'),
-  ];
+  ].map((day) => day.replaceAll(' ', '\u00a0'));
   return first === last ? from : t('shopping.days.span', { first: from, last: to });
 }
 

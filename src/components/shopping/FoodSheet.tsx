@@ -19,7 +19,7 @@ interface FoodSheetProps {
   onClose: () => void;
 }
 
-/** A line's exact amount, and the meals that need it. */
+/** How much of a line the meals use, and which meals. */
 export function FoodSheet({ line, units, onClose }: FoodSheetProps): ReactNode {
   const { t } = useTranslation();
   const { name, buy, need, uses, staple } = line;

@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { Box } from '@/components/ui/host';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Layout';
 import { Tappable } from '@/components/ui/Tappable';
@@ -63,8 +63,8 @@ export function LineRow({ list, line, onOpen }: LinesProps & { line: Line }): Re
   // Keeps "strawberries" in one piece at the largest text sizes.
   const variant = cramped ? 'small' : 'body';
   return (
-    <View style={[styles.card, ticked && styles.tickedCard]}>
-      <View style={styles.controls}>
+    <Box style={[styles.card, ticked && styles.tickedCard]}>
+      <Box style={styles.controls}>
         <Tappable
           role="checkbox"
           aria-checked={ticked}
@@ -93,9 +93,9 @@ export function LineRow({ list, line, onOpen }: LinesProps & { line: Line }): Re
             {t(own ? 'common.edit' : 'shopping.line.details')}
           </Text>
         </Tappable>
-      </View>
+      </Box>
       {ticked && !own && <Shortfall list={list} line={line} />}
-    </View>
+    </Box>
   );
 }
 

@@ -1,16 +1,19 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { Locked } from '@/components/paywall/Locked';
 import { BelowFold } from '@/components/ui/BelowFold';
 import { Button } from '@/components/ui/Button';
-import { Row } from '@/components/ui/Layout';
+import { Pinned, Row } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
 import type { Line } from '@/domain/shopping/shoppingList';
 import { useUnlocked } from '@/hooks/entitlement';
 import { useChosenDate } from '@/hooks/meals/chosenDate';
 import { printList, shareList } from '@/hooks/shopping/listActions';
-import { useShoppingList } from '@/hooks/shopping/listOfWeek';
+import { useFromToday, useShoppingList } from '@/hooks/shopping/listOfWeek';
+import { useLook } from '@/theme/look';
 
 import { Cupboard } from './Cupboard';
 import { FoodSheet } from './FoodSheet';
@@ -21,36 +24,67 @@ import { OptionsSheet } from './OptionsSheet';
 import { TickCountBar } from './TickCountBar';
 import { WeekChoice } from './WeekChoice';
 
+// Window height over text scale. Under it, the controls would push the list off the first screenful.
+const FOLD_UNDER = 500;
+
 export function ShoppingScreen(): ReactNode {
   const { t } = useTranslation();
   const unlocked = useUnlocked('general');
   const { date, choose: chooseDate } = useChosenDate();
-  const shopping = useShoppingList(date);
+  const shopping = useShoppingList(date, useFromToday());
   const [sheet, setSheet] = useState<'add' | 'options' | Line>();
   const { list } = shopping;
   const listed = unlocked && list.lines.length > 0;
   const close = (): void => setSheet(undefined);
 
-  const actions = (
+  const short = useWindowDimensions().height / useLook().textScale < FOLD_UNDER;
+  const [unfolded, setUnfolded] = useState(false);
+  const folded = short && listed && !unfolded;
+
+  const handOuts = (
     <>
       <Button pill kind="secondary" icon="share-outline" label={t('shopping.share')} onPress={() => shareList(list)} />
       <Button pill kind="secondary" icon="print-outline" label={t('common.print')} onPress={() => printList(list)} />
     </>
   );
+  const more = (
+    <Button
+      pill
+      kind="secondary"
+      icon={unfolded ? 'chevron-up' : 'chevron-down'}
+      label={t(unfolded ? 'shopping.less' : 'shopping.more')}
+      aria-expanded={unfolded}
+      onPress={() => setUnfolded(!unfolded)}
+    />
+  );
   return (
-    <Screen title={t('shopping.title')} actions={listed && actions} footer={listed && <TickCountBar list={list} />}>
+    <Screen
+      title={short ? undefined : t('shopping.title')}
+      actions={listed && (short ? more : handOuts)}
+      footer={listed && <TickCountBar list={list} />}
+    >
+      {short && (
+        <Pinned>
+          <Text variant="title" level={1}>
+            {t('shopping.title')}
+          </Text>
+        </Pinned>
+      )}
       <Locked needs="general">
-        <WeekChoice date={date} list={list} onChoose={chooseDate} />
-        <Row wrap>
-          <Button grow icon="add" label={t('shopping.item.add')} onPress={() => setSheet('add')} />
-          <Button
-            grow
-            kind="secondary"
-            icon="options-outline"
-            label={t('shopping.options.open')}
-            onPress={() => setSheet('options')}
-          />
-        </Row>
+        <WeekChoice date={date} list={list} folded={folded} onChoose={chooseDate} />
+        {!folded && (
+          <Row wrap>
+            <Button grow icon="add" label={t('shopping.item.add')} onPress={() => setSheet('add')} />
+            <Button
+              grow
+              kind="secondary"
+              icon="options-outline"
+              label={t('shopping.options.open')}
+              onPress={() => setSheet('options')}
+            />
+            {short && listed && handOuts}
+          </Row>
+        )}
         <MissingPlan {...shopping} />
         <LinesByCategory list={list} onOpen={setSheet} />
         <BelowFold>

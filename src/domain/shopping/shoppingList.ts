@@ -84,16 +84,18 @@ export function mealsToShopFor(days: readonly DayView[]): MealToShopFor[] {
   );
 }
 
-/** The week's own items, and earlier ones that were not bought in their week: those wait on the current list. */
+/** The week's own items, and earlier ones that were not bought: those wait on the current list and on later ones. */
 export function itemsOfWeek(
   week: ShoppingWeek,
   items: readonly ShoppingItem[],
   ticks: readonly ItemTick[],
 ): ShoppingItem[] {
   const tickedOn = new Map(ticks.map(({ id, date }) => [id, date]));
-  return items.filter(
-    ({ id, date }) => holdsDate(week, date) || (date < week.first && holdsDate(week, tickedOn.get(id) ?? week.today)),
-  );
+  const carriedHere = (id: string): boolean => {
+    const boughtOn = tickedOn.get(id);
+    return boughtOn ? holdsDate(week, boughtOn) : week.last >= week.today;
+  };
+  return items.filter(({ id, date }) => holdsDate(week, date) || (date < week.first && carriedHere(id)));
 }
 
 // Not localeCompare, which on Android calls into Java for every pair.

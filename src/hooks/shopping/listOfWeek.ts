@@ -48,11 +48,10 @@ export interface WeekShopping {
 }
 
 /** The list of the week that holds `date`. Ticks are not part of it. */
-export function useShoppingList(date: LocalDate): WeekShopping {
+export function useShoppingList(date: LocalDate, fromToday: boolean): WeekShopping {
   const { status, reload, start, days } = useWeekPlan(date);
   const today = useToday();
   const units = useUnits();
-  const fromToday = useFromToday();
   const stapleRows = useRows('shopping_staple');
   const last = shiftDate(start, DAYS_IN_WEEK - 1);
   const week = { first: start, last, today };

@@ -75,6 +75,8 @@ describe('amounts that a person can buy', () => {
     ['100 g plus 29.6 ml (about 131 g)', [[100, 'g', 'yogurt'], [2, 'tbsp', 'yogurt']]],
     ['1½ cups (about 355 ml)', [[1.5, 'cup', 'milk']]],
     ['1¼ teaspoons', [[1.25, 'tsp', 'olive oil']]],
+    ['about ¼', [[0.19, '', 'apple']]],
+    ['⅔', [[2 / 3, '', 'lemon']]],
     ['to taste', [[0, '', 'salt']]],
   ])('the exact amount is kept beside it: %s', (exact, written) => {
     expect(formatExactTotal(listOf([dinner(0, ...written)]).lines[0] as FoodLine, 'metric')).toBe(exact);
@@ -203,9 +205,10 @@ describe("the member's own items", () => {
     category: 'other',
   };
 
-  test('one that was not bought waits on the current list, and on no later one', () => {
+  test('one that was not bought waits on the current list, and on the next, for a Saturday shop', () => {
     expect(itemsOfWeek(weekFrom(0), [soap], [])).toEqual([soap]);
-    expect(itemsOfWeek(weekFrom(7), [soap], [])).toEqual([]);
+    expect(itemsOfWeek(weekFrom(7), [soap], [])).toEqual([soap]);
+    expect(itemsOfWeek(weekFrom(7), [soap], [{ id: 'a', date: day(0) }])).toEqual([]);
   });
 
   test('a ticked one stays on the list of the week in which it was bought', () => {
