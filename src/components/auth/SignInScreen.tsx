@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { TextSizeButton } from '@/components/meals/TextSizeButton';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -48,6 +49,9 @@ export function SignInScreen(): ReactNode {
     <Screen header={welcome}>
       {ended && <Banner message={t(`auth.ended.${ended.reason}`)} />}
       <Button icon="person-add-outline" label={t('auth.create')} onPress={() => router.push('/create-account')} />
+      <Row>
+        <TextSizeButton />
+      </Row>
       <Card title={t('auth.signInHeading')}>
         <EmailField control={control} onSubmit={submit} />
         <PasswordField use="current" control={control} onSubmit={submit} />

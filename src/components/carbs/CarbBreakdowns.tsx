@@ -1,7 +1,9 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { FigureBar } from '@/components/ui/FigureBar';
 import { datesFrom, DAYS_IN_WEEK, shiftDate, type LocalDate } from '@/domain/dates/localDate';
@@ -36,7 +38,11 @@ export function CarbsToCome({ date, logs }: { date: LocalDate; logs: readonly Fo
         ...words,
         over: formatGrams(total - target),
       })}
-    />
+    >
+      {total > target && (
+        <Button kind="secondary" label={t('diary.carbs.changeMeals')} onPress={() => router.dismissTo('/meals')} />
+      )}
+    </Banner>
   );
 }
 

@@ -15,6 +15,8 @@ interface OnboardingPageProps {
   counter?: string;
   progress: number;
   nextLabel: string;
+  /** Stands above the buttons. */
+  problem?: ReactNode;
   onBack?: () => void;
   onNext: () => void;
   children: ReactNode;
@@ -25,6 +27,7 @@ export function OnboardingPage({
   counter,
   progress,
   nextLabel,
+  problem,
   onBack,
   onNext,
   children,
@@ -66,10 +69,13 @@ export function OnboardingPage({
     </Column>
   );
   const footer = (
-    <Row>
-      {onBack && <Button grow kind="secondary" label={t('common.back')} onPress={onBack} />}
-      <Button label={nextLabel} onPress={onNext} style={{ flexGrow: 4 }} />
-    </Row>
+    <>
+      {problem}
+      <Row>
+        {onBack && <Button grow kind="secondary" label={t('common.back')} onPress={onBack} />}
+        <Button label={nextLabel} onPress={onNext} style={{ flexGrow: 4 }} />
+      </Row>
+    </>
   );
   return (
     <Screen header={header} footer={footer}>

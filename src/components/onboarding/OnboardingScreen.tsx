@@ -17,6 +17,7 @@ import { readOnboardingDraft, saveOnboardingDraft } from '@/hooks/onboardingDraf
 import { createProfile, useOptionalProfile } from '@/hooks/profile';
 import { useToday } from '@/hooks/today';
 
+import { FirstProblem } from './FirstProblem';
 import { OnboardingPage } from './OnboardingPage';
 
 const STEPS = [
@@ -94,6 +95,7 @@ export function OnboardingScreen(): ReactNode {
         nextLabel={t('common.next')}
         onBack={index > 0 ? () => setIndex(index - 1) : undefined}
         onNext={advance}
+        problem={<FirstProblem answers={step.answers} />}
       >
         {step.fields}
         {index === 0 && <SignOutButton kind="quiet" />}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/Banner';
 import { EmptyState, Loading } from '@/components/ui/States';
 import type { Subscription } from '@/domain/subscriptions/entitlement';
-import { useEntitlementPending, useRenewalUnconfirmed, useUnlocked } from '@/hooks/entitlement';
+import { useEntitlementPending, useRenewalUnconfirmed, useSubscriptionEnd, useUnlocked } from '@/hooks/entitlement';
 
 import { PlanOffers } from './PlanOffers';
 
@@ -14,6 +14,7 @@ export function Locked({ needs, children }: { needs: Subscription; children: Rea
   const unlocked = useUnlocked(needs);
   const pending = useEntitlementPending();
   const unconfirmed = useRenewalUnconfirmed(needs);
+  const lapsed = useSubscriptionEnd(needs) !== null;
   if (unlocked) return children;
   if (pending) return <Loading />;
   if (unconfirmed) {
@@ -30,7 +31,7 @@ export function Locked({ needs, children }: { needs: Subscription; children: Rea
       <Banner
         icon="lock-closed-outline"
         title={t(`paywall.${needs}.lockedTitle`)}
-        message={t(`paywall.${needs}.lockedMessage`)}
+        message={t(lapsed ? 'paywall.lapsed' : `paywall.${needs}.lockedMessage`)}
       />
       <PlanOffers only={needs} />
     </>

@@ -8,6 +8,7 @@ import { Column, Row } from '@/components/ui/Layout';
 import { SummaryCard } from '@/components/ui/SummaryCard';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
+import { boundsFor } from '@/domain/plans/dayLimits';
 import { useUnlocked } from '@/hooks/entitlement';
 import { useNextMeal } from '@/hooks/plans/planViews';
 import { useTargets } from '@/hooks/profile';
@@ -51,8 +52,12 @@ function NextMeal(): ReactNode {
 export function CalorieCard({ eaten }: { eaten: number }): ReactNode {
   const { t } = useTranslation();
   const { cramped } = useLook();
-  const target = useTargets().kcal;
+  const targets = useTargets();
+  const target = targets.kcal;
   const left = target - Math.round(eaten);
+  // A planned day may end a little over, and eating it must not read as a miss.
+  const standing =
+    left >= 0 ? 'left' : Math.round(eaten) <= Math.round(boundsFor(targets).kcal_high) ? 'littleOver' : 'over';
   return (
     <SummaryCard>
       <Row accessible>
@@ -64,7 +69,7 @@ export function CalorieCard({ eaten }: { eaten: number }): ReactNode {
             {t('today.eatenOf', { target: formatCalories(target) })}
           </Text>
           <Text strong color="summaryAccent">
-            {t(left < 0 ? 'today.over' : 'today.left', { amount: formatNumber(Math.abs(left)) })}
+            {t(`today.${standing}`, { amount: formatNumber(Math.abs(left)) })}
           </Text>
         </Column>
         {!cramped && <CalorieRing share={eaten / target} />}

@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { GLASS_ML } from '@/domain/diary/logRows';
 import { logWater, takeBackWater, useWaterToday } from '@/hooks/diary/water';
 import { useTargets, useUnits } from '@/hooks/profile';
-import { offerUndo } from '@/hooks/undo';
+import { dismissNotice, offerUndo } from '@/hooks/undo';
 import { formatWater } from '@/i18n/format';
 import { announce } from '@/services/screenReader';
 import { SPACE } from '@/theme/tokens';
@@ -30,6 +30,8 @@ export function DrinksCard(): ReactNode {
     glass: formatWater(GLASS_ML, units),
   };
   const addGlass = (): void => {
+    // An Undo left over from before would seem to be for this glass.
+    dismissNotice();
     logWater(GLASS_ML);
     announce(formatWater(ml + GLASS_ML, units));
   };

@@ -8,6 +8,7 @@ import { subscribeForTest } from '@/stores/__tests__/subscribed';
 
 import { CarbsScreen } from '../../carbs/CarbsScreen';
 import { AddFoodScreen } from '../../diary/AddFoodScreen';
+import { CalorieCard } from '../CalorieCard';
 import { TodayScreen } from '../TodayScreen';
 
 jest.mock('@/hooks/support', () => ({ useUnreadReplies: () => 2 }));
@@ -44,8 +45,16 @@ test('Today reads out its figures, its headings and the unread count', async () 
   await render(<TodayScreen />);
   expect(screen.getByRole('heading', { name: 'Today' })).toBeOnTheScreen();
   expect(screen.getByLabelText('42 g net carbs. That is 44 g carbs, less 2 g fiber.')).toBeOnTheScreen();
-  expect(screen.getByText('138 g of your 182 g of carbs left')).toBeOnTheScreen();
+  expect(screen.getByText('138 g of carbs left, out of 182 g')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Help, 2 unread replies' })).toBeOnTheScreen();
+});
+
+test.each([
+  [1999, '181 over, which is still on target'],
+  [2001, '183 over'],
+])('%i calories against 1,818 reads "%s"', async (kcal, words) => {
+  await render(<CalorieCard eaten={kcal} />);
+  expect(screen.getByText(words)).toBeOnTheScreen();
 });
 
 test('water is a row a tap, and Take back removes one', async () => {
