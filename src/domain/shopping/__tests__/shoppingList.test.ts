@@ -188,7 +188,7 @@ describe('less to read', () => {
     expect(likelyStaples(listOf(meals)).map(({ name }) => name)).toEqual(['olive oil', 'salt']);
     const list = listOf(meals, { staples: new Set(['salt', 'oliveoil']) });
     expect(pageAsText(pageOfList(list, indexTicks([], [])))).toBe(
-      'Shopping list\nJanuary 4 to 10\n\nFruit and vegetables\n- 1 lime\n\nGrains\n- oats 150 g\n\n' +
+      'Shopping list\nJanuary\u00a04 to\u00a010\n\nFruit and vegetables\n- 1 lime\n\nGrains\n- oats 150 g\n\n' +
         'Pantry\n- tuna 1 can\n\nCheck the cupboard\n- olive oil 2 tablespoons\n- salt, a little',
     );
   });
