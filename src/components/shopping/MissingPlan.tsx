@@ -4,22 +4,40 @@ import { useTranslation } from 'react-i18next';
 import { RecipesUnavailable } from '@/components/meals/PlanStates';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { Pinned } from '@/components/ui/Layout';
 import { EmptyState } from '@/components/ui/States';
+import { Text } from '@/components/ui/Text';
 import { useMealEdits } from '@/hooks/meals/mealEdits';
 import type { WeekShopping } from '@/hooks/shopping/listOfWeek';
 
+interface MissingPlanProps extends WeekShopping {
+  /** Keeps a gap in the plan to one line. */
+  folded: boolean;
+}
+
 /** Says why the list is empty or incomplete, and what to do about it. */
-export function MissingPlan({ list: { week, lines }, unplannedDays, status, reload }: WeekShopping): ReactNode {
+export function MissingPlan({
+  list: { week, lines },
+  unplannedDays,
+  status,
+  reload,
+  folded,
+}: MissingPlanProps): ReactNode {
   const { t } = useTranslation();
   const { planWeek } = useMealEdits();
   if (status !== 'ready') return <RecipesUnavailable status={status} reload={reload} />;
 
   const planButton = <Button label={t('shopping.empty.plan')} onPress={() => planWeek(week.last)} />;
   if (lines.length > 0) {
-    return (
-      unplannedDays > 0 && (
-        <Banner message={t('shopping.empty.someDays', { count: unplannedDays })}>{planButton}</Banner>
-      )
+    if (unplannedDays === 0) return null;
+    return folded ? (
+      <Pinned>
+        <Text variant="small" strong color="amber">
+          {t('shopping.empty.someDaysBrief', { count: unplannedDays })}
+        </Text>
+      </Pinned>
+    ) : (
+      <Banner message={t('shopping.empty.someDays', { count: unplannedDays })}>{planButton}</Banner>
     );
   }
   return unplannedDays > 0 ? (

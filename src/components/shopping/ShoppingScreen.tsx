@@ -85,7 +85,7 @@ export function ShoppingScreen(): ReactNode {
             {short && listed && handOuts}
           </Row>
         )}
-        <MissingPlan {...shopping} />
+        <MissingPlan {...shopping} folded={folded} />
         <LinesByCategory list={list} onOpen={setSheet} />
         <BelowFold>
           <Cupboard list={list} onOpen={setSheet} />
