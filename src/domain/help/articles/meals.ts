@@ -128,7 +128,7 @@ export const MEAL_ARTICLES: OwnArticle[] = [
     title: 'Servings and portions',
     summary:
       'We size each portion so that the day meets your targets. “1¼ servings” is one serving of the recipe and a quarter more. The recipe shows the amounts for your portion.',
-    steps: ['On **Meals**, tap **More** on the meal.', 'Tap the minus or the plus to change the servings.'],
+    steps: ['On **Meals**, tap **More** on the meal.', 'Tap **Smaller** or **Bigger** to change the servings.'],
     more: [
       {
         heading: 'It won’t go higher or lower',
