@@ -180,7 +180,7 @@ describe('the inbox', () => {
     });
     await render(<ThreadPane threadId={THREAD} />);
     expect(await screen.findByText('App: 1.0 (iOS 18)')).toBeOnTheScreen();
-    expect(screen.getByText('Also open on the screen of bo@example.com')).toBeOnTheScreen();
+    expect(screen.getByText('bo@example.com has this open.')).toBeOnTheScreen();
 
     await send('Goodbye', 'Your reply');
     await press('Close this conversation');
