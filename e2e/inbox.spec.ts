@@ -24,7 +24,7 @@ test('an agent marks a thread that the automatic check missed as urgent, and tak
   await expect(row).toContainText('Urgent');
 
   await row.click();
-  await page.getByRole('button', { name: 'Not urgent' }).click();
+  await page.getByRole('button', { name: 'Remove urgent mark' }).click();
   await expect(page.getByRole('button', { name: 'Mark as urgent' })).toBeVisible();
   await page.getByRole('button', { name: 'Back' }).click();
   await expect(row).not.toContainText('Urgent');
