@@ -58,8 +58,8 @@ function mentionOf(foods: readonly string[]): (text: string) => boolean {
   const startsPhrase = (word: string, at: number, words: string[]): boolean =>
     firstWords.has(word) && phrases.some((phrase) => phrase.every((forms, offset) => forms.has(words[at + offset])));
   return (text) => {
-    const answer = answers.get(text) ?? wordsOf(text).some(startsPhrase);
-    answers.set(text, answer);
+    let answer = answers.get(text);
+    if (answer === undefined) answers.set(text, (answer = wordsOf(text).some(startsPhrase)));
     return answer;
   };
 }
@@ -70,11 +70,15 @@ function exclusionOf(tastes: Tastes): Menu['excludes'] {
   if (tags.has('meat')) tags.add('beef').add('pork');
   const marked = new Set(tastes.disliked_recipes);
   const mentions = tastes.disliked_foods.length > 0 ? mentionOf(tastes.disliked_foods) : undefined;
+  // Made once: a large catalog calls them tens of thousands of times.
+  const isRuledOut = (tag: string): boolean => tags.has(tag);
+  const isUnwanted = ({ tag, name }: Recipe['ingredients'][number]): boolean =>
+    tags.has(tag) || (mentions !== undefined && mentions(name));
   return (recipe) =>
+    recipe.tags.some(isRuledOut) ||
     marked.has(recipe.id) ||
-    recipe.tags.some((tag) => tags.has(tag)) ||
-    recipe.ingredients.some(({ tag }) => tags.has(tag)) ||
-    (mentions !== undefined && (recipe.ingredients.some(({ name }) => mentions(name)) || mentions(recipe.title)));
+    recipe.ingredients.some(isUnwanted) ||
+    (mentions !== undefined && mentions(recipe.title));
 }
 
 /** The typed dislikes that rule nothing out, as a misspelt one doesn't. */

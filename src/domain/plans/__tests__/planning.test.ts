@@ -52,6 +52,13 @@ describe('a planned week', () => {
     expect(withWeek(FRESH, 'other').days).not.toEqual(PLANNED.days);
   });
 
+  it("doesn't depend on the catalog's order among recipes with the same figures", () => {
+    const twins = CATALOG.flatMap((recipe) => [recipe, { ...recipe, id: `${recipe.id}-twin` }]);
+    expect(withWeek(freshState(twins.toReversed(), FRESH.targets)).days).toEqual(
+      withWeek(freshState(twins, FRESH.targets)).days,
+    );
+  });
+
   it('has no mushroom for a member who dislikes it', () => {
     const mushroomy = CATALOG.map((recipe, at) => (at % 3 === 0 ? { ...recipe, tags: ['mushroom'] } : recipe));
     const meals = mealsOfWeek(withWeek(freshState(mushroomy, FRESH.targets, { disliked_tags: ['mushroom'] })));

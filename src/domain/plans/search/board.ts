@@ -7,8 +7,10 @@ import {
   easiestFirst,
   FEWEST_QUARTERS,
   MOST_QUARTERS,
+  quartersIn,
   shareOf,
   sharesOf,
+  strainFor,
   urnOf,
   USUAL_SHARE,
   WHOLE,
@@ -23,18 +25,22 @@ interface Neighbor {
   dish: Dish | undefined;
 }
 
-/** One open meal of one day. */
-export interface Seat {
+/** One open meal of one day. Its shares are those of the portion that it holds. */
+export interface Seat extends Shares {
   meal: MealType;
   day: Day;
   dish: Dish;
   quarters: number;
+  /** How far it is outside a good day's share for a meal. */
+  lopsided: number;
+  /** Of its portion, at the present stage's prices. */
+  cost: number;
   /** Undefined where the recipe is held and only the servings move. */
   urn: Dish[] | undefined;
   /** This meal's seats on the other days, where their recipe may change. */
   peers: Seat[];
-  /** The day's seats, this one included, repeated to make four. */
-  partners: Seat[];
+  /** The uses of a recipe that are no fault: more than usual when the meal has too few to go round. */
+  fairUses: number;
   before: Neighbor;
   after: Neighbor;
   /** What the member has now and would rather keep, or would rather not see again. */
@@ -52,12 +58,16 @@ export interface Day extends Shares {
   /** Its place among the request's days. */
   index: number;
   seats: Seat[];
-  /** How far its meals are outside a good day's share for a meal. */
+  /** Its seats, repeated to make four, so that two random bits pick one. */
+  picks: Seat[];
+  /** The sum of its seats'. */
   lopsided: number;
   /** The sum of its relative misses: 0 when it fits. */
   miss: number;
   /** How far it is from a good day, apart from `miss`. */
   shortfall: number;
+  /** Of its totals, at the present stage's prices. */
+  cost: number;
 }
 
 export interface Band {
@@ -85,11 +95,12 @@ const ROUNDING = 40;
 export const CEILING = WHOLE - ROUNDING;
 export const GOOD_PROTEIN = Math.round(GOOD_DAY.protein * WHOLE) + ROUNDING;
 
-function remembered<Key, Value>(compute: (key: Key) => Value): (key: Key) => Value {
-  const known = new Map<Key, Value>();
+/** Unlike `remembering`, it tells keys apart by identity, and never forgets: the search counts uses on what it gives. */
+function oneForEach<Key, Value>(make: (key: Key) => Value): (key: Key) => Value {
+  const made = new Map<Key, Value>();
   return (key) => {
-    const value = known.get(key) ?? compute(key);
-    known.set(key, value);
+    let value = made.get(key);
+    if (value === undefined) made.set(key, (value = make(key)));
     return value;
   };
 }
@@ -100,31 +111,45 @@ export function lopsidedness(seat: Seat, kcal: number): number {
 }
 
 function countUses(dish: Dish, times: 1 | -1): void {
+  const wasServed = dish.uses > 0;
   dish.uses += times;
-  for (let at = 0; at < dish.foods.length; at++) dish.foods[at].uses += times;
+  if (wasServed && dish.uses > 0) return;
+  for (let at = 0; at < dish.foods.length; at++) dish.foods[at].dishes += times;
 }
 
-function count(seat: Seat, times: 1 | -1): void {
+function dishUp(seat: Seat, quarters: number): void {
   const { day, dish } = seat;
-  const quarters = seat.quarters * times;
-  day.kcal += (dish.kcal * quarters) | 0;
-  day.carbs += (dish.carbs * quarters) | 0;
-  day.sugar += (dish.sugar * quarters) | 0;
-  day.cholesterol += (dish.cholesterol * quarters) | 0;
-  day.protein += (dish.protein * quarters) | 0;
-  day.fat += (dish.fat * quarters) | 0;
-  day.lopsided += (lopsidedness(seat, dish.kcal * seat.quarters) * times) | 0;
+  const kcal = dish.kcal * quarters;
+  const carbs = dish.carbs * quarters;
+  const sugar = dish.sugar * quarters;
+  const cholesterol = dish.cholesterol * quarters;
+  const protein = dish.protein * quarters;
+  const fat = dish.fat * quarters;
+  const lopsided = lopsidedness(seat, kcal);
+  day.kcal += kcal - seat.kcal;
+  day.carbs += carbs - seat.carbs;
+  day.sugar += sugar - seat.sugar;
+  day.cholesterol += cholesterol - seat.cholesterol;
+  day.protein += protein - seat.protein;
+  day.fat += fat - seat.fat;
+  day.lopsided += lopsided - seat.lopsided;
+  seat.quarters = quarters;
+  seat.kcal = kcal;
+  seat.carbs = carbs;
+  seat.sugar = sugar;
+  seat.cholesterol = cholesterol;
+  seat.protein = protein;
+  seat.fat = fat;
+  seat.lopsided = lopsided;
 }
 
 export function serve(seat: Seat, dish: Dish, quarters: number): void {
   if (dish !== seat.dish) {
     countUses(seat.dish, -1);
     countUses(dish, 1);
+    seat.dish = dish;
   }
-  count(seat, -1);
-  seat.dish = dish;
-  seat.quarters = quarters;
-  count(seat, 1);
+  dishUp(seat, quarters);
 }
 
 function startingQuarters(dish: Dish, meal: MealType, leastKcal: number): number {
@@ -157,6 +182,7 @@ function recipesFor({ menu, days }: SearchRequest, meal: MealType): Recipe[] {
   const leastKcal = Math.max(
     ...days.flatMap(({ open }) => open.map((one) => (one.meal === meal && one.leastKcal) || 0)),
   );
+  if (leastKcal === 0) return menu.allowed[meal];
   const filling = menu.allowed[meal].filter(({ kcal }) => kcal * SERVINGS.max >= leastKcal);
   return filling.length > 0 ? filling : menu.allowed[meal];
 }
@@ -173,7 +199,7 @@ function linkSeats(board: Board, { days, dayBefore = {}, dayAfter = {} }: Search
       seat.before = neighborAt(seat.day.index - 1);
       seat.after = neighborAt(seat.day.index + 1);
       seat.peers = seats.filter((peer) => peer !== seat && peer.urn);
-      seat.partners = MEAL_TYPES.map((_, at) => seat.day.seats[at % seat.day.seats.length]);
+      if (seat.urn) seat.fairUses = Math.max(board.mostUses, Math.ceil(seats.length / board.ranked(meal).length));
     }
   }
 }
@@ -182,29 +208,38 @@ function linkSeats(board: Board, { days, dayBefore = {}, dayAfter = {} }: Search
 export function boardFor(request: SearchRequest): Board {
   const { menu, targets, mostUses } = request;
   const random = randomBitsFrom(request.seed);
-  const foodNamed = remembered<string, Dish['foods'][number]>(() => ({ uses: 0 }));
-  const dishFor = remembered((recipe: Recipe) => {
+  const strainOf = strainFor(targets);
+  const foodNamed = oneForEach<string, Dish['foods'][number]>(() => ({ dishes: 0 }));
+  const dishFor = oneForEach((recipe: Recipe) => {
     const foods = [...new Set(recipe.ingredients.map(({ name }) => foodNamed(name.toLowerCase())))];
-    return dishOf(recipe, menu.favorites.has(recipe.id), foods, targets);
+    return dishOf(recipe, strainOf(recipe), menu.favorites.has(recipe.id), foods, targets);
   });
-  const ranked = remembered((meal: MealType) => easiestFirst(recipesFor(request, meal), targets));
-  const urnFor = remembered((meal: MealType) => urnOf(ranked(meal), menu.favorites, random).map(dishFor));
+  const ranked = oneForEach((meal: MealType) => easiestFirst(recipesFor(request, meal), strainOf));
+  const urnFor = oneForEach((meal: MealType) => urnOf(ranked(meal), menu.favorites, random).map(dishFor));
 
   function seatFor(day: Day, { meal, current, held, leastKcal = 0 }: OpenMeal): Seat {
     const kept = current?.stance === 'keep' ? current : undefined;
     const start = held ?? kept?.recipe;
     const dish = start ? dishFor(start) : leastUsedDraw(urnFor(meal), random);
     const least = shareOf(leastKcal, targets.kcal);
-    const keptQuarters = kept ? (kept.servings / SERVINGS.step) | 0 : 0;
+    const keptQuarters = kept ? quartersIn(kept.servings) : 0;
     const { min, max } = goodShareOf(meal);
     const seat: Seat = {
       meal,
       day,
       dish,
-      quarters: kept && dish.kcal * keptQuarters >= least ? keptQuarters : startingQuarters(dish, meal, least),
+      quarters: 0,
+      kcal: 0,
+      carbs: 0,
+      sugar: 0,
+      cholesterol: 0,
+      protein: 0,
+      fat: 0,
+      lopsided: 0,
+      cost: 0,
       urn: held ? undefined : urnFor(meal),
       peers: [],
-      partners: [],
+      fairUses: mostUses,
       before: { dish: undefined },
       after: { dish: undefined },
       kept: kept && dishFor(kept.recipe),
@@ -215,7 +250,7 @@ export function boardFor(request: SearchRequest): Board {
       goodKcalMin: min > 0 ? shareOf(min, 1) + ROUNDING : 0,
       goodKcalMax: shareOf(max, 1) - ROUNDING,
     };
-    count(seat, 1);
+    dishUp(seat, kept && dish.kcal * keptQuarters >= least ? keptQuarters : startingQuarters(dish, meal, least));
     countUses(dish, 1);
     return seat;
   }
@@ -233,11 +268,14 @@ export function boardFor(request: SearchRequest): Board {
       fat,
       index,
       seats: [],
+      picks: [],
       lopsided: 0,
       miss: 0,
       shortfall: 0,
+      cost: 0,
     };
     day.seats = open.map((meal) => seatFor(day, meal));
+    day.picks = MEAL_TYPES.map((_, at) => day.seats[at % day.seats.length]);
     return [day];
   });
   const seats = days.flatMap((day) => day.seats);

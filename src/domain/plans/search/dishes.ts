@@ -8,9 +8,13 @@ import { BITS_RANGE, type RandomBits } from './seededRandom';
 // The search counts servings in quarters, and nutrients in millionths of the member's target. Everything is then a
 // small integer, which an interpreter adds without allocating, and a gram of sugar can be weighed against a calorie.
 export const WHOLE = 1_000_000;
-export const PERCENT = WHOLE / 100;
-export const FEWEST_QUARTERS = SERVINGS.min / SERVINGS.step;
-export const MOST_QUARTERS = SERVINGS.max / SERVINGS.step;
+
+// The `| 0` matters: a whole number that came of fractions stays a float, and makes floats of all that it touches.
+export const percent = (amount: number): number => ((amount * WHOLE) / 100) | 0;
+export const quartersIn = (servings: number): number => (servings / SERVINGS.step) | 0;
+
+export const FEWEST_QUARTERS = quartersIn(SERVINGS.min);
+export const MOST_QUARTERS = quartersIn(SERVINGS.max);
 
 // Keeps a day's sums within 32 bits, whatever staff have typed.
 const LARGEST_SHARE = 10 * WHOLE;
@@ -30,8 +34,10 @@ export interface Dish extends Shares {
   favorite: boolean;
   /** How many of the searched days serve it at the moment. */
   uses: number;
-  /** Its ingredients, each shared with the other dishes that need it. */
-  foods: { uses: number }[];
+  /** Lower is easier to plan with. */
+  strain: number;
+  /** Its ingredients, each with the number of served dishes that need it. */
+  foods: { dishes: number }[];
 }
 
 export function shareOf(amount: number, target: number): number {
@@ -50,36 +56,64 @@ export function sharesOf(food: Nutrients, servings: number, targets: Targets): S
   };
 }
 
-export function dishOf(recipe: Recipe, favorite: boolean, foods: Dish['foods'], targets: Targets): Dish {
+export function dishOf(
+  recipe: Recipe,
+  strain: number,
+  favorite: boolean,
+  foods: Dish['foods'],
+  targets: Targets,
+): Dish {
   const { kcal, carbs, sugar, cholesterol, protein, fat } = sharesOf(recipe, SERVINGS.step, targets);
-  return { kcal, carbs, sugar, cholesterol, protein, fat, recipe, favorite, uses: 0, foods };
+  return { kcal, carbs, sugar, cholesterol, protein, fat, recipe, favorite, uses: 0, strain, foods };
 }
 
 export const USUAL_SHARE: Record<MealType, number> = { breakfast: 0.25, lunch: 0.3, dinner: 0.33, snack: 0.12 };
 
-/** How much of the day's allowances a usual portion takes beyond what it gives. Lower is easier to plan with. */
-function strainOf(recipe: Recipe, targets: Targets): number {
-  const wanted = (USUAL_SHARE[recipe.meal_type] * targets.kcal) / (recipe.kcal || 1);
-  const servings = wanted < SERVINGS.max ? wanted : SERVINGS.max;
-  const taken =
-    recipe.carbs_g / targets.carbs_g +
-    (0.5 * recipe.sugar_g) / targets.sugar_g +
-    (0.25 * recipe.cholesterol_mg) / targets.cholesterol_mg;
-  const given = recipe.kcal / targets.kcal + (0.7 * recipe.protein_g) / targets.protein_g;
-  return servings * (taken - given);
+/** How much of the day's allowances a usual portion takes beyond what it gives, for its size. A whole number. */
+export type Strain = (recipe: Recipe) => number;
+
+export function strainFor(targets: Targets): Strain {
+  const weightOf = (weight: number, target: number): number => (weight * WHOLE) / (target || 1);
+  const dayKcal = targets.kcal;
+  const carbs = weightOf(1, targets.carbs_g);
+  const sugar = weightOf(0.55, targets.sugar_g);
+  // The one limit that doesn't grow with the calories, so it binds those who eat most.
+  const cholesterol = weightOf(0.3 * (dayKcal / 2000) ** 2, targets.cholesterol_mg);
+  const protein = weightOf(1, targets.protein_g);
+  const kcal = weightOf(1.8, dayKcal);
+  return (recipe) => {
+    const wanted = dayKcal / (recipe.kcal || 1);
+    const most = SERVINGS.max / USUAL_SHARE[recipe.meal_type];
+    const taken = recipe.carbs_g * carbs + recipe.sugar_g * sugar + recipe.cholesterol_mg * cholesterol;
+    const strain = (wanted < most ? wanted : most) * (taken - recipe.kcal * kcal - recipe.protein_g * protein);
+    return strain > LARGEST_SHARE ? LARGEST_SHARE : strain < -LARGEST_SHARE ? -LARGEST_SHARE : strain | 0;
+  };
 }
 
 /** The order doesn't depend on the catalog's, so two devices plan the same week. */
-export function easiestFirst(recipes: readonly Recipe[], targets: Targets): Recipe[] {
-  return recipes
-    .map((recipe) => ({ recipe, strain: strainOf(recipe, targets) }))
-    .sort((a, b) => a.strain - b.strain || (a.recipe.id < b.recipe.id ? -1 : 1))
-    .map(({ recipe }) => recipe);
+export function easiestFirst(recipes: readonly Recipe[], strainOf: Strain): Recipe[] {
+  // Bare numbers sort natively, many times faster than anything that needs a comparing function.
+  const strains = new Int32Array(recipes.length);
+  const alike = new Map<number, Recipe[]>();
+  recipes.forEach((recipe, at) => {
+    const strain = (strains[at] = strainOf(recipe));
+    const others = alike.get(strain);
+    if (others) others.push(recipe);
+    else alike.set(strain, [recipe]);
+  });
+  strains.sort();
+  const ranked: Recipe[] = [];
+  while (ranked.length < strains.length) {
+    const next = alike.get(strains[ranked.length])!;
+    if (next.length === 1) ranked.push(next[0]);
+    else for (const recipe of next.sort((a, b) => (a.id < b.id ? -1 : 1))) ranked.push(recipe);
+  }
+  return ranked;
 }
 
-export const DRAW_BITS = 8;
+export const DRAW_BITS = 7;
 const DRAWS = 2 ** DRAW_BITS;
-const FAVORITE_DRAWS = { each: 8, inAll: DRAWS / 4 };
+const FAVORITE_DRAWS = { each: DRAWS / 32, inAll: DRAWS / 4 };
 
 /**
  * The urn that a meal's recipes are drawn from: easy ones and favorites are in it many times. Of a large catalog it

@@ -5,6 +5,7 @@ import { SERVINGS } from '../planRows';
 import { anneal } from './anneal';
 import { boardFor, serve, type Board, type Day } from './board';
 import { assess } from './costs';
+import { quartersIn } from './dishes';
 import { exactDay } from './exactDay';
 import type { DayRequest, Portion, Portions, SearchRequest } from './searchRequest';
 import { FIT_BY_REPEATING, FIT_WITH_VARIETY, MAKE_GOOD, POLISH, THRIFTY_POLISH } from './stages';
@@ -37,9 +38,7 @@ function settleExactly(board: Board, { days, targets }: SearchRequest, answers: 
     const answer = answers.get(key) ?? (distance > 0 ? exactDay(choices, settled, targets, distance) : undefined);
     const best = answer && distanceWith(answer) < distance ? answer : present;
     answers.set(key, best);
-    day.seats.forEach((seat, at) =>
-      serve(seat, board.dishFor(best[at].recipe), (best[at].servings / SERVINGS.step) | 0),
-    );
+    day.seats.forEach((seat, at) => serve(seat, board.dishFor(best[at].recipe), quartersIn(best[at].servings)));
     assess(board, day);
   }
 }
