@@ -28,6 +28,8 @@ export interface Stage {
 }
 
 const STEPS_A_ROUND = 32;
+/** A meal whose recipe is held has only its servings to search, and gets this share of the steps. */
+const HELD_EFFORT = 0.25;
 const TRIES_TO_ANSWER_A_TRADE = 3;
 /** A step's kind is drawn from 0 to 15, the lowest being resizes. These two bring back a kept dish, and never trade. */
 const [RESTORE, OVERUSE] = [0, 15];
@@ -123,7 +125,8 @@ export function anneal(board: Board, stage: Stage): void {
   const { days, seats } = board;
   appraise(board, stage.prices);
   const walk = walkerOn(board, stage);
-  const [rounds, patience] = [stage.steps, stage.patience].map((steps) => (steps * seats.length) / STEPS_A_ROUND);
+  const size = seats.reduce((sum, { urn }) => sum + (urn ? 1 : HELD_EFFORT), 0);
+  const [rounds, patience] = [stage.steps, stage.patience].map((steps) => (steps * size) / STEPS_A_ROUND);
   let best = snapshotOf(seats, 0, 0);
   let cost = 0;
   for (let round = 0; round < rounds; round++) {
