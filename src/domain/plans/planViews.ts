@@ -53,6 +53,8 @@ export interface DayView {
   countsOtherFood: boolean;
   /** The planned meals that were neither eaten nor replaced by other food. */
   stillToEat: Nutrients[];
+  /** Which of the meals may yet be eaten: none on a past day, and not one whose place other food took. */
+  mealsToCome: MealType[];
   /** Today, when other food or a part portion takes the day outside its limits and meals remain to be eaten. */
   canFitRest: boolean;
 }

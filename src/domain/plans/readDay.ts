@@ -124,6 +124,7 @@ export function readDay(state: PlanState, date: LocalDate): DayView {
     planned: !!rows.plan,
     ...shown,
     stillToEat: stillToEat(asEaten.meals),
+    mealsToCome: asEaten.meals.filter(({ changeable }) => changeable).map(({ meal }) => meal),
     otherFood: hasOtherFood ? totalNutrients(rows.otherLogs) : undefined,
     countsOtherFood,
     canFitRest: leftThePlan && asEaten.verdict.misses.length > 0 && asEaten.meals.some(isMovable),
@@ -153,7 +154,7 @@ export function totalsWithout(day: DayView, meals: readonly MealType[]): Nutrien
 const OVER_AT_HOUR: Record<MealType, number> = { breakfast: 11, lunch: 16, dinner: 22, snack: 24 };
 
 export function nextMealOf(day: DayView, hour: number): PlannedMeal | undefined {
-  return day.meals.filter(isPlanned).find(({ meal, changeable }) => changeable && hour < OVER_AT_HOUR[meal]);
+  return day.meals.filter(isPlanned).find(({ meal }) => day.mealsToCome.includes(meal) && hour < OVER_AT_HOUR[meal]);
 }
 
 /** Then the day's totals and verdict say nothing of how the day really went. */

@@ -16,6 +16,7 @@ import { everyPortionOf, smallestMiss } from './bruteForce';
 import { generatedCatalog, generatedMembers, recipeOf } from './generated';
 import {
   afterEating,
+  afterOtherFood,
   freshState,
   mealsOfWeek,
   MONDAY,
@@ -273,5 +274,7 @@ describe('dates', () => {
     const next = (state: typeof PLANNED, hour: number) => nextMealOf(readDay(state, MONDAY), hour)?.meal;
     expect([7, 12, 18, 23].map((hour) => next(PLANNED, hour))).toEqual(MEAL_TYPES);
     expect(next(afterEating(PLANNED, MONDAY, 'breakfast'), 7)).toBe('lunch');
+    expect(next(afterOtherFood(PLANNED, 'breakfast', { kcal: 350 }), 7)).toBe('lunch');
+    expect(next(afterOtherFood(PLANNED, 'breakfast', { kcal: 80 }), 7)).toBe('breakfast');
   });
 });
