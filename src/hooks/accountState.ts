@@ -4,8 +4,8 @@ import { subscribeToAccount } from '@/db/openAccount';
 
 type Subscribe = typeof subscribeToAccount;
 
-// Long enough for the screen in front to be painted first.
-const HIDDEN_WAITS_MS = 50;
+// Long enough for the screen in front to be painted first, on a slow phone too.
+const HIDDEN_WAITS_MS = 200;
 
 /** How the components below hear of changes to the account. */
 export const AccountChangesContext = createContext<Subscribe>(subscribeToAccount);

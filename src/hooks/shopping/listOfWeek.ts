@@ -7,6 +7,7 @@ import {
   buildShoppingList,
   itemsOfWeek,
   mealsToShopFor,
+  type ListSources,
   type ShoppingList,
   type ShoppingWeek,
 } from '@/domain/shopping/shoppingList';
@@ -47,8 +48,11 @@ export interface WeekShopping {
   reload: () => void;
 }
 
-/** The list of the week that holds `date`. Ticks are not part of it. */
-export function useShoppingList(date: LocalDate, fromToday: boolean): WeekShopping {
+/** What the list of the week that holds `date` is built from. */
+export function useListSources(
+  date: LocalDate,
+  fromToday: boolean,
+): Omit<WeekShopping, 'list'> & { sources: ListSources } {
   const { status, reload, start, days } = useWeekPlan(date);
   const today = useToday();
   const units = useUnits();
@@ -64,6 +68,12 @@ export function useShoppingList(date: LocalDate, fromToday: boolean): WeekShoppi
 
   const meals = mealsToShopFor(days);
   const staples = new Set(stapleRows.map(({ id }) => id));
-  const list = buildShoppingList({ week, meals, items, staples, units, fromToday });
-  return { list, unplannedDays: days.filter(({ past, planned }) => !past && !planned).length, status, reload };
+  const sources = { week, meals, items, staples, units, fromToday };
+  return { sources, unplannedDays: days.filter(({ past, planned }) => !past && !planned).length, status, reload };
+}
+
+/** The list of the week that holds `date`. Ticks are not part of it. */
+export function useShoppingList(date: LocalDate, fromToday: boolean): WeekShopping {
+  const { sources, ...rest } = useListSources(date, fromToday);
+  return { list: buildShoppingList(sources), ...rest };
 }
