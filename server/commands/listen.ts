@@ -1,5 +1,6 @@
 import { buildApp } from '../app';
 import type { ServerContext } from '../context';
+import { lexicon } from '../nutrition/lexicon';
 import { OperatorError } from '../operatorError';
 
 const SHUTDOWN_MS = 20_000;
@@ -20,6 +21,8 @@ export async function listenUntilStopped(
     const stopped = new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
     context.jobs.start();
     onListening?.(address);
+    // The first member to look a food up would otherwise wait for it.
+    lexicon();
     await stopped;
     context.log.info('Stopping');
     // A kept-alive connection would otherwise stay open after its last call ends.

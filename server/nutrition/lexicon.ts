@@ -24,7 +24,7 @@ export function isPlainWord({ word, key, value }: Token): boolean {
 
 let built: Lexicon | undefined;
 
-/** Built at the first call, so that it doesn't slow the server's start. */
+/** Built at the first call, so that commands that look nothing up start quickly. */
 export function lexicon(): Lexicon {
   if (built) return built;
   const names = new FoodNames(everydayFoods());

@@ -22,6 +22,7 @@ jest.mock('expo-router', () => {
     setParams: jest.fn(),
     canGoBack: () => true,
   };
+  const navigation = { dispatch: jest.fn() };
   return {
     router,
     useRouter: () => router,
@@ -29,7 +30,7 @@ jest.mock('expo-router', () => {
     usePathname: () => '/',
     useIsFocused: () => true,
     useFocusEffect: (effect) => jest.requireActual('react').useEffect(effect, [effect]),
-    useNavigation: () => ({ dispatch: jest.fn() }),
+    useNavigation: () => navigation,
     Redirect: 'Redirect',
   };
 });

@@ -1,13 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 
-import { goBack } from '@/components/ui/BackButton';
 import { Banner } from '@/components/ui/Banner';
 import { BelowFold } from '@/components/ui/BelowFold';
 import { Button } from '@/components/ui/Button';
-import { DiscardGuard } from '@/components/ui/DiscardGuard';
+import { DiscardGuard, useBackAfterSave } from '@/components/ui/DiscardGuard';
 import { Column } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
@@ -43,12 +42,7 @@ export function AddFoodScreen(): ReactNode {
   const askedMeal = mealTypeSchema.safeParse(useLocalSearchParams().meal).data;
   const { draft, change, restored } = useFoodDraft(date, askedMeal ?? mealAtHour(hour));
   const { meal, text, list, label } = draft;
-  const [saved, setSaved] = useState(false);
-  useEffect(() => {
-    if (!saved) return;
-    dropFoodDraft();
-    goBack();
-  }, [saved]);
+  const goBack = useBackAfterSave();
 
   const setList = (next: PendingFood[]): void => change(() => ({ list: next }));
   const openLabel = (): void => change((before) => ({ label: before.label ?? blankLabel(before.text) }));
@@ -67,7 +61,6 @@ export function AddFoodScreen(): ReactNode {
   });
 
   const save = (foods: EatenFood[], leftOut: string): void => {
-    if (saved) return;
     const undo = logFoods(foods, date, meal);
     if (undo.length === 0) return;
     const logged =
@@ -75,7 +68,8 @@ export function AddFoodScreen(): ReactNode {
         ? t('diary.add.loggedMany', { count: foods.length })
         : t('diary.add.logged', { foods: foods[0].name });
     offerUndo(leftOut ? `${logged} ${t('diary.add.leftOut', { text: leftOut.slice(0, 60) })}` : logged, undo);
-    setSaved(true);
+    dropFoodDraft();
+    goBack();
   };
   const saveList = (): void => {
     const unchecked = list.find(needsChecking);
@@ -130,7 +124,7 @@ export function AddFoodScreen(): ReactNode {
           </BelowFold>
         </>
       )}
-      <DiscardGuard unsaved={!saved && holdsAnything(draft)} onDiscard={dropFoodDraft} />
+      <DiscardGuard unsaved={holdsAnything(draft)} onDiscard={dropFoodDraft} />
     </Screen>
   );
 }

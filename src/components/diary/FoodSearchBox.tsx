@@ -42,7 +42,7 @@ export function FoodSearchBox({
       <Button
         kind={first ? 'primary' : 'secondary'}
         icon="search"
-        label={t('diary.add.lookUp')}
+        label={t(state === 'busy' ? 'diary.add.lookingUp' : 'diary.add.lookUp')}
         busy={state === 'busy'}
         onPress={search}
       />

@@ -1,13 +1,13 @@
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 
 import { DayChoice } from '@/components/diary/DayChoice';
-import { goBack } from '@/components/ui/BackButton';
 import { Banner } from '@/components/ui/Banner';
+import { BelowFold } from '@/components/ui/BelowFold';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { DiscardGuard } from '@/components/ui/DiscardGuard';
+import { DiscardGuard, useBackAfterSave } from '@/components/ui/DiscardGuard';
 import { Field } from '@/components/ui/Field';
 import { Screen } from '@/components/ui/Screen';
 import { typeStyle } from '@/components/ui/Text';
@@ -37,14 +37,10 @@ export function LogWeightScreen(): ReactNode {
   const [typed, setTyped] = useState<string>();
   const [error, setError] = useState<string>();
   const [doubt, setDoubt] = useState<string>();
-  const [saved, setSaved] = useState(false);
+  const goBack = useBackAfterSave();
   const date = chosenDate ?? today;
   const logged = useRow('weight_log', date);
   const text = typed ?? (logged ? String(weightIn(units, logged.kg)) : '');
-
-  useEffect(() => {
-    if (saved) goBack();
-  }, [saved]);
 
   const type = (value: string | undefined): void => {
     setTyped(value);
@@ -68,7 +64,7 @@ export function LogWeightScreen(): ReactNode {
       );
     }
     setWeight(chosenDate ?? todayNow(), value);
-    setSaved(true);
+    goBack();
   };
   const remove = (): void => {
     setWeight(date, null);
@@ -105,8 +101,10 @@ export function LogWeightScreen(): ReactNode {
         {doubt && <Banner announced tone="attention" message={doubt} />}
         {logged && <Button kind="danger" icon="trash-outline" label={t('progress.log.delete')} onPress={remove} />}
       </Card>
-      <WeightHistory onChoose={openEarlier} />
-      <DiscardGuard unsaved={Boolean(typed) && !saved} />
+      <BelowFold>
+        <WeightHistory onChoose={openEarlier} />
+      </BelowFold>
+      <DiscardGuard unsaved={Boolean(typed)} />
     </Screen>
   );
 }

@@ -1,12 +1,11 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { answersOf, profileResolver, type ProfileFigures } from '@/components/profile/profileForm';
-import { goBack } from '@/components/ui/BackButton';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
-import { DiscardGuard } from '@/components/ui/DiscardGuard';
+import { DiscardGuard, useBackAfterSave } from '@/components/ui/DiscardGuard';
 import { Screen } from '@/components/ui/Screen';
 import type { ProfileAnswers } from '@/domain/profile/profileAnswers';
 import { isSurprisingWeight } from '@/domain/progress/weightJump';
@@ -31,13 +30,12 @@ export function ProfileEditor({ title, onSave, children }: ProfileEditorProps): 
     resolver: profileResolver(useToday(), opened),
     reValidateMode: 'onSubmit',
   });
-  const [saved, setSaved] = useState(false);
-  useEffect(() => (saved ? goBack() : undefined), [saved]);
+  const goBack = useBackAfterSave();
   const [doubted, setDoubted] = useState<ProfileFigures>();
   const store = (figures: ProfileFigures): void => {
     setDoubted(undefined);
     onSave(figures, figures.weight_kg === opened.weight_kg ? undefined : figures.weight_kg);
-    setSaved(true);
+    goBack();
   };
   const save = form.handleSubmit(
     (figures) => (isSurprisingWeight(figures.weight_kg, opened.weight_kg) ? setDoubted(figures) : store(figures)),
@@ -57,7 +55,7 @@ export function ProfileEditor({ title, onSave, children }: ProfileEditorProps): 
             onCancel={() => setDoubted(undefined)}
           />
         )}
-        <DiscardGuard unsaved={form.formState.isDirty && !saved} />
+        <DiscardGuard unsaved={form.formState.isDirty} />
       </Screen>
     </FormProvider>
   );

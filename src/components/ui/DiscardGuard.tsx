@@ -11,12 +11,22 @@ interface DiscardGuardProps {
   onDiscard?: () => void;
 }
 
-/** Asks before the screen is left with unsaved text. To leave after a save, navigate once `unsaved` is false. */
+const BACK_AFTER_SAVE = { type: 'GO_BACK', payload: { saved: true } };
+
+/** Gives a function that goes back at once, with no question from the screen's guard. */
+export function useBackAfterSave(): () => void {
+  const navigation = useNavigation();
+  return () => navigation.dispatch(BACK_AFTER_SAVE);
+}
+
+/** Asks before the screen is left with unsaved text. */
 export function DiscardGuard({ unsaved, onDiscard }: DiscardGuardProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [leave, setLeave] = useState<Parameters<typeof navigation.dispatch>[0] | null>(null);
-  usePreventRemove(unsaved, ({ data }) => setLeave(() => data.action));
+  usePreventRemove(unsaved, ({ data: { action } }) =>
+    action.payload === BACK_AFTER_SAVE.payload ? navigation.dispatch(action) : setLeave(() => action),
+  );
   if (!leave) return null;
   return (
     <Dialog
