@@ -1,6 +1,7 @@
 import { type EntryProblem, type ImportReport, describeProblem, readCatalogFile } from '@/domain/catalog/catalogFile';
 import { changeProblems } from '@/domain/catalog/changeChecks';
 import { CATALOG_KINDS, type Catalog } from '@/domain/catalog/entries';
+import { withDislikeTags } from '@/domain/catalog/publishChecks';
 
 import type { Database } from '../db/connection';
 import { Refused } from '../http/refusals';
@@ -33,7 +34,7 @@ export async function importCatalog(db: Database, content: unknown, dryRun = fal
       .filter(({ kind }) => exercisesRead || kind !== 'challenges')
       .concat(file.problems);
     if (problems.length > 0) throw refusalOf(problems);
-    return storeEntries(tx, file.catalog, dryRun);
+    return storeEntries(tx, { ...file.catalog, recipes: file.catalog.recipes.map(withDislikeTags) }, dryRun);
   });
 }
 

@@ -142,6 +142,12 @@ describe('import and export', () => {
     expect((await upload(file)).json()).toEqual({ added: 0, replaced: 0, unchanged });
   });
 
+  it('tags a recipe for the dislikes that its ingredients show', async () => {
+    const ingredients = [{ name: 'Cremini mushrooms', qty: 200, unit: 'g', category: 'produce', tag: '' } as const];
+    await upload({ recipes: [recipeOf({ tags: [], ingredients })] });
+    expect(await membersSee('recipes')).toMatchObject([{ tags: ['mushroom'] }]);
+  });
+
   it('stores nothing when one entry is wrong, and names each entry and field', async () => {
     const recipes = [
       recipeOf(),

@@ -82,11 +82,19 @@ function missingDietTags(recipe: Tagged): { position: number; tag: string }[] {
   });
 }
 
+function missingDislikeTags(recipe: Tagged): string[] {
+  const held = tagsHeldBy(recipe);
+  return [...new Set(recipe.ingredients.flatMap(({ name }) => dislikeTagsIn(name)))].filter((tag) => !held.has(tag));
+}
+
+/** Members' dislikes work by tag, so a published recipe gets those that its ingredients' names show. */
+export function withDislikeTags(recipe: Recipe): Recipe {
+  return recipe.published ? { ...recipe, tags: [...new Set([...recipe.tags, ...missingDislikeTags(recipe)])] } : recipe;
+}
+
 /** Every tag that the ingredients' names show and the recipe lacks, for diets and for dislikes. */
 export function tagsToAdd(recipe: Tagged): string[] {
-  const held = tagsHeldBy(recipe);
-  const dislikes = recipe.ingredients.flatMap(({ name }) => dislikeTagsIn(name)).filter((tag) => !held.has(tag));
-  return [...new Set([...missingDietTags(recipe).map(({ tag }) => tag), ...dislikes])];
+  return [...new Set([...missingDietTags(recipe).map(({ tag }) => tag), ...missingDislikeTags(recipe)])];
 }
 
 function recipeProblems(recipe: Recipe): FieldProblem[] {
