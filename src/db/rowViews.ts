@@ -1,4 +1,5 @@
 import type { LocalDate } from '@/domain/dates/localDate';
+import { textOrder } from '@/domain/lists/textOrder';
 import { monthOf } from '@/domain/sync/retention';
 import { isRowKind, ROW_SCHEMAS, type DatedKind, type RowKind, type Saved } from '@/domain/sync/rowKinds';
 import { dateOfRow } from '@/domain/sync/syncProtocol';
@@ -22,7 +23,7 @@ export function viewOf<Kind extends RowKind>(row: LocalRow | undefined): Saved<K
 function inOrder<Kind extends RowKind>(rows: readonly LocalRow[]): Saved<Kind>[] {
   return rows
     .map((row) => ({ row, order: `${dateOfRow(row) ?? ''} ${row.id}` }))
-    .sort((a, b) => (a.order < b.order ? -1 : 1))
+    .sort((a, b) => textOrder(a.order, b.order))
     .flatMap<Saved<Kind>>(({ row }) => viewOf<Kind>(row) ?? []);
 }
 

@@ -6,6 +6,7 @@ import { Chip } from '@/components/ui/Chip';
 import { FoodDrawing } from '@/components/ui/FoodPicture';
 import { Column, Row } from '@/components/ui/Layout';
 import { OptionRow } from '@/components/ui/OptionRow';
+import { nameOrder } from '@/domain/lists/textOrder';
 import { toggled } from '@/domain/lists/toggled';
 import { idleDislikes } from '@/domain/plans/menu';
 import { TYPED_DISLIKES } from '@/domain/profile/profile';
@@ -52,7 +53,7 @@ export function DislikeFields(): ReactNode {
   const ruledOut = useAnswer('diet_flags').value.flatMap((flag) => TAGS_RULED_OUT[flag]);
   const chips = FOOD_TAGS.filter((tag) => !ruledOut.includes(tag))
     .map((tag) => ({ tag, label: t(`common.tag.${tag}`) }))
-    .sort((a, b) => (a.label < b.label ? -1 : 1));
+    .sort((a, b) => nameOrder(a.label, b.label));
   return (
     <>
       <Row wrap>

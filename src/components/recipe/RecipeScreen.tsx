@@ -7,6 +7,7 @@ import { MealNotes } from '@/components/meals/MealCard';
 import { MealServings, RecipeMarks } from '@/components/meals/MealOptions';
 import { SwapSheet } from '@/components/meals/SwapSheets';
 import { Banner } from '@/components/ui/Banner';
+import { BelowFold } from '@/components/ui/BelowFold';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ChipChoice } from '@/components/ui/Chip';
@@ -18,7 +19,6 @@ import { Text } from '@/components/ui/Text';
 import { multiplyNutrients } from '@/domain/nutrition/nutrients';
 import { SERVINGS } from '@/domain/plans/planRows';
 import type { Recipe } from '@/domain/recipes/recipe';
-import { usePastFirstFrame } from '@/hooks/firstFrame';
 import { useRecipeMark } from '@/hooks/plans/planViews';
 import { printPage } from '@/hooks/printing';
 import { useIngredientWords } from '@/hooks/recipe/ingredientWords';
@@ -46,16 +46,14 @@ export function RecipeScreen(): ReactNode {
 function RecipePage({ recipe, place }: RecipePageProps): ReactNode {
   const { t } = useTranslation();
   const page = useRef<ScrollView>(null);
-  useEffect(() => {
-    page.current?.scrollTo({ y: 0, animated: false });
-  }, [recipe.id]);
+  // A swap shows its new recipe from the top.
+  useEffect(() => () => page.current?.scrollTo({ y: 0, animated: false }), [recipe.id]);
 
   const [swapping, setSwapping] = useState(false);
   const [ownPortion, setOwnPortion] = useState(1);
   const [batch, setBatch] = useState<'myPortion' | 'whole'>('myPortion');
   const portion = place?.meal.servings ?? ownPortion;
   const nutrients = place?.meal.nutrients ?? multiplyNutrients(recipe, portion);
-  const drawnWhole = usePastFirstFrame();
   const forLater = place?.meal.cookAhead ?? 0;
   const cooked = batch === 'whole' ? recipe.servings : portion + forLater;
   const ingredients = useIngredientWords(recipe, cooked);
@@ -92,28 +90,30 @@ function RecipePage({ recipe, place }: RecipePageProps): ReactNode {
       {recipe.steps.length > 0 && (
         <Button kind="secondary" icon="flame-outline" label={t('meals.recipe.cook')} onPress={cook} />
       )}
-      <Column gap="small">
-        <Text variant="heading" level={2}>
-          {t('meals.recipe.ingredients')}
-        </Text>
-        {recipe.servings !== portion + forLater && (
-          <ChipChoice
-            label={t('meals.recipe.amounts')}
-            options={(['myPortion', 'whole'] as const).map((value) => ({ value, label: t(`meals.recipe.${value}`) }))}
-            value={batch}
-            onChange={setBatch}
-          />
+      <BelowFold>
+        <Column gap="small">
+          <Text variant="heading" level={2}>
+            {t('meals.recipe.ingredients')}
+          </Text>
+          {recipe.servings !== portion + forLater && (
+            <ChipChoice
+              label={t('meals.recipe.amounts')}
+              options={(['myPortion', 'whole'] as const).map((value) => ({ value, label: t(`meals.recipe.${value}`) }))}
+              value={batch}
+              onChange={setBatch}
+            />
+          )}
+          <Text color="quiet">{note}</Text>
+          <IngredientList ingredients={ingredients} />
+        </Column>
+        <StepList steps={recipe.steps} />
+        <NutritionCard recipe={recipe} servings={portion} nutrients={nutrients} />
+        {credit && (
+          <Text variant="small" color="quiet">
+            {credit}
+          </Text>
         )}
-        <Text color="quiet">{note}</Text>
-        {drawnWhole && <IngredientList ingredients={ingredients} />}
-      </Column>
-      {drawnWhole && <StepList steps={recipe.steps} />}
-      {drawnWhole && <NutritionCard recipe={recipe} servings={portion} nutrients={nutrients} />}
-      {credit && (
-        <Text variant="small" color="quiet">
-          {credit}
-        </Text>
-      )}
+      </BelowFold>
       {swapping && place && <SwapSheet {...place} onClose={() => setSwapping(false)} />}
     </Screen>
   );

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { DietFields, DislikeFields } from '@/components/profile/FoodChoiceFields';
 import type { ProfileFigures } from '@/components/profile/profileForm';
+import { BelowFold } from '@/components/ui/BelowFold';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Layout';
@@ -52,12 +53,14 @@ export function DislikesScreen(): ReactNode {
         {t('onboarding.diet.title')}
       </Text>
       <DietFields />
-      <Text variant="heading" level={2}>
-        {t('onboarding.dislikes.title')}
-      </Text>
-      <DislikeFields />
-      <MarkedRecipes mark="disliked" />
-      <MarkedRecipes mark="favorite" />
+      <BelowFold>
+        <Text variant="heading" level={2}>
+          {t('onboarding.dislikes.title')}
+        </Text>
+        <DislikeFields />
+        <MarkedRecipes mark="disliked" />
+        <MarkedRecipes mark="favorite" />
+      </BelowFold>
     </ProfileEditor>
   );
 }

@@ -5,6 +5,7 @@ import { ActivityField } from '@/components/profile/ActivityField';
 import { IdentityFields } from '@/components/profile/IdentityFields';
 import { HeightField, WeightField } from '@/components/profile/MeasureFields';
 import type { ProfileFigures } from '@/components/profile/profileForm';
+import { BelowFold } from '@/components/ui/BelowFold';
 import { editProfile, readTargets, useProfile, useTargets } from '@/hooks/profile';
 import { offerUndo } from '@/hooks/undo';
 import { formatCalories } from '@/i18n/format';
@@ -31,8 +32,10 @@ export function ProfileScreen(): ReactNode {
       <WeightField name="weight" />
       <WeightField name="goal" />
       <HeightField />
-      <ActivityField />
-      <IdentityFields />
+      <BelowFold>
+        <ActivityField />
+        <IdentityFields />
+      </BelowFold>
     </ProfileEditor>
   );
 }

@@ -1,6 +1,6 @@
 import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, useColorScheme, useWindowDimensions, View } from 'react-native';
 
 import { useTextSize } from '@/hooks/textSize';
@@ -21,7 +21,8 @@ function useReducedMotion(): boolean {
 export function LookProvider({ children }: { children: ReactNode }): ReactNode {
   const dark = useColorScheme() === 'dark';
   const windowWidth = useWindowDimensions().width;
-  const textScale = textScaleFor(useTextSize(), usePhoneTextScale());
+  // A new size redraws every page, so the choice shows as made first.
+  const textScale = textScaleFor(useDeferredValue(useTextSize()), usePhoneTextScale());
   const look = lookFor({ dark, textScale, windowWidth, reducedMotion: useReducedMotion() });
   const base = dark ? DarkTheme : DefaultTheme;
   return (

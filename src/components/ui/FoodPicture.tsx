@@ -1,29 +1,21 @@
 import { Image } from 'expo-image';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { parse, SvgAst, type JsxAST } from 'react-native-svg';
 
+import { remembering } from '@/domain/remembering';
 import { serverUrl } from '@/services/api';
 import { foodDrawingFor } from '@/theme/foodDrawings';
 import { useLook } from '@/theme/look';
 import { CORNER } from '@/theme/tokens';
 
+import { Drawing } from './Drawing';
 import { Box } from './host';
 
-const parsed = new Map<string, JsxAST | null>();
-
-function drawingOf(name: string): JsxAST | null {
-  if (!parsed.has(name)) parsed.set(name, parse(foodDrawingFor(name)));
-  return parsed.get(name) ?? null;
-}
+const drawingOf = remembering(foodDrawingFor);
 
 /** A drawing chosen from the words of a dish's or a food's name. */
 export function FoodDrawing({ name, size }: { name: string; size: number }): ReactNode {
-  return (
-    <Box aria-hidden>
-      <SvgAst ast={drawingOf(name)} override={{ width: size, height: size }} />
-    </Box>
-  );
+  return <Drawing svg={drawingOf(name)} size={size} />;
 }
 
 interface FoodPictureProps {

@@ -5,6 +5,7 @@ import { Column } from '@/components/ui/Layout';
 import { OptionRow } from '@/components/ui/OptionRow';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { nameOrder } from '@/domain/lists/textOrder';
 import { isOffered } from '@/domain/workouts/effort';
 import { FOCUS_AREAS } from '@/domain/workouts/exercise';
 import { useExercises } from '@/hooks/catalogData';
@@ -14,14 +15,14 @@ import { formatExerciseAmount, withGentle } from '@/i18n/workoutsFormat';
 import { ExerciseLink } from './SetList';
 import { WorkoutsGate } from './WorkoutsGate';
 
-const FIRST_EXERCISES = 6;
+const FIRST_EXERCISES = 5;
 
 export function ExercisesScreen(): ReactNode {
   const { t } = useTranslation();
   const [gentleOnly, setGentleOnly] = useState(false);
   const listed = useExercises()
     .items.filter((exercise) => isOffered(exercise) && (exercise.gentle || !gentleOnly))
-    .sort((a, b) => Number(b.gentle) - Number(a.gentle) || a.name.localeCompare(b.name));
+    .sort((a, b) => Number(b.gentle) - Number(a.gentle) || nameOrder(a.name, b.name));
   const areas = FOCUS_AREAS.map((area) => ({ area, exercises: listed.filter(({ focus }) => focus === area) })).filter(
     ({ exercises }) => exercises.length > 0,
   );

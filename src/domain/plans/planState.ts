@@ -1,5 +1,6 @@
 import type { LocalDate, Weekday } from '@/domain/dates/localDate';
 import type { FoodLog } from '@/domain/diary/logRows';
+import { textOrder } from '@/domain/lists/textOrder';
 import type { Recipe } from '@/domain/recipes/recipe';
 import type { Targets } from '@/domain/targets/dailyTargets';
 
@@ -26,7 +27,7 @@ export function planOn(state: PlanState, date: LocalDate): PlanDay | undefined {
 /** In order of date. Where both have a date, the newer day stands. */
 export function mergeDays(older: readonly PlanDay[], newer: readonly PlanDay[]): PlanDay[] {
   const byDate = new Map([...older, ...newer].map((day) => [day.date, day]));
-  return [...byDate.values()].sort((a, b) => (a.date < b.date ? -1 : 1));
+  return [...byDate.values()].sort((a, b) => textOrder(a.date, b.date));
 }
 
 export function withDays(state: PlanState, days: readonly PlanDay[]): PlanState {

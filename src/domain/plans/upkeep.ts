@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { DAYS_IN_WEEK, localDateSchema, shiftDate } from '@/domain/dates/localDate';
+import { textOrder } from '@/domain/lists/textOrder';
 import { MEAL_TYPES, mealTypeSchema } from '@/domain/recipes/recipe';
 
 import { boundsFor } from './dayLimits';
@@ -97,5 +98,5 @@ export function mergedNotice(unread: PlanNotice | undefined, latest: PlanNotice)
   const keyOf = ({ date, meal }: Meal): string => `${date}:${MEAL_TYPES.indexOf(meal)}`;
   const meals = new Map(unread?.meals.map((meal) => [keyOf(meal), meal]));
   for (const meal of latest.meals) meals.set(keyOf(meal), { ...meal, from: (meals.get(keyOf(meal)) ?? meal).from });
-  return { cause: latest.cause, meals: [...meals.values()].sort((a, b) => keyOf(a).localeCompare(keyOf(b))) };
+  return { cause: latest.cause, meals: [...meals.values()].sort((a, b) => textOrder(keyOf(a), keyOf(b))) };
 }

@@ -1,6 +1,7 @@
 import { shiftDate, type LocalDate } from '@/domain/dates/localDate';
 import { foodKey } from '@/domain/ingredients/foodNames';
 import { DABS, type Measure } from '@/domain/ingredients/units';
+import { textOrder } from '@/domain/lists/textOrder';
 import type { DayView } from '@/domain/plans/planViews';
 import type { Units } from '@/domain/profile/profile';
 import { FOOD_CATEGORIES, type FoodCategory } from '@/domain/recipes/recipe';
@@ -98,14 +99,13 @@ export function itemsOfWeek(
   return items.filter(({ id, date }) => holdsDate(week, date) || (date < week.first && carriedHere(id)));
 }
 
-// Not localeCompare, which on Android calls into Java for every pair.
 function inShopOrder<Kind extends Line>(lines: readonly Kind[]): Kind[] {
   return lines
     .map((line) => {
       const name = line.kind === 'food' ? line.need.key : foodKey(line.name);
       return { line, order: `${FOOD_CATEGORIES.indexOf(line.category)} ${name} ${line.id}` };
     })
-    .sort((a, b) => (a.order < b.order ? -1 : 1))
+    .sort((a, b) => textOrder(a.order, b.order))
     .map(({ line }) => line);
 }
 

@@ -1,4 +1,5 @@
 import { DAYS_IN_WEEK, type Weekday } from '@/domain/dates/localDate';
+import { textOrder } from '@/domain/lists/textOrder';
 import type { Activity } from '@/domain/profile/profile';
 
 import { isOffered, REST_SECONDS, secondsFor, setWithin, type ExerciseSet } from './effort';
@@ -58,7 +59,7 @@ function circuitOf(gentle: readonly Exercise[], harder: readonly Exercise[]): Ex
 
 /** Empty when no exercise suits the preferences. */
 function buildWeek(preferences: WorkoutPreferences, exercises: readonly Exercise[], first: Weekday): WorkoutWeek {
-  const suitable = exercises.filter((exercise) => suits(exercise, preferences)).sort((a, b) => (a.id < b.id ? -1 : 1));
+  const suitable = exercises.filter((exercise) => suits(exercise, preferences)).sort((a, b) => textOrder(a.id, b.id));
   const week: WorkoutWeek = new Map();
   if (suitable.length === 0) return week;
   let gentle = inTurns(suitable.filter((exercise) => exercise.gentle));

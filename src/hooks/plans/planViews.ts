@@ -1,4 +1,5 @@
 import type { LocalDate } from '@/domain/dates/localDate';
+import { nameOrder } from '@/domain/lists/textOrder';
 import { isOnOffer } from '@/domain/plans/menu';
 import type { DayView, PlannedMeal } from '@/domain/plans/planViews';
 import { nextMealOf, readDay, readWeek } from '@/domain/plans/readDay';
@@ -50,5 +51,5 @@ export function useMarkedRecipes(mark: RecipeMark): Recipe[] {
   const { byId } = useRecipes();
   return useRows('recipe_mark')
     .flatMap((row) => (row.mark === mark && byId.get(row.id)) || [])
-    .sort((a, b) => a.title.localeCompare(b.title));
+    .sort((a, b) => nameOrder(a.title, b.title));
 }

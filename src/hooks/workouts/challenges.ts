@@ -1,5 +1,6 @@
 import { readRow, readRows, writeRows } from '@/db/rows';
 import type { LocalDate } from '@/domain/dates/localDate';
+import { textOrder } from '@/domain/lists/textOrder';
 import type { RowChange } from '@/domain/sync/rowKinds';
 import {
   completedDayId,
@@ -41,7 +42,7 @@ export interface ActiveChallenge {
 export function useNextChallenge(): ActiveChallenge | undefined {
   return useChallengeViews()
     .flatMap(({ challenge, standing }) => (standing.status === 'active' ? [{ challenge, standing }] : []))
-    .sort((a, b) => a.standing.dueOn.localeCompare(b.standing.dueOn))[0];
+    .sort((a, b) => textOrder(a.standing.dueOn, b.standing.dueOn))[0];
 }
 
 export function joinChallenge(id: string): RowChange[] {

@@ -1,3 +1,4 @@
+import { textOrder } from '@/domain/lists/textOrder';
 import type { Nutrients } from '@/domain/nutrition/nutrients';
 import type { MealType, Recipe } from '@/domain/recipes/recipe';
 import type { Targets } from '@/domain/targets/dailyTargets';
@@ -106,7 +107,7 @@ export function easiestFirst(recipes: readonly Recipe[], strainOf: Strain): Reci
   while (ranked.length < strains.length) {
     const next = alike.get(strains[ranked.length])!;
     if (next.length === 1) ranked.push(next[0]);
-    else for (const recipe of next.sort((a, b) => (a.id < b.id ? -1 : 1))) ranked.push(recipe);
+    else for (const recipe of next.sort((a, b) => textOrder(a.id, b.id))) ranked.push(recipe);
   }
   return ranked;
 }
