@@ -22,7 +22,7 @@ jest.mock('expo-router', () => {
     setParams: jest.fn(),
     canGoBack: () => true,
   };
-  const navigation = { dispatch: jest.fn() };
+  const navigation = { dispatch: jest.fn(), setParams: router.setParams };
   return {
     router,
     useRouter: () => router,

@@ -6,10 +6,13 @@ import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { MEAL_TYPES } from '@/domain/recipes/recipe';
 import type { Saved } from '@/domain/sync/rowKinds';
+import { useFirstRows } from '@/hooks/firstFrame';
 import { formatNetCarbs } from '@/i18n/diaryFormat';
 
 import { EntrySheet } from './EntrySheet';
 import { FoodRow } from './FoodRow';
+
+const FIRST_ENTRIES = 1;
 
 /** A day's entries by meal. Each opens to be changed or deleted. */
 export function DayDiary({ logs }: { logs: readonly Saved<'food_log'>[] }): ReactNode {
@@ -19,9 +22,10 @@ export function DayDiary({ logs }: { logs: readonly Saved<'food_log'>[] }): Reac
     meal,
     entries: logs.filter(({ meal_type }) => meal_type === meal).sort((a, b) => a.eaten_at - b.eaten_at),
   })).filter(({ entries }) => entries.length > 0);
+  const drawn = useFirstRows(meals, ({ entries }) => entries, FIRST_ENTRIES);
   return (
     <Card title={t('diary.carbs.diary')}>
-      {meals.map(({ meal, entries }) => (
+      {drawn.map(([{ meal, entries }, drawnEntries]) => (
         <Column key={meal} gap="small">
           <Row wrap spread>
             <Text strong level={3}>
@@ -31,7 +35,7 @@ export function DayDiary({ logs }: { logs: readonly Saved<'food_log'>[] }): Reac
               {t('diary.carbs.mealTotal', { net: formatNetCarbs(entries) })}
             </Text>
           </Row>
-          {entries.map((entry) => (
+          {drawnEntries.map((entry) => (
             <FoodRow
               key={entry.id}
               food={entry}

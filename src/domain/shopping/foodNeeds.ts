@@ -11,6 +11,7 @@ import {
   type Measure,
 } from '@/domain/ingredients/units';
 import type { FoodCategory, Ingredient, MealType, Recipe } from '@/domain/recipes/recipe';
+import { remembering } from '@/domain/remembering';
 
 import { LONGEST_FOOD_KEY } from './shoppingRows';
 
@@ -52,7 +53,7 @@ const COUNTED_PARTS = new Map([
   ['celerystalk', { name: 'celery', countedIn: 'stalk' }],
 ]);
 
-function foodOf({ name: written, category }: Ingredient): Food | undefined {
+function foodOf(written: string, category: Ingredient['category']): Food | undefined {
   const name = nameAsBought(written);
   const words = foodWords(name);
   if (name === '' || TAP_WATER.test(words.join(' '))) return undefined;
@@ -71,25 +72,17 @@ function readsBetter(name: string, than: string): boolean {
   return (capitals(than) - capitals(name) || name.length - than.length) > 0;
 }
 
-function remembering<Input, Output>(work: (input: Input) => Output, keyOf: (input: Input) => string): typeof work {
-  const known = new Map<string, Output>();
-  return (input) => {
-    const key = keyOf(input);
-    if (!known.has(key)) known.set(key, work(input));
-    return known.get(key) as Output;
-  };
-}
+// Weeks repeat their names and units many times, and reading them is most of the work.
+const readFood = remembering(foodOf);
+const readUnit = remembering((unit: string) => measureOf(1, unit));
 
 /** One entry for each food that the meals need, tap water aside. */
 export function foodNeedsOf(meals: readonly MealToShopFor[]): FoodNeed[] {
-  // A week repeats its names and units many times, and reading them is most of the work.
-  const readFood = remembering(foodOf, ({ name, category }) => `${category} ${name}`);
-  const readUnit = remembering((unit: string) => measureOf(1, unit), String);
   const needs = new Map<string, FoodNeed>();
 
   for (const meal of meals) {
     for (const ingredient of meal.recipe.ingredients) {
-      const food = readFood(ingredient);
+      const food = readFood(ingredient.name, ingredient.category);
       if (!food) continue;
       const { key, name, category, density } = food;
       const need = needs.get(key) ?? { key, name, category, density, spooned: true, uses: [] };

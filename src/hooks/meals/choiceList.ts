@@ -6,7 +6,7 @@ import type { Recipe } from '@/domain/recipes/recipe';
 import { t } from '@/i18n';
 import { announce } from '@/services/screenReader';
 
-const OPENING_ROWS = 2;
+const OPENING_ROWS = 1;
 const FIRST_ROWS = 6;
 const MORE_ROWS = 10;
 const SEARCH_FROM = 8;
@@ -51,7 +51,7 @@ interface ChoiceList {
 export function useChoiceList(options: readonly SwapOption[]): ChoiceList {
   const [query, setQuery] = useState('');
   const [rows, setRows] = useState(FIRST_ROWS);
-  // The sheet opens on its first rows, and the rest follow a frame later.
+  // The sheet slides in with its first row, and the rest follow a frame later.
   const drawnRows = useDeferredValue(rows, OPENING_ROWS);
   const found = matching(options, query);
   const count = found.length;

@@ -1,4 +1,4 @@
-import { router, useIsFocused } from 'expo-router';
+import { useNavigation } from 'expo-router';
 import { useDeferredValue, useEffect, useState } from 'react';
 
 import type { LocalDate } from '@/domain/dates/localDate';
@@ -20,7 +20,7 @@ interface ChosenDate {
 export function useChosenDate(): ChosenDate {
   const today = useToday();
   const routeDate = useRouteDate();
-  const focused = useIsFocused();
+  const navigation = useNavigation<{ setParams: (params: { date?: LocalDate }) => void }>();
   const [choice, setChoice] = useState<LocalDate | 'today'>();
   const choose = (chosen: LocalDate): void => setChoice(chosen === today ? 'today' : chosen);
   const tapped = choice === 'today' ? today : choice;
@@ -29,10 +29,10 @@ export function useChosenDate(): ChosenDate {
   const drawnDate = useDeferredValue(date);
 
   useEffect(() => {
-    if (!focused || tapped !== drawnDate) return undefined;
-    const timer = setTimeout(() => router.setParams({ date: tapped === today ? undefined : tapped }));
+    if (tapped !== drawnDate) return undefined;
+    const timer = setTimeout(() => navigation.setParams({ date: tapped === today ? undefined : tapped }));
     return () => clearTimeout(timer);
-  }, [focused, tapped, drawnDate, today]);
+  }, [navigation, tapped, drawnDate, today]);
 
   return { date, drawnDate, choose };
 }
