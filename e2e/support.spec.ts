@@ -6,6 +6,7 @@ import sharp from 'sharp';
 import type { Session } from '@/domain/accounts/account';
 import type { Thread } from '@/domain/support/thread';
 
+import { version } from '../package.json';
 import { asUser, goOffline, goOnline, newMember, openAs, signInAs } from './support/members';
 import { expectReadable } from './support/readability';
 
@@ -91,7 +92,7 @@ test("acceptance 11: a member's message is listed as open, and the agent's reply
 
   await expect(rowOf(staff, member)).toContainText('Open · Waiting');
   await rowOf(staff, member).click();
-  await expect(staff.getByText('App: 0.1.0 (web)')).toBeVisible();
+  await expect(staff.getByText(`App: ${version} (web)`)).toBeVisible();
   await expect(question).toContainText('Seen');
 
   await send(staff, 'You can print it for her.');
