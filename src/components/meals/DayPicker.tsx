@@ -73,9 +73,11 @@ function FoldedWeek({ date, onChoose }: DayPickerProps): ReactNode {
             </Row>
           </Tappable>
         </DateArrows>
-        <GoToToday date={date} onChoose={onChoose} />
       </Pinned>
       {open && <WeekStrip date={date} onChoose={onChoose} />}
+      <Pinned>
+        <GoToToday date={date} onChoose={onChoose} />
+      </Pinned>
     </Column>
   );
 }

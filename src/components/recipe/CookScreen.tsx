@@ -18,7 +18,7 @@ import type { Recipe } from '@/domain/recipes/recipe';
 import { useIngredientWords } from '@/hooks/recipe/ingredientWords';
 import { formatServings } from '@/i18n/format';
 import { announce } from '@/services/screenReader';
-import { stylesFrom } from '@/theme/look';
+import { stylesFrom, useLook } from '@/theme/look';
 import { fontSizeOf } from '@/theme/textSize';
 import { SPACE } from '@/theme/tokens';
 
@@ -72,6 +72,8 @@ function CookingView({ recipe, servings }: { recipe: Recipe; servings: number })
       <IngredientList ingredients={ingredients} />
     </>
   );
+  // In very large text, a step needs the room that the dish's name would take.
+  const named = !useLook().cramped || page === 0;
   return (
     <Screen
       scrollRef={scroller}
@@ -97,12 +99,14 @@ function CookingView({ recipe, servings }: { recipe: Recipe; servings: number })
       }
     >
       <Column gap="small">
-        <Pinned>
-          <Text strong level={1} color="quiet">
-            {title}
-          </Text>
-        </Pinned>
-        <Text variant="title" level={2} color="spruce">
+        {named && (
+          <Pinned>
+            <Text strong level={1} color="quiet">
+              {title}
+            </Text>
+          </Pinned>
+        )}
+        <Text variant="title" level={named ? 2 : 1} color="spruce">
           {headingOf(page)}
         </Text>
         {page > 0 && <Bar share={page / steps.length} />}

@@ -11,7 +11,7 @@ import { showTicked, useHiddenIds } from '@/hooks/shopping/hiddenLines';
 
 import { LineRow, type LinesProps } from './LineRow';
 
-const FIRST_LINES = 4;
+const FIRST_LINES = 5;
 
 export function LinesByCategory({ list, onOpen }: LinesProps): ReactNode {
   const { t } = useTranslation();

@@ -25,7 +25,7 @@ import { TickCountBar } from './TickCountBar';
 import { WeekChoice } from './WeekChoice';
 
 // Window height over text scale. Under it, the controls would push the list off the first screenful.
-const FOLD_UNDER = 500;
+const FOLD_UNDER = 650;
 
 export function ShoppingScreen(): ReactNode {
   const { t } = useTranslation();
