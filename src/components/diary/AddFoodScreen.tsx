@@ -42,6 +42,7 @@ export function AddFoodScreen(): ReactNode {
   const askedMeal = mealTypeSchema.safeParse(useLocalSearchParams().meal).data;
   const { draft, change, restored } = useFoodDraft(date, askedMeal ?? mealAtHour(hour));
   const { meal, text, list, label } = draft;
+  const saved = useRef(false);
   const goBack = useBackAfterSave();
 
   const setList = (next: PendingFood[]): void => change(() => ({ list: next }));
@@ -61,6 +62,7 @@ export function AddFoodScreen(): ReactNode {
   });
 
   const save = (foods: EatenFood[], leftOut: string): void => {
+    if (saved.current) return;
     const undo = logFoods(foods, date, meal);
     if (undo.length === 0) return;
     const logged =
@@ -68,6 +70,7 @@ export function AddFoodScreen(): ReactNode {
         ? t('diary.add.loggedMany', { count: foods.length })
         : t('diary.add.logged', { foods: foods[0].name });
     offerUndo(leftOut ? `${logged} ${t('diary.add.leftOut', { text: leftOut.slice(0, 60) })}` : logged, undo);
+    saved.current = true;
     dropFoodDraft();
     goBack();
   };

@@ -1,6 +1,6 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Dialog } from './Dialog';
@@ -13,10 +13,14 @@ interface DiscardGuardProps {
 
 const BACK_AFTER_SAVE = { type: 'GO_BACK', payload: { saved: true } };
 
-/** Gives a function that goes back at once, with no question from the screen's guard. */
+/** Gives a function that goes back at once, and only once, with no question from the screen's guard. */
 export function useBackAfterSave(): () => void {
   const navigation = useNavigation();
-  return () => navigation.dispatch(BACK_AFTER_SAVE);
+  const left = useRef(false);
+  return () => {
+    if (!left.current) navigation.dispatch(BACK_AFTER_SAVE);
+    left.current = true;
+  };
 }
 
 /** Asks before the screen is left with unsaved text. */
