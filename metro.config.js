@@ -1,5 +1,7 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
+const { version } = require('./package.json');
+
 // Xcode and Gradle bundle with this command. A release without an https address would only ever look offline.
 if (
   process.argv.includes('export:embed') &&
@@ -10,6 +12,9 @@ if (
 }
 
 const config = getDefaultConfig(__dirname);
+
+// The web build has the app's version written into it, and Metro's cache would keep the old one.
+config.cacheVersion += ` ${version}`;
 
 // A module runs when it is first used, so that a start pays only for the first screen.
 config.transformer.getTransformOptions = async () => ({
