@@ -1,6 +1,7 @@
 import './pluralRules';
 
-import { createInstance } from 'i18next';
+import { createInstance, type TFunction } from 'i18next';
+import { createContext, useContext } from 'react';
 import { initReactI18next } from 'react-i18next';
 
 import { remembering } from '@/domain/remembering';
@@ -23,10 +24,21 @@ void i18n.use(initReactI18next).init({
   interpolation: { escapeValue: false },
 });
 
-// Every `t`, the hook's too, ends here. The language is an argument, so that a change of it finds no old text.
-const translate = i18n.t.bind(i18n) as unknown as (...request: unknown[]) => unknown;
-const translateIn = remembering((_language: string, request: unknown[]) => translate(...request));
-Object.assign(i18n, { t: (...request: unknown[]): unknown => translateIn(i18n.language, request) });
+const translateIn = remembering((language: string, request: unknown[]): unknown =>
+  Reflect.apply(i18n.getFixedT(language), undefined, request),
+);
+
+/** Without a `language`, it follows the current one. */
+export function wordingFor(language?: string): TFunction {
+  return ((...request: unknown[]) => translateIn(language ?? i18n.language, request)) as unknown as TFunction;
+}
 
 /** For text made outside a component. */
-export const t = i18n.getFixedT(null, 'translation');
+export const t = wordingFor();
+
+export const WordingContext = createContext(t);
+
+/** A component's `t`. The whole app shares one `useTranslation`, which costs more than most components do. */
+export function useWording(): TFunction {
+  return useContext(WordingContext);
+}

@@ -1,6 +1,8 @@
 import { createContext, useContext } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { remembering } from '@/domain/remembering';
+
 import { DARK_PALETTE, LIGHT_PALETTE, READING_WIDTH, type Palette } from './tokens';
 
 export interface Look {
@@ -16,9 +18,16 @@ export interface Look {
 
 const CRAMPED_UNDER = 300;
 
+const sharedLook = remembering(
+  (dark: boolean, textScale: number, windowWidth: number, reducedMotion: boolean): Look => {
+    const cramped = Math.min(windowWidth, READING_WIDTH) / textScale < CRAMPED_UNDER;
+    return { colors: dark ? DARK_PALETTE : LIGHT_PALETTE, dark, textScale, windowWidth, cramped, reducedMotion };
+  },
+);
+
+/** The same settings give the same object, since a new one redraws every page and rebuilds every style. */
 export function lookFor({ dark, textScale, windowWidth, reducedMotion }: Omit<Look, 'colors' | 'cramped'>): Look {
-  const cramped = Math.min(windowWidth, READING_WIDTH) / textScale < CRAMPED_UNDER;
-  return { colors: dark ? DARK_PALETTE : LIGHT_PALETTE, dark, textScale, windowWidth, cramped, reducedMotion };
+  return sharedLook(dark, textScale, windowWidth, reducedMotion);
 }
 
 export const LookContext = createContext(

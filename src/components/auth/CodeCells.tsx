@@ -1,16 +1,16 @@
 import { useRef, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import OTPTextView from 'react-native-otp-textinput';
 
 import { Column } from '@/components/ui/Layout';
 import { Text, typeStyle } from '@/components/ui/Text';
 import { CODE_LENGTH } from '@/domain/accounts/account';
+import { useWording } from '@/i18n';
 import { stylesFrom, useLook } from '@/theme/look';
 import { PINNED_SCALE } from '@/theme/textSize';
 import { CORNER, SPACE } from '@/theme/tokens';
 
 export function CodeCells({ onChange }: { onChange: (code: string) => void }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const { colors } = useLook();
   const styles = useStyles();
   const cells = useRef<OTPTextView>(null);

@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
@@ -9,12 +8,13 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { requestCode, signInWithCode, type Credentials } from '@/hooks/accountCalls';
 import { useServerAction } from '@/hooks/serverAction';
+import { useWording } from '@/i18n';
 
 import { CodeStep } from './CodeStep';
 import { EmailField, PasswordField } from './CredentialFields';
 
 export function CodeSignInScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const { busy, failure, run } = useServerAction();
   const [sentTo, setSentTo] = useState<string | null>(null);
   const { control, handleSubmit, trigger, getValues } = useForm<Credentials>({

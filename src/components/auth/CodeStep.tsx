@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -9,6 +8,7 @@ import { codeSchema } from '@/domain/accounts/account';
 import { useServerAction } from '@/hooks/serverAction';
 import { useServerConfig } from '@/hooks/session';
 import { showNotice } from '@/hooks/undo';
+import { useWording } from '@/i18n';
 
 import { CodeCells } from './CodeCells';
 
@@ -30,7 +30,7 @@ export function CodeStep({
   onChangeEmail,
   children,
 }: CodeStepProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const demo = useServerConfig()?.demo;
   const { busy, failure, run } = useServerAction();
   const [code, setCode] = useState('');

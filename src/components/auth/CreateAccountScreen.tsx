@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { LegalLinks } from '@/components/paywall/LegalLinks';
 import { Banner } from '@/components/ui/Banner';
@@ -8,12 +7,13 @@ import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { confirmAccount, startAccount, type Credentials } from '@/hooks/accountCalls';
 import { useServerAction } from '@/hooks/serverAction';
+import { useWording } from '@/i18n';
 
 import { CodeStep } from './CodeStep';
 import { EmailField, PasswordField } from './CredentialFields';
 
 export function CreateAccountScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const { busy, failure, run } = useServerAction();
   const [unconfirmed, setUnconfirmed] = useState<Credentials | null>(null);
   const { control, handleSubmit } = useForm<Credentials>({ defaultValues: { email: '', password: '' } });

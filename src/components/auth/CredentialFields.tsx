@@ -1,12 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import type { Control } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@/components/ui/Chip';
 import { FormField } from '@/components/ui/FormField';
 import { Column, Row } from '@/components/ui/Layout';
 import { emailSchema, newPasswordSchema, PASSWORD_LENGTH } from '@/domain/accounts/account';
 import type { Credentials } from '@/hooks/accountCalls';
+import { useWording } from '@/i18n';
 
 interface CredentialFieldProps {
   control: Control<Credentials>;
@@ -16,7 +16,7 @@ interface CredentialFieldProps {
 const AS_TYPED = { autoCapitalize: 'none', autoCorrect: false, returnKeyType: 'go' } as const;
 
 export function EmailField({ control, onSubmit }: CredentialFieldProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const validate = (email: string): true | string => emailSchema.safeParse(email).success || t('auth.badEmail');
   return (
     <FormField
@@ -37,7 +37,7 @@ export function PasswordField({
   onSubmit,
   use,
 }: CredentialFieldProps & { use: 'current' | 'new' | 'optionalNew' }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const [shown, setShown] = useState(false);
   const validate = (password: string): true | string => {
     if (use === 'current') return password !== '' || t('auth.noPassword');

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { TextSizeButton } from '@/components/meals/TextSizeButton';
 import { Banner } from '@/components/ui/Banner';
@@ -15,13 +14,14 @@ import { Text } from '@/components/ui/Text';
 import { signInWithPassword, type Credentials } from '@/hooks/accountCalls';
 import { useServerAction } from '@/hooks/serverAction';
 import { useServerConfig, useSession } from '@/hooks/session';
+import { useWording } from '@/i18n';
 
 import { EmailField, PasswordField } from './CredentialFields';
 
 const WELCOME_FOODS = ['salad', 'fish', 'avocado', 'oatmeal'];
 
 export function SignInScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const { ended } = useSession();
   const demo = useServerConfig()?.demo;
   const { busy, failure, run } = useServerAction();

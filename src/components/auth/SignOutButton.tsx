@@ -1,13 +1,13 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { signOut } from '@/hooks/session';
 import { useSyncStatus } from '@/hooks/syncStatus';
+import { useWording } from '@/i18n';
 
 function SignOutDialog({ onCancel }: { onCancel: () => void }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const { waiting, rejected } = useSyncStatus();
   const count = waiting + rejected;
   const confirm = (): void => {
@@ -26,7 +26,7 @@ function SignOutDialog({ onCancel }: { onCancel: () => void }): ReactNode {
 }
 
 export function SignOutButton({ kind = 'secondary', pill }: Pick<ButtonProps, 'kind' | 'pill'>): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const [asking, setAsking] = useState(false);
   return (
     <>

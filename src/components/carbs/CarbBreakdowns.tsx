@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -13,11 +12,12 @@ import { useDayPlan } from '@/hooks/plans/planViews';
 import { useTargets } from '@/hooks/profile';
 import { useRowsBetween } from '@/hooks/rows';
 import { useToday } from '@/hooks/today';
+import { useWording } from '@/i18n';
 import { formatNetCarbs } from '@/i18n/diaryFormat';
 import { formatDate, formatGrams } from '@/i18n/format';
 
 export function CarbsToCome({ date, logs }: { date: LocalDate; logs: readonly FoodLog[] }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const target = useTargets().carbs_g;
   const { day } = useDayPlan(date);
   const uneaten = day.stillToEat;
@@ -47,7 +47,7 @@ export function CarbsToCome({ date, logs }: { date: LocalDate; logs: readonly Fo
 }
 
 export function CarbSourcesCard({ logs }: { logs: readonly FoodLog[] }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const sources = carbSources(logs);
   if (sources.length === 0) return null;
   return (
@@ -60,7 +60,7 @@ export function CarbSourcesCard({ logs }: { logs: readonly FoodLog[] }): ReactNo
 }
 
 export function CarbWeekCard(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const today = useToday();
   const target = useTargets().carbs_g;
   const first = shiftDate(today, 1 - DAYS_IN_WEEK);

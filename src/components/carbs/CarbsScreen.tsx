@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { DayChoice } from '@/components/diary/DayChoice';
 import { DayDiary } from '@/components/diary/DayDiary';
@@ -16,13 +15,14 @@ import { useRouteDate } from '@/hooks/routeDate';
 import { useRangeComplete, useRowsOn } from '@/hooks/rows';
 import { useSyncStatus } from '@/hooks/syncStatus';
 import { useToday } from '@/hooks/today';
+import { useWording } from '@/i18n';
 
 import { CarbSourcesCard, CarbsToCome, CarbWeekCard } from './CarbBreakdowns';
 import { NetCarbs } from './NetCarbs';
 import { TargetBars } from './TargetBars';
 
 function DayNotHere(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const { failure } = useSyncStatus();
   if (!failure) return <Loading />;
   return (
@@ -35,7 +35,7 @@ function DayNotHere(): ReactNode {
 }
 
 function DayCarbs({ date }: { date: LocalDate }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const logs = useRowsOn('food_log', date);
   const hasPlan = useUnlocked('general');
   return (
@@ -65,7 +65,7 @@ function DayCarbs({ date }: { date: LocalDate }): ReactNode {
 }
 
 export function CarbsScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const [date] = [useRouteDate(), useToday()].sort();
   const onDevice = useRangeComplete('food_log', date, date);
   return (

@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { countCarbs } from '@/domain/diary/carbCount';
 import type { FoodLog } from '@/domain/diary/logRows';
 import { useTargets } from '@/hooks/profile';
+import { useWording } from '@/i18n';
 import { formatGrams } from '@/i18n/format';
 
 /** The headline figure, its subtraction, and what is left. The target is for total carbs, so that compares totals. */
 export function NetCarbs({ logs }: { logs: readonly FoodLog[] }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const target = useTargets().carbs_g;
   const count = countCarbs(logs);
   const words = { net: formatGrams(count.net), carbs: formatGrams(count.carbs), fiber: formatGrams(count.fiber) };

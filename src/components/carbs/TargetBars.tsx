@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { FigureBar } from '@/components/ui/FigureBar';
 import type { NutrientKey, Nutrients } from '@/domain/nutrition/nutrients';
 import { useTargets } from '@/hooks/profile';
+import { useWording } from '@/i18n';
 import { formatNumber, formatNutrient } from '@/i18n/format';
 
 type Targeted = Exclude<NutrientKey, 'fiber_g'>;
@@ -12,7 +12,7 @@ type Targeted = Exclude<NutrientKey, 'fiber_g'>;
 const LIMITED: Targeted[] = ['carbs_g', 'sugar_g', 'cholesterol_mg'];
 
 export function TargetBars({ eaten, nutrients }: { eaten: Nutrients; nutrients: readonly Targeted[] }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const targets = useTargets();
   return nutrients.map((key) => (
     <FigureBar

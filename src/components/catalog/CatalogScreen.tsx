@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { StaffHeader } from '@/components/shell/StaffHeader';
 import { Button } from '@/components/ui/Button';
@@ -14,6 +13,7 @@ import { CATALOG_KINDS, type CatalogKind } from '@/domain/catalog/entries';
 import { valuesTitle } from '@/domain/catalog/entryForms';
 import { useFreshStaffList } from '@/hooks/catalog/staffLists';
 import { useUnsavedEdits } from '@/hooks/catalog/unsavedEdits';
+import { useWording } from '@/i18n';
 import { newId } from '@/services/ids';
 
 import { EntryList, openEntry } from './EntryList';
@@ -21,7 +21,7 @@ import { LoadFailure } from './LoadFailure';
 import { Tiles } from './Tiles';
 
 function UnsavedEdits(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const edits = useUnsavedEdits();
   if (edits.length === 0) return null;
   return (
@@ -45,7 +45,7 @@ function UnsavedEdits(): ReactNode {
 }
 
 export function CatalogScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const [kind, setKind] = useState<CatalogKind>('recipes');
   const { rows, error } = useFreshStaffList(kind);
   return (

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
 import { BelowFold } from '@/components/ui/BelowFold';
@@ -9,13 +8,14 @@ import { Row } from '@/components/ui/Layout';
 import { entryState } from '@/domain/catalog/entries';
 import type { ChallengeValues } from '@/domain/catalog/entryForms';
 import { useFreshStaffList, useStaffExercises } from '@/hooks/catalog/staffLists';
+import { useWording } from '@/i18n';
 
 import { PartError, PickerPart, TextPart } from './formParts';
 import { LoadFailure } from './LoadFailure';
 import { RowsCard } from './RowsCard';
 
 function TaskFields({ path }: { path: string }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const { setValue } = useFormContext();
   const exercises = useStaffExercises();
   const chosen = exercises.get(useWatch({ name: `${path}.exercise_id` }));
@@ -46,7 +46,7 @@ function TaskFields({ path }: { path: string }): ReactNode {
 }
 
 export function ChallengeForm(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const { getValues } = useFormContext<ChallengeValues>();
   const { rows } = useFreshStaffList('exercises');
   return (

@@ -1,5 +1,4 @@
 import { useEffect, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
@@ -10,6 +9,7 @@ import type { Coverage } from '@/domain/plans/coverage';
 import type { Recipe } from '@/domain/recipes/recipe';
 import { type CoverageRow, useCoverageRows } from '@/hooks/catalog/coverageRows';
 import { useFreshStaffList } from '@/hooks/catalog/staffLists';
+import { useWording } from '@/i18n';
 import { formatCalories, formatNumber } from '@/i18n/format';
 import { announce } from '@/services/screenReader';
 
@@ -36,7 +36,7 @@ function spansOf(cells: CoverageRow['cells']): Span[] {
 }
 
 function SpanLine({ span: { least, most, coverage } }: { span: Span }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const targets =
     least === most
       ? formatCalories(least)
@@ -49,7 +49,7 @@ function SpanLine({ span: { least, most, coverage } }: { span: Span }): ReactNod
 }
 
 function Summary({ rows }: { rows: CoverageRow[] }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const levels = rows.flatMap(({ cells }) => cells.map(({ coverage }) => coverage.level));
   const count = levels.filter((level) => level === 'unserved').length;
   const summary =
@@ -61,7 +61,7 @@ function Summary({ rows }: { rows: CoverageRow[] }): ReactNode {
 }
 
 function Report({ recipes }: { recipes: Recipe[] }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const { rows, complete } = useCoverageRows(recipes);
   return (
     <>
@@ -83,7 +83,7 @@ function Report({ recipes }: { recipes: Recipe[] }): ReactNode {
 }
 
 export function CoverageScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const { rows, error } = useFreshStaffList('recipes');
   const recipes = rows?.map(({ entry }) => entry);
   return (

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import { useRef, useState, type ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, type ScrollView } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
@@ -16,6 +15,7 @@ import { valuesTitle } from '@/domain/catalog/entryForms';
 import { useEntryEditor } from '@/hooks/catalog/entryEditor';
 import { useHasUnsavedEdit } from '@/hooks/catalog/unsavedEdits';
 import { showNotice } from '@/hooks/undo';
+import { useWording } from '@/i18n';
 
 import { ChallengeForm } from './ChallengeForm';
 import { ExerciseForm } from './ExerciseForm';
@@ -36,7 +36,7 @@ function leaveSaying(message: string): void {
 }
 
 export function EntryEditorScreen({ kind, id, stored }: EntryEditorScreenProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const editor = useEntryEditor(kind, id, stored);
   const { form, busy, failure } = editor;
   const unsaved = useHasUnsavedEdit(kind, id);

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { useDeferredValue, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { BelowFold } from '@/components/ui/BelowFold';
 import { Button } from '@/components/ui/Button';
@@ -14,6 +13,7 @@ import { type CatalogEntry, type CatalogKind, ENTRY_STATES, entryState, entryTit
 import { searchEntries } from '@/domain/catalog/entrySearch';
 import { usePastFirstFrame } from '@/hooks/firstFrame';
 import { dismissNotice } from '@/hooks/undo';
+import { useWording } from '@/i18n';
 import { formatCalories, formatNumber } from '@/i18n/format';
 
 import { Tiles } from './Tiles';
@@ -34,7 +34,7 @@ function passes(entry: CatalogEntry, filter: Filter): boolean {
 }
 
 function EntryCard({ kind, entry }: { kind: CatalogKind; entry: CatalogEntry }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const card = (what: string): { title: string; detail: string; onPress: () => void } => ({
     title: entryTitle(entry),
     detail: t('catalog.list.detail', { state: t(`catalog.state.${entryState(entry)}`), what }),
@@ -54,7 +54,7 @@ function EntryCard({ kind, entry }: { kind: CatalogKind; entry: CatalogEntry }):
 }
 
 function EntryCards({ kind, entries }: { kind: CatalogKind; entries: readonly CatalogEntry[] }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const [most, setMost] = useState(ENTRIES_A_PAGE);
   const drawn = usePastFirstFrame() ? most : FIRST_ENTRIES;
   return (
@@ -74,7 +74,7 @@ function EntryCards({ kind, entries }: { kind: CatalogKind; entries: readonly Ca
 }
 
 export function EntryList({ kind, entries }: { kind: CatalogKind; entries: CatalogEntry[] }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const [typed, setTyped] = useState('');
   const [filter, setFilter] = useState<Filter>('current');
   const searched = useDeferredValue(typed);

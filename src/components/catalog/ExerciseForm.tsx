@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { BelowFold } from '@/components/ui/BelowFold';
 import { Card } from '@/components/ui/Card';
 import { FOCUS_AREAS, exerciseSchema } from '@/domain/workouts/exercise';
+import { useWording } from '@/i18n';
 
 import { ChipsPart, TextPart, TickPart } from './formParts';
 import { PhotoCard } from './PhotoCard';
 import { Tiles } from './Tiles';
 
 export function ExerciseForm(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const focusAreas = FOCUS_AREAS.map((value) => ({ value, label: t(`catalog.exercise.focus.${value}`) }));
   const units = exerciseSchema.shape.unit.options.map((value) => ({
     value,

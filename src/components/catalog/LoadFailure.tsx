@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import type { CatalogKind } from '@/domain/catalog/entries';
 import { loadStaffList, useStaffList } from '@/hooks/catalog/staffLists';
 import { failureMessage } from '@/hooks/serverAction';
+import { useWording } from '@/i18n';
 
 /** Shown while the last load of a list has failed, whether or not an earlier copy is on screen. */
 export function LoadFailure({ kind }: { kind: CatalogKind }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const { error } = useStaffList(kind);
   if (!error) return null;
   return (

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -9,13 +8,14 @@ import { Text } from '@/components/ui/Text';
 import type { LookupItem, LookupReply } from '@/domain/lookup/lookupReply';
 import { NUTRIENT_KEYS } from '@/domain/nutrition/nutrients';
 import { useNutritionFill } from '@/hooks/catalog/nutritionFill';
+import { useWording } from '@/i18n';
 import { spokenFieldLabel } from '@/i18n/catalogFormat';
 import { formatCalories, formatGrams, formatList } from '@/i18n/format';
 
 import { TextPart } from './formParts';
 
 function Match({ item }: { item: LookupItem }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const blanks = formatList(item.unknown.map((key) => t(`common.nutrient.${key}`)));
   const doubts = [item.assumed && t('catalog.fill.unsure'), blanks && t('catalog.fill.unknown', { nutrients: blanks })]
     .filter(Boolean)
@@ -42,7 +42,7 @@ function Match({ item }: { item: LookupItem }): ReactNode {
 }
 
 function LookupResult({ reply: { items, unmatched } }: { reply: LookupReply }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   return (
     <>
       {unmatched.length > 0 && (
@@ -65,7 +65,7 @@ function LookupResult({ reply: { items, unmatched } }: { reply: LookupReply }): 
 }
 
 export function NutritionCard(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const [fill, fillIn] = useNutritionFill();
   return (
     <Card title={t('catalog.recipe.nutrition')}>

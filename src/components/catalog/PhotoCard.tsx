@@ -1,6 +1,5 @@
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -8,11 +7,12 @@ import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { useEntryPhoto } from '@/hooks/catalog/entryPhoto';
+import { useWording } from '@/i18n';
 import { serverUrl } from '@/services/api';
 import { CORNER } from '@/theme/tokens';
 
 export function PhotoCard(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const { shown, sending, refusal, unreadable, choose, remove } = useEntryPhoto();
   return (
     <Card title={t('catalog.photo.title')}>

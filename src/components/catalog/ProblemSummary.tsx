@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { useFormContext, useFormState, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
 import { type EntryValues, readValues } from '@/domain/catalog/entryForms';
 import { useStaffExercises } from '@/hooks/catalog/staffLists';
+import { useWording } from '@/i18n';
 import { spokenFieldLabel } from '@/i18n/catalogFormat';
 
 function Problems(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const { control } = useFormContext<EntryValues>();
   const values = useWatch({ control }) as EntryValues;
   const { problems } = readValues(values, useStaffExercises());

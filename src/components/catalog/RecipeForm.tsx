@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { BelowFold } from '@/components/ui/BelowFold';
 import { Card } from '@/components/ui/Card';
@@ -9,6 +8,7 @@ import { BLANK_INGREDIENT, type RecipeValues } from '@/domain/catalog/entryForms
 import { sortedIngredient } from '@/domain/catalog/typedIngredient';
 import { FOOD_CATEGORIES, type FoodCategory, MEAL_TYPES } from '@/domain/recipes/recipe';
 import { FOOD_TAGS } from '@/domain/recipes/tags';
+import { useWording } from '@/i18n';
 import { tagLabel } from '@/i18n/catalogFormat';
 
 import { ChipsPart, PartError, PickerPart, TextPart, TickPart } from './formParts';
@@ -21,7 +21,7 @@ import { Tiles } from './Tiles';
 const TAG_CHOICES = ['', ...FOOD_TAGS];
 
 function IngredientFields({ path }: { path: string }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const name: string = useWatch({ name: `${path}.name` }) ?? '';
   const usualAisle = sortedIngredient({ ...BLANK_INGREDIENT, name }).category;
   return (
@@ -52,7 +52,7 @@ function IngredientFields({ path }: { path: string }): ReactNode {
 }
 
 export function RecipeForm(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const { defaultValues } = useFormContext<RecipeValues>().formState;
   return (
     <Tiles>

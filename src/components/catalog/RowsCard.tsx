@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { useFieldArray, useFormContext } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { showNotice } from '@/hooks/undo';
+import { useWording } from '@/i18n';
 import { fieldLabel, rowLabel, spokenFieldLabel } from '@/i18n/catalogFormat';
 
 import { PartError } from './formParts';
@@ -22,7 +22,7 @@ interface RowsCardProps {
 
 /** A list in the form, whose rows are added and removed. */
 export function RowsCard({ name, hint, addLabel, newRow, Fields }: RowsCardProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const { getValues } = useFormContext();
   const { fields, append, insert, remove } = useFieldArray({ name });
 

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
@@ -12,6 +11,7 @@ import type { RecipeValues } from '@/domain/catalog/entryForms';
 import { tagsToAdd } from '@/domain/catalog/publishChecks';
 import { toggled } from '@/domain/lists/toggled';
 import { FOOD_TAGS } from '@/domain/recipes/tags';
+import { useWording } from '@/i18n';
 import { tagLabel } from '@/i18n/catalogFormat';
 import { formatList } from '@/i18n/format';
 
@@ -35,14 +35,14 @@ function TagChips({ tags, onChange }: { tags: string[]; onChange: (tags: string[
 }
 
 function TagsToAdd({ tags }: { tags: string[] }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const ingredients = useWatch<RecipeValues, 'ingredients'>({ name: 'ingredients' });
   const names = formatList(tagsToAdd({ tags, ingredients }).map(tagLabel));
   return names ? <Banner message={t('catalog.recipe.tagsToAdd', { tags: names })} /> : null;
 }
 
 export function TagsCard(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const { value: tags, onChange } = useController<RecipeValues, 'tags'>({ name: 'tags' }).field;
   return (
     <Card title={t('catalog.field.tags')}>

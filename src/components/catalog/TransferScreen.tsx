@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -8,9 +7,10 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { shareCatalogFile, shareExampleFile, useCatalogImport } from '@/hooks/catalog/transfer';
 import { useServerAction } from '@/hooks/serverAction';
+import { useWording } from '@/i18n';
 
 function ImportCard(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const { step, chooseFile, confirm } = useCatalogImport();
   const example = useServerAction();
   const changesNothing = step.state === 'checked' && step.report.added + step.report.replaced === 0;
@@ -58,7 +58,7 @@ function ImportCard(): ReactNode {
 }
 
 export function TransferScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const { busy, failure, run } = useServerAction();
   return (
     <Screen title={t('catalog.transfer')}>

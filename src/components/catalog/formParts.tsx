@@ -1,7 +1,6 @@
 // Controls bound to the entry form that surrounds them.
 import { useState, type ReactNode } from 'react';
 import { type FieldError as HeldError, get, useController, useFormState } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { ChipChoice } from '@/components/ui/Chip';
@@ -13,6 +12,7 @@ import { OptionRow } from '@/components/ui/OptionRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { plainWords } from '@/domain/catalog/dietWords';
+import { useWording } from '@/i18n';
 import { fieldLabel, spokenFieldLabel } from '@/i18n/catalogFormat';
 import { useLook } from '@/theme/look';
 
@@ -77,7 +77,7 @@ interface OptionSheetProps extends Choices {
 }
 
 function OptionSheet({ title, values, labelOf, value, onChoose, onClose }: OptionSheetProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const [typed, setTyped] = useState('');
   const options = values.map((one) => ({ value: one, label: labelOf(one) }));
   const found = options.filter(({ label }) => plainWords(label).includes(plainWords(typed)));
@@ -102,7 +102,7 @@ interface PickerPartProps extends Choices {
 
 /** A choice among many, made in a sheet. Its problem goes in a `PartError` under the row. */
 export function PickerPart({ name, values, labelOf, assumed = '', onChosen }: PickerPartProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const { value: picked, onChange } = useController({ name }).field;
   const value = picked || assumed;
   const [open, setOpen] = useState(false);

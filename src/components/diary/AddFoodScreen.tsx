@@ -1,6 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useRef, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
@@ -22,6 +21,7 @@ import { useFoodSearch } from '@/hooks/diary/foodSearch';
 import { useRouteDate } from '@/hooks/routeDate';
 import { useHour, useToday } from '@/hooks/today';
 import { offerUndo, showNotice } from '@/hooks/undo';
+import { useWording } from '@/i18n';
 import { formatDate, formatList } from '@/i18n/format';
 import { newId } from '@/services/ids';
 import { announce } from '@/services/screenReader';
@@ -33,7 +33,7 @@ import { PendingFoodCard } from './PendingFoodCard';
 import { UsualFoods } from './UsualFoods';
 
 export function AddFoodScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const today = useToday();
   // The day stays as the screen was opened, so that food typed before midnight is not saved to the next.
   const [date] = useState([useRouteDate(), today].sort()[0]);

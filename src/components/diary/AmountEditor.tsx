@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ChipChoice } from '@/components/ui/Chip';
 import { Disclosure } from '@/components/ui/Disclosure';
@@ -18,6 +17,7 @@ import {
 import type { Portion } from '@/domain/lookup/lookupReply';
 import { roundToPlaces } from '@/domain/numbers/rounding';
 import { readTypedNumber } from '@/domain/numbers/typedNumber';
+import { useWording } from '@/i18n';
 import { formatEatenAmount, formatFoodFigures } from '@/i18n/diaryFormat';
 import { formatNumberProblem } from '@/i18n/format';
 
@@ -31,7 +31,7 @@ interface AmountEditorProps<Food> {
 const GRAMS = '';
 
 export function AmountEditor<Food extends EatenFood>({ food, portions, onChange }: AmountEditorProps<Food>): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const [typed, setTyped] = useState<string | null>(null);
   const range = quantityRange(food);
   const problem = typed === null ? undefined : readTypedNumber(typed, range).problem;

@@ -1,17 +1,17 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { shiftDate, type LocalDate } from '@/domain/dates/localDate';
 import { useToday } from '@/hooks/today';
+import { useWording } from '@/i18n';
 import { formatDayFrom } from '@/i18n/format';
 import { announce } from '@/services/screenReader';
 
 /** Steps through the days up to today. */
 export function DayChoice({ value, onChange }: { value: LocalDate; onChange: (date: LocalDate) => void }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const today = useToday();
   const move = (days: number): void => {
     const date = shiftDate(value, days);

@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Layout';
@@ -7,6 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { MEAL_TYPES } from '@/domain/recipes/recipe';
 import type { Saved } from '@/domain/sync/rowKinds';
 import { useFirstRows } from '@/hooks/firstFrame';
+import { useWording } from '@/i18n';
 import { formatNetCarbs } from '@/i18n/diaryFormat';
 
 import { EntrySheet } from './EntrySheet';
@@ -16,7 +16,7 @@ const FIRST_ENTRIES = 1;
 
 /** A day's entries by meal. Each opens to be changed or deleted. */
 export function DayDiary({ logs }: { logs: readonly Saved<'food_log'>[] }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const [open, setOpen] = useState<Saved<'food_log'> | null>(null);
   const meals = MEAL_TYPES.map((meal) => ({
     meal,

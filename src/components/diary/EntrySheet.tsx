@@ -1,18 +1,18 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import type { Saved } from '@/domain/sync/rowKinds';
 import { deleteEntry, editEntry } from '@/hooks/diary/entries';
 import { offerUndo } from '@/hooks/undo';
+import { useWording } from '@/i18n';
 
 import { AmountEditor } from './AmountEditor';
 import { DayChoice } from './DayChoice';
 import { MealChoice } from './MealChoice';
 
 export function EntrySheet({ entry, onClose }: { entry: Saved<'food_log'>; onClose: () => void }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const [edited, setEdited] = useState(entry);
   const [readable, setReadable] = useState(true);
   const save = (): void => {

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -7,6 +6,7 @@ import { Field } from '@/components/ui/Field';
 import { Column } from '@/components/ui/Layout';
 import { LOOKUP_TEXT_LIMIT } from '@/domain/lookup/lookupReply';
 import type { FoodSearch } from '@/hooks/diary/foodSearch';
+import { useWording } from '@/i18n';
 import { formatNumber } from '@/i18n/format';
 
 /** `first` is false once the list above it holds a food. */
@@ -17,7 +17,7 @@ export function FoodSearchBox({
   search: FoodSearch;
   first: boolean;
 }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const error =
     state === 'empty' || state === 'tooLong'
       ? t(`diary.add.${state}`, { limit: formatNumber(LOOKUP_TEXT_LIMIT) })

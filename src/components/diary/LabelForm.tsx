@@ -1,6 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
 import { Controller, useForm, useWatch, type FieldErrors, type Resolver } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -13,7 +12,7 @@ import type { EatenFood } from '@/domain/diary/eatenFood';
 import { labelRange, readLabel, type LabelProblem, type TypedLabel } from '@/domain/diary/labelEntry';
 import { FOOD_NAME_LENGTH } from '@/domain/diary/logRows';
 import type { NutrientKey } from '@/domain/nutrition/nutrients';
-import { t as translate } from '@/i18n';
+import { t as translate, useWording } from '@/i18n';
 import { formatNumberProblem } from '@/i18n/format';
 import { useLook } from '@/theme/look';
 
@@ -42,7 +41,7 @@ interface LabelFormProps {
 }
 
 export function LabelForm({ typed, onChange, submitLabel, onSubmit, onCancel }: LabelFormProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const { textScale } = useLook();
   const { control, handleSubmit, subscribe } = useForm({ resolver, defaultValues: typed });
   useEffect(

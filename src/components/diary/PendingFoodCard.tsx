@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -10,6 +9,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { foodFromLookup, isOverLimit, type EatenFood } from '@/domain/diary/eatenFood';
 import { replacedBy, withAmount, type PendingFood } from '@/domain/diary/pendingFood';
+import { useWording } from '@/i18n';
 import { formatEatenAmount, formatFoodFigures } from '@/i18n/diaryFormat';
 import { formatList } from '@/i18n/format';
 
@@ -25,7 +25,7 @@ const describe = (food: EatenFood): string => `${formatEatenAmount(food)}: ${for
 
 /** A food that was found and is not saved yet: what was assumed, and the means to correct it. */
 export function PendingFoodCard({ pending, onChange, onRemove }: PendingFoodCardProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const [choosing, setChoosing] = useState(false);
   const { food, portions } = pending;
   const alternatives = pending.candidates.filter(({ name }) => name !== food.name);

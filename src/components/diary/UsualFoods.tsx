@@ -1,18 +1,18 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import type { EatenFood } from '@/domain/diary/eatenFood';
 import { useUsualFoods } from '@/hooks/diary/entries';
+import { useWording } from '@/i18n';
 
 import { FoodRow } from './FoodRow';
 
 const PAGE = 6;
 
 export function UsualFoods({ onChoose }: { onChoose: (food: EatenFood) => void }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const foods = useUsualFoods();
   const [shown, setShown] = useState(PAGE);
   if (foods.length === 0) return null;

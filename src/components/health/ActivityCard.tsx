@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -9,6 +8,7 @@ import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { useActivityToday, useHealthStatus } from '@/hooks/health/healthStatus';
 import { useToday } from '@/hooks/today';
+import { useWording } from '@/i18n';
 import { formatDayFrom, formatNumber, formatTime } from '@/i18n/format';
 import { useLook } from '@/theme/look';
 import { SPACE } from '@/theme/tokens';
@@ -25,7 +25,7 @@ interface TileProps {
 const TILE_WIDTH = 130;
 
 function Tile({ icon, name, value, unit, note }: TileProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const { cramped, textScale } = useLook();
   const figure = value === undefined ? undefined : formatNumber(value);
   const said = figure ? [figure, unit].filter(Boolean).join(' ') : t('health.noneYet');
@@ -55,7 +55,7 @@ function Tile({ icon, name, value, unit, note }: TileProps): ReactNode {
 }
 
 export function ActivityCard(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const today = useToday();
   const status = useHealthStatus();
   const { connected, steps, kcal, workoutKcal, heartRate, fromSamples } = useActivityToday();

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { LegalLinks } from '@/components/paywall/LegalLinks';
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { HEALTH_KINDS } from '@/domain/health/healthRows';
+import { useWording } from '@/i18n';
 
 export function HealthDataUse(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   return (
     <>
       <Card title={t('health.use.title')}>

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -17,6 +16,7 @@ import {
   useHealthSource,
 } from '@/hooks/health/healthSync';
 import { showNotice } from '@/hooks/undo';
+import { useWording } from '@/i18n';
 import type { HealthSource } from '@/services/health/healthSource';
 
 import { HealthDataUse } from './HealthDataUse';
@@ -27,7 +27,7 @@ interface ConnectionProps {
 }
 
 function Connection({ source, status }: ConnectionProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const { store } = source;
   const tone = status === 'connected' ? 'good' : status === 'checking' ? 'info' : 'attention';
   const openSettings = (): void => void source.openSettings?.().catch(() => showNotice(t('health.cannotOpen')));
@@ -52,7 +52,7 @@ function Connection({ source, status }: ConnectionProps): ReactNode {
 }
 
 export function HealthScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const source = useHealthSource();
   const status = useHealthStatus();
   const on = status !== 'off';

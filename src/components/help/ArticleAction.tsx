@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { HELP_SCREENS, isHelpScreen, type Article, type HelpScreen } from '@/domain/help/article';
 import { useReader } from '@/hooks/help/reader';
+import { useWording } from '@/i18n';
 import { SPACE } from '@/theme/tokens';
 
 const TABS: readonly HelpScreen[] = ['today', 'meals', 'workouts'];
@@ -21,7 +21,7 @@ export function openArticle(topic: string): void {
 
 /** The button to the article's screen, for a reader who can open that screen. */
 export function ArticleAction({ article: { screen } }: { article: Article }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const reader = useReader();
   if (!isHelpScreen(screen) || reader !== (screen === 'code' ? 'signedOut' : 'member')) return null;
   // Narrow sides let "Subscription" stay whole at the largest text size.

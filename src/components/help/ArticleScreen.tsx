@@ -1,6 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { BelowFold } from '@/components/ui/BelowFold';
 import { Button } from '@/components/ui/Button';
@@ -10,6 +9,7 @@ import { Screen } from '@/components/ui/Screen';
 import { EmptyState } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { useArticle } from '@/hooks/help/library';
+import { useWording } from '@/i18n';
 
 import { ArticleAction } from './ArticleAction';
 import { MarkedText, ShortAnswer } from './ArticleText';
@@ -17,7 +17,7 @@ import { AskAPerson } from './AskAPerson';
 import { OwnFigures } from './OwnFigures';
 
 function MissingArticle(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   return (
     <Screen title={t('help.title')}>
       <EmptyState icon="help-circle-outline" title={t('help.missing.title')} message={t('help.missing.message')}>

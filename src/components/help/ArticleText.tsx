@@ -1,10 +1,10 @@
 import { Fragment, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { splitAtNames, type Article } from '@/domain/help/article';
+import { useWording } from '@/i18n';
 import { useLook } from '@/theme/look';
 
 import { EmergencyAnswer } from './EmergencyAnswer';
@@ -21,7 +21,7 @@ export function MarkedText({ marked }: { marked: string }): ReactNode {
 }
 
 function Step({ number, marked }: { number: number; marked: string }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const { cramped } = useLook();
   const label = t('help.step', { number });
   // In large type a long word needs the room that a hanging number would take.

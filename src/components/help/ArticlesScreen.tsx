@@ -1,5 +1,4 @@
 import { useDeferredValue, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { BelowFold } from '@/components/ui/BelowFold';
 import { Button } from '@/components/ui/Button';
@@ -11,6 +10,7 @@ import { useFirstRows } from '@/hooks/firstFrame';
 import { useHelpLibrary } from '@/hooks/help/library';
 import { useReader } from '@/hooks/help/reader';
 import { useUrgentAmong } from '@/hooks/help/urgency';
+import { useWording } from '@/i18n';
 import { announce } from '@/services/screenReader';
 
 import { ArticleLinks } from './ArticleLinks';
@@ -30,7 +30,7 @@ function Shelves(): ReactNode {
 }
 
 export function ArticlesScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const { articles } = useHelpLibrary();
   const [typed, setTyped] = useState('');
   // The first search builds an index, which must not hold up the letter.

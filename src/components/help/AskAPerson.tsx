@@ -1,14 +1,14 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { useReader } from '@/hooks/help/reader';
+import { useWording } from '@/i18n';
 
 export function AskAPerson(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const reader = useReader();
   if (reader === 'staff') return null;
   return (

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { answerTextOf } from '@/domain/help/article';
 import { useArticle, useHelpLibrary } from '@/hooks/help/library';
+import { useWording } from '@/i18n';
 
 import { ArticleAction, openArticle } from './ArticleAction';
 import { ShortAnswer } from './ArticleText';
@@ -21,7 +21,7 @@ interface AutomaticAnswerProps {
 }
 
 function NearestArticles({ topics }: { topics: string[] }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const { articles } = useHelpLibrary();
   const offered = topics.flatMap((topic) => articles.filter((article) => article.topic === topic));
   if (offered.length === 0) return null;
@@ -37,7 +37,7 @@ function NearestArticles({ topics }: { topics: string[] }): ReactNode {
 
 /** The inside of an automatic answer's bubble in the member's chat. */
 export function AutomaticAnswer({ text, topic, nearest }: AutomaticAnswerProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const article = useArticle(topic);
   // Member and agent must read the same words, even after the article was rewritten.
   const unchanged = article && answerTextOf(article) === text;

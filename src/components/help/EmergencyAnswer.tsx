@@ -1,14 +1,14 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button, type ButtonKind } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
+import { useWording } from '@/i18n';
 
 function CallButton({ number, kind }: { number: string; kind: ButtonKind }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const [failed, setFailed] = useState(false);
   return (
     <>

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Layout';
@@ -16,6 +15,7 @@ import { useWeekPlan } from '@/hooks/plans/planViews';
 import { useCurrentWeightKg, useProfile, useTargets, useUnits } from '@/hooks/profile';
 import { useRowsOn } from '@/hooks/rows';
 import { useToday } from '@/hooks/today';
+import { useWording } from '@/i18n';
 import {
   formatBodyWeight,
   formatCalories,
@@ -31,7 +31,7 @@ import { explainCalorieTarget } from '@/i18n/targetsFormat';
 const MOST_DAYS_NAMED = 3;
 
 function Lines({ lines }: { lines: string[] }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   return (
     <Card nested testID="own-figures">
       <Column gap="small">
@@ -50,14 +50,14 @@ function Lines({ lines }: { lines: string[] }): ReactNode {
 }
 
 function CalorieTarget(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const { kcal, basis } = useTargets();
   const steps = explainCalorieTarget(basis, useUnits());
   return <Lines lines={[t('help.own.target', { target: formatCalories(kcal) }), steps.join(' ')]} />;
 }
 
 function DaysToAdjust(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const today = useToday();
   const sameDayNextWeek = shiftDate(today, DAYS_IN_WEEK);
   const thisWeek = useWeekPlan(today);
@@ -80,7 +80,7 @@ function DaysToAdjust(): ReactNode {
 }
 
 function CarbsToday(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const logs = useRowsOn('food_log', useToday());
   const limit = formatGrams(useTargets().carbs_g);
   const { carbs, fiber, net } = countCarbs(logs);
@@ -92,21 +92,21 @@ function CarbsToday(): ReactNode {
 }
 
 function WaterToday(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const units = useUnits();
   const words = { amount: formatWater(useWaterToday(), units), target: formatWater(useTargets().water_ml, units) };
   return <Lines lines={[t('help.own.water', words)]} />;
 }
 
 function LatestWeight(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const { units, goal_kg } = useProfile();
   const words = { weight: formatBodyWeight(useCurrentWeightKg(), units), goal: formatBodyWeight(goal_kg, units) };
   return <Lines lines={[t('help.own.weight', words)]} />;
 }
 
 function ChosenDiets(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const diets = useProfile().diet_flags.map((flag) => t(`common.diet.${flag}`));
   return (
     <Lines lines={[diets.length > 0 ? t('help.own.diets', { diets: formatList(diets) }) : t('help.own.noDiets')]} />
@@ -114,7 +114,7 @@ function ChosenDiets(): ReactNode {
 }
 
 function DislikedFoods(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const { disliked_tags, disliked_foods } = useProfile();
   const tags = FOOD_TAGS.filter((tag) => disliked_tags.includes(tag));
   const foods = [...tags.map((tag) => t(`common.tag.${tag}`).toLowerCase()), ...disliked_foods];
@@ -126,7 +126,7 @@ function DislikedFoods(): ReactNode {
 }
 
 function useSubscriptionLine(subscription: Subscription): string {
-  const { t } = useTranslation();
+  const t = useWording();
   const end = useSubscriptionEnd(subscription);
   const name = t(`paywall.${subscription}.name`);
   return useUnlocked(subscription) && end

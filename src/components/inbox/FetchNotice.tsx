@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Loading } from '@/components/ui/States';
 import type { Fetched } from '@/hooks/inbox/fetched';
+import { useWording } from '@/i18n';
 
 /** Says that something is loading, or why it didn't. Nothing once it has. */
 export function FetchNotice({ data, failure, reload }: Fetched<unknown>): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   if (!failure) return data === undefined && <Loading />;
   return (
     <Banner tone="error" message={failure}>

@@ -1,12 +1,12 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { StaffHeader } from '@/components/shell/StaffHeader';
 import { Column, Row } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
 import { EmptyState } from '@/components/ui/States';
+import { useWording } from '@/i18n';
 import { useLook } from '@/theme/look';
 import { SPACE } from '@/theme/tokens';
 
@@ -16,7 +16,7 @@ import { ThreadPane } from './ThreadPane';
 const SIDE_BY_SIDE_FROM = 900;
 
 export function InboxScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const { windowWidth, textScale } = useLook();
   const { thread } = useLocalSearchParams<{ thread?: string }>();
   const header = <StaffHeader title={t('inbox.title')} />;

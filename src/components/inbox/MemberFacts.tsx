@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Column } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { localDateOf } from '@/domain/dates/localDate';
 import { SUBSCRIPTIONS } from '@/domain/subscriptions/entitlement';
 import type { MemberDetails } from '@/domain/support/inbox';
+import { useWording } from '@/i18n';
 import { formatDate, formatList } from '@/i18n/format';
 import { useClockStore } from '@/stores/clock';
 
 export function MemberFacts({ email, entitlement, app_version }: MemberDetails): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const now = useClockStore((state) => state.minute);
   const held = SUBSCRIPTIONS.flatMap((subscription) => {
     const end = entitlement[subscription];

@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -15,13 +14,14 @@ import { savedReplyFieldsSchema, type SavedReply } from '@/domain/support/inbox'
 import { useSavedReplies } from '@/hooks/inbox/savedReplies';
 import { useServerAction } from '@/hooks/serverAction';
 import { showNotice } from '@/hooks/undo';
+import { useWording } from '@/i18n';
 import { newId } from '@/services/ids';
 import { supportApi } from '@/services/supportApi';
 
 import { FetchNotice } from './FetchNotice';
 
 function SavedReplyForm({ reply, onDone }: { reply: SavedReply; onDone: () => void }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(savedReplyFieldsSchema),
     defaultValues: { title: reply.title, text: reply.text },
@@ -43,7 +43,7 @@ function SavedReplyForm({ reply, onDone }: { reply: SavedReply; onDone: () => vo
 }
 
 export function SavedRepliesScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const replies = useSavedReplies();
   const deleting = useServerAction();
   const [editing, setEditing] = useState<SavedReply>();

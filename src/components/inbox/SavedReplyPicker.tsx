@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { LinkCard } from '@/components/ui/LinkCard';
@@ -8,13 +7,14 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { excerptOf } from '@/domain/support/messageText';
 import { useSavedReplies } from '@/hooks/inbox/savedReplies';
+import { useWording } from '@/i18n';
 import { addToDraft } from '@/stores/support/drafts';
 
 import { FetchNotice } from './FetchNotice';
 
 /** A chosen reply goes into the draft, to be fitted to the member before it is sent. */
 export function SavedReplyPicker({ threadId, onClose }: { threadId: string; onClose: () => void }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const replies = useSavedReplies();
   const choose = (text: string): void => {
     addToDraft(threadId, text);

@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -12,6 +11,7 @@ import { LONGEST_SEARCH, type InboxList, type InboxPage } from '@/domain/support
 import { THREAD_STATUSES } from '@/domain/support/thread';
 import { usePastFirstFrame } from '@/hooks/firstFrame';
 import { useInbox } from '@/hooks/inbox/inbox';
+import { useWording } from '@/i18n';
 import { formatNumber } from '@/i18n/format';
 
 import { FetchNotice } from './FetchNotice';
@@ -30,7 +30,7 @@ function ThreadRows({
   onOpen,
   onMore,
 }: ThreadListProps & { page: InboxPage; onMore: () => void }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const whole = usePastFirstFrame();
   return (
     <>
@@ -43,7 +43,7 @@ function ThreadRows({
 }
 
 export function ThreadList({ selectedId, onOpen }: ThreadListProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const [list, setList] = useState<InboxList>('open');
   const [search, setSearch] = useState('');
   const inbox = useInbox(list, search);

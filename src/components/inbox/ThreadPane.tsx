@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Composer } from '@/components/support/Composer';
 import { MessageList } from '@/components/support/MessageList';
@@ -17,6 +16,7 @@ import { toggleClosed } from '@/hooks/inbox/threadActions';
 import { useServerAction } from '@/hooks/serverAction';
 import { useConversation } from '@/hooks/support/conversation';
 import { useShortOfRoom } from '@/hooks/support/keyboard';
+import { useWording } from '@/i18n';
 import { formatList } from '@/i18n/format';
 import type { Failure } from '@/services/api';
 import { catchUp } from '@/stores/support/threads';
@@ -28,7 +28,7 @@ import { SavedReplyPicker } from './SavedReplyPicker';
 import { Urgency } from './Urgency';
 
 function ThreadHeader({ thread, withBack }: { thread: Thread; withBack: boolean }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const standing = useStanding(thread);
   const others = useOtherViewers(thread.id);
   const closing = useServerAction();
@@ -67,7 +67,7 @@ function ThreadHeader({ thread, withBack }: { thread: Thread; withBack: boolean 
 }
 
 function FailureNotice({ failure }: { failure: Failure }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   if (failure.kind === 'refused' && failure.code !== 'too_many_tries')
     return <Banner tone="error" message={t('inbox.gone')} />;
   return (
@@ -93,7 +93,7 @@ function MemberCard({ threadId }: { threadId: string }): ReactNode {
 
 /** A conversation as an agent works on it: a whole screen on a phone, and beside the list on a wide one. */
 export function ThreadPane({ threadId, withBack = false }: { threadId: string; withBack?: boolean }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const { thread, lines, failure, stalled } = useConversation(threadId, 'agent');
   const shortOfRoom = useShortOfRoom();
   const styles = useStyles();

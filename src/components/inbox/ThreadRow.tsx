@@ -1,5 +1,4 @@
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useCardStyles } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
@@ -9,6 +8,7 @@ import { Text } from '@/components/ui/Text';
 import type { InboxThread } from '@/domain/support/inbox';
 import { fetchAhead, useOtherViewers } from '@/hooks/inbox/inbox';
 import { useStanding } from '@/hooks/inbox/standing';
+import { useWording } from '@/i18n';
 import { formatList } from '@/i18n/format';
 import { stylesFrom } from '@/theme/look';
 import { SPACE } from '@/theme/tokens';
@@ -20,7 +20,7 @@ interface ThreadRowProps {
 }
 
 function ThreadCard({ thread, selected, onOpen }: ThreadRowProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const { card } = useCardStyles();
   const styles = useStyles();
   const standing = useStanding(thread);

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -7,10 +6,11 @@ import { Row } from '@/components/ui/Layout';
 import type { Thread } from '@/domain/support/thread';
 import { toggleUrgent } from '@/hooks/inbox/threadActions';
 import { useServerAction } from '@/hooks/serverAction';
+import { useWording } from '@/i18n';
 
 /** Says that a thread is urgent, and lets an agent overrule the automatic check either way. */
 export function Urgency({ thread }: { thread: Thread }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const { busy, failure, run } = useServerAction();
   if (thread.status === 'closed') return null;
   const guided = thread.messages.some(({ topic }) => topic === 'urgent');

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useCardStyles } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Layout';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import type { SwapOption } from '@/domain/plans/planViews';
+import { useWording } from '@/i18n';
 import { formatServings } from '@/i18n/format';
 import { formatEffects, formatMisses, formatMoves, joinSentences, mealName } from '@/i18n/mealsFormat';
 import { stylesFrom } from '@/theme/look';
@@ -22,7 +22,7 @@ interface ChoiceRowProps {
 }
 
 export function ChoiceRow({ option, purpose, onPress }: ChoiceRowProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const { card } = useCardStyles();
   const styles = useStyles();
   const { recipe, misses } = option;

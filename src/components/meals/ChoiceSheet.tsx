@@ -1,5 +1,4 @@
 import { Fragment, useEffect, useRef, type ComponentRef, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -15,6 +14,7 @@ import type { LocalDate } from '@/domain/dates/localDate';
 import type { SwapOption } from '@/domain/plans/planViews';
 import { useChoiceList } from '@/hooks/meals/choiceList';
 import { useMealEdits } from '@/hooks/meals/mealEdits';
+import { useWording } from '@/i18n';
 import { formatNumber } from '@/i18n/format';
 import { focusOn, returnFocusLater } from '@/services/screenReader';
 import { stylesFrom, useLook } from '@/theme/look';
@@ -40,7 +40,7 @@ interface Entry {
 }
 
 export function ChoiceSheet({ date, purpose, title, intro, options, whenEmpty, onClose }: ChoiceSheetProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const { reducedMotion, cramped } = useLook();
   const styles = useStyles();
   const { scrim, panel } = usePanelStyles();

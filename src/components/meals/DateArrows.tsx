@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Layout';
 import { Tappable } from '@/components/ui/Tappable';
 import { DAYS_IN_WEEK, shiftDate, type LocalDate } from '@/domain/dates/localDate';
+import { useWording } from '@/i18n';
 import { formatDate } from '@/i18n/format';
 import { announce } from '@/services/screenReader';
 import { stylesFrom } from '@/theme/look';
@@ -21,7 +21,7 @@ interface DateArrowsProps {
 }
 
 export function DateArrows({ step, date, onChoose, children }: DateArrowsProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const styles = useStyles();
   const move = (steps: number): void => {
     const reached = shiftDate(date, steps * DAYS_IN[step]);

@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import type { DayView } from '@/domain/plans/planViews';
 import { leavesOutOtherFood } from '@/domain/plans/readDay';
 import { useTargets } from '@/hooks/profile';
+import { useWording } from '@/i18n';
 import { formatDayTotals, formatShortfall, formatStanding, joinSentences } from '@/i18n/mealsFormat';
 
 import { RestOfTodaySheet } from './RestOfTodaySheet';
@@ -25,7 +25,7 @@ export function DayFit({ day }: { day: DayView }): ReactNode {
 }
 
 function Verdict({ day, open }: { day: DayView; open: (sheet: 'closer' | 'rest') => void }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const targets = useTargets();
   const { verdict } = day;
   if (day.canFitRest) {

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -12,13 +11,14 @@ import { plannedLogId } from '@/domain/diary/logRows';
 import { MEAL_TYPES } from '@/domain/recipes/recipe';
 import { useRowsOn } from '@/hooks/rows';
 import { useToday } from '@/hooks/today';
+import { useWording } from '@/i18n';
 import { formatCalories } from '@/i18n/format';
 
 const MOST_FOODS_LISTED = 3;
 
 /** What else was eaten that day, and the screens that belong with it. */
 export function DayLinks({ date }: { date: LocalDate }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const loggable = date <= useToday();
   const params = { date };
   return (
@@ -48,7 +48,7 @@ export function DayLinks({ date }: { date: LocalDate }): ReactNode {
 }
 
 function OtherFood({ date }: { date: LocalDate }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const plannedIds = MEAL_TYPES.map((meal) => plannedLogId(date, meal));
   const foods = useRowsOn('food_log', date)
     .filter(({ id }) => !plannedIds.includes(id))

@@ -1,11 +1,11 @@
 import { Fragment, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Text } from '@/components/ui/Text';
 import type { DayView } from '@/domain/plans/planViews';
 import type { MealType } from '@/domain/recipes/recipe';
 import { usePastFirstFrame } from '@/hooks/firstFrame';
 import { useLeadingMeal } from '@/hooks/meals/leadingMeal';
+import { useWording } from '@/i18n';
 import { SPACE } from '@/theme/tokens';
 
 import { EmptyMealCard, MealCard } from './MealCard';
@@ -14,7 +14,7 @@ import { SwapSheet } from './SwapSheets';
 const FIRST_CARDS = 2;
 
 export function DayMeals({ day: { date, meals } }: { day: DayView }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const { next, leading } = useLeadingMeal(date);
   const [swapping, setSwapping] = useState<MealType>();
   const start = Math.max(

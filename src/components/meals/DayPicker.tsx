@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
@@ -8,6 +7,7 @@ import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { daysFrom, type LocalDate } from '@/domain/dates/localDate';
 import { useToday } from '@/hooks/today';
+import { useWording } from '@/i18n';
 import { formatDate, formatDayFrom } from '@/i18n/format';
 import { stylesFrom, useLook } from '@/theme/look';
 import { CORNER, SPACE } from '@/theme/tokens';
@@ -49,7 +49,7 @@ export function DayPicker(props: DayPickerProps): ReactNode {
 
 /** In very large text the week's tiles would fill the window, so they wait behind the day's name. */
 function FoldedWeek({ date, onChoose }: DayPickerProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const styles = useStyles();
   const [open, setOpen] = useState(false);
   const name = dayName(useToday(), date);
@@ -83,7 +83,7 @@ function FoldedWeek({ date, onChoose }: DayPickerProps): ReactNode {
 }
 
 function GoToToday({ date, onChoose }: DayPickerProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const today = useToday();
   if (date === today) return null;
   return <Button pill kind="secondary" label={t('meals.strip.goToToday')} onPress={() => onChoose(today)} />;

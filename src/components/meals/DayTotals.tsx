@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/ui/Card';
 import { Disclosure } from '@/components/ui/Disclosure';
@@ -10,6 +9,7 @@ import type { Nutrients } from '@/domain/nutrition/nutrients';
 import type { DayView } from '@/domain/plans/planViews';
 import { useTargetsChange } from '@/hooks/meals/targetsNotice';
 import { useTargets } from '@/hooks/profile';
+import { useWording } from '@/i18n';
 import { formatOfTarget, joinSentences } from '@/i18n/mealsFormat';
 
 const MAIN_FIGURES = ['kcal', 'carbs_g'] as const;
@@ -17,7 +17,7 @@ const OTHER_FIGURES = ['protein_g', 'fat_g', 'sugar_g', 'cholesterol_mg'] as con
 
 export function DayTotals({ day }: { day: DayView }): ReactNode {
   const { totals, countsOtherFood, otherFood } = day;
-  const { t } = useTranslation();
+  const t = useWording();
   const change = useTargetsChange();
   return (
     <Card title={t('meals.totals.title')}>
@@ -43,7 +43,7 @@ interface AgainstTargetsProps {
 }
 
 function AgainstTargets({ figures, totals }: AgainstTargetsProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const targets = useTargets();
   return (
     <Column>

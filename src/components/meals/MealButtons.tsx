@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import type { LocalDate } from '@/domain/dates/localDate';
 import type { PlannedMeal } from '@/domain/plans/planViews';
 import { logMeal } from '@/hooks/meals/mealEdits';
 import { useToday } from '@/hooks/today';
+import { useWording } from '@/i18n';
 import { mealWord } from '@/i18n/mealsFormat';
 import { stylesFrom, useLook } from '@/theme/look';
 import { SPACE } from '@/theme/tokens';
@@ -22,7 +22,7 @@ const ICONS_FIT_FROM = 385;
 
 /** Log eaten, unless the day is still to come, and Swap, while the meal can change. They go in a row. */
 export function MealButtons({ date, meal, onEatenPress, onSwap }: MealButtonsProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const { windowWidth, textScale } = useLook();
   const styles = useStyles();
   const loggable = date <= useToday();

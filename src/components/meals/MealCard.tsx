@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -12,6 +11,7 @@ import type { LocalDate } from '@/domain/dates/localDate';
 import { netCarbs } from '@/domain/nutrition/nutrients';
 import type { EmptyMeal, PlannedMeal } from '@/domain/plans/planViews';
 import type { MealType } from '@/domain/recipes/recipe';
+import { useWording } from '@/i18n';
 import { formatCalories, formatNumber, formatServings } from '@/i18n/format';
 import { mealName, mealNotes, mealSentence, mealWord } from '@/i18n/mealsFormat';
 import { stylesFrom, useLook } from '@/theme/look';
@@ -30,7 +30,7 @@ interface MealCardProps {
 }
 
 export function MealCard({ date, meal, isNext, onSwap }: MealCardProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const styles = useStyles();
   const [unfoldedOn, setUnfoldedOn] = useState<LocalDate>();
   const unfolded = unfoldedOn === date;
@@ -63,7 +63,7 @@ export function MealCard({ date, meal, isNext, onSwap }: MealCardProps): ReactNo
 }
 
 function MealSummary({ date, meal, isNext }: Omit<MealCardProps, 'onSwap'>): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const { cramped } = useLook();
   const styles = useStyles();
   const { recipe, nutrients } = meal;
@@ -127,7 +127,7 @@ export function MealNotes({ meal }: { meal: PlannedMeal }): ReactNode {
 }
 
 export function EmptyMealCard({ meal, onSwap }: Pick<MealCardProps, 'onSwap'> & { meal: EmptyMeal }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const styles = useStyles();
   const choosable = meal.reason === 'recipe_gone' || meal.reason === 'not_planned';
   return (

@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -13,6 +12,7 @@ import { logHalfOfMeal, unlogMeal, useMealEdits } from '@/hooks/meals/mealEdits'
 import { useServingsSteps } from '@/hooks/plans/planChoices';
 import { useRecipeMark } from '@/hooks/plans/planViews';
 import { useToday } from '@/hooks/today';
+import { useWording } from '@/i18n';
 import { formatServings } from '@/i18n/format';
 import { formatMiss, mealWord } from '@/i18n/mealsFormat';
 import { announce } from '@/services/screenReader';
@@ -24,7 +24,7 @@ interface MealProps {
 
 /** The rarer things to do with a meal, folded away on its card. */
 export function MealOptions({ date, meal }: MealProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const { keep } = useMealEdits();
   const loggable = date <= useToday();
   return (
@@ -52,7 +52,7 @@ export function MealOptions({ date, meal }: MealProps): ReactNode {
 
 /** A step past a limit stays pressable, and answers with the limit that it would break. */
 export function MealServings({ date, meal }: MealProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const { resize } = useMealEdits();
   const steps = useServingsSteps(date, meal.meal);
   const [tried, setTried] = useState<{ direction: 'less' | 'more'; from: number }>();
@@ -94,7 +94,7 @@ export function MealServings({ date, meal }: MealProps): ReactNode {
 }
 
 export function RecipeMarks({ recipe }: { recipe: Recipe }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const { mark } = useMealEdits();
   const marked = useRecipeMark(recipe.id);
   const favorite = marked === 'favorite';

@@ -1,5 +1,4 @@
 import { useRef, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 
 import { Locked } from '@/components/paywall/Locked';
@@ -9,6 +8,7 @@ import { Column, Pinned, Row } from '@/components/ui/Layout';
 import type { LocalDate } from '@/domain/dates/localDate';
 import { useChosenDate } from '@/hooks/meals/chosenDate';
 import { useDayPlan } from '@/hooks/plans/planViews';
+import { useWording } from '@/i18n';
 import { spokenDay } from '@/i18n/mealsFormat';
 import { useLook } from '@/theme/look';
 
@@ -24,7 +24,7 @@ import { ReadAloudButton } from './ReadAloudButton';
 import { TextSizeButton } from './TextSizeButton';
 
 export function MealsScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const page = useRef<ScrollView>(null);
   return (
     <TabScreen title={t('meals.title')} scrollRef={page}>

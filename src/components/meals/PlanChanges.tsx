@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -13,6 +12,7 @@ import { useMealEdits } from '@/hooks/meals/mealEdits';
 import { useCookLess } from '@/hooks/plans/planViews';
 import { useWeekStart } from '@/hooks/plans/weekStart';
 import { useToday } from '@/hooks/today';
+import { useWording } from '@/i18n';
 import { formatDate, formatDayFrom } from '@/i18n/format';
 
 interface PlanChangesProps {
@@ -22,7 +22,7 @@ interface PlanChangesProps {
 }
 
 export function PlanChanges(props: PlanChangesProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   return (
     <Card>
       <Disclosure label={t('meals.plan.title')}>
@@ -33,7 +33,7 @@ export function PlanChanges(props: PlanChangesProps): ReactNode {
 }
 
 function PlanButtons({ day: { date, past }, showDay }: PlanChangesProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const edits = useMealEdits();
   const cookLess = useCookLess();
   const nextWeek = shiftDate(useWeekStart(useToday()), DAYS_IN_WEEK);
@@ -74,7 +74,7 @@ function PlanButtons({ day: { date, past }, showDay }: PlanChangesProps): ReactN
 
 /** Offers the days from the start of the copied day's week, or from today, to the end of the week after. */
 function CopyDaySheet({ date, onClose }: { date: LocalDate; onClose: () => void }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const { copyDay } = useMealEdits();
   const today = useToday();
   const weekStart = useWeekStart(date < today ? today : date);

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -8,12 +7,13 @@ import { Column } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { useTargetsChange } from '@/hooks/meals/targetsNotice';
 import { usePlanNotice } from '@/hooks/plans/planUpkeep';
+import { useWording } from '@/i18n';
 import { formatDate } from '@/i18n/format';
 import { formatReplacement, joinSentences, mealName } from '@/i18n/mealsFormat';
 
 /** Tells of what changed without the member's asking: the targets, the meals, or both. It stays until dismissed. */
 export function PlanNotices(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const targets = useTargetsChange();
   const { notice, dismiss } = usePlanNotice();
   const targetsNews = targets.isNews ? targets.message : undefined;

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import type { IconName } from '@/components/ui/Icon';
@@ -8,6 +7,7 @@ import type { LocalDate } from '@/domain/dates/localDate';
 import { useMealEdits } from '@/hooks/meals/mealEdits';
 import type { PlanStatus } from '@/hooks/plans/planViews';
 import { useToday } from '@/hooks/today';
+import { useWording } from '@/i18n';
 
 const ICONS = {
   offline: 'cloud-offline-outline',
@@ -22,7 +22,7 @@ interface RecipesUnavailableProps {
 }
 
 export function RecipesUnavailable({ status, reload }: RecipesUnavailableProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   if (status === 'loading') return <Loading message={t('meals.status.loading')} />;
   return (
     <EmptyState
@@ -36,7 +36,7 @@ export function RecipesUnavailable({ status, reload }: RecipesUnavailableProps):
 }
 
 export function UnplannedDay({ date }: { date: LocalDate }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const { planWeek } = useMealEdits();
   if (date < useToday()) {
     return (

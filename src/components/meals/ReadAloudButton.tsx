@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { useReadAloud } from '@/hooks/meals/readAloud';
+import { useWording } from '@/i18n';
 import { SPACE } from '@/theme/tokens';
 
 interface ReadAloudButtonProps {
@@ -13,7 +13,7 @@ interface ReadAloudButtonProps {
 }
 
 export function ReadAloudButton({ subject, lines, grow }: ReadAloudButtonProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const { reading, read, stop } = useReadAloud(subject);
   return (
     <Button

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -8,7 +7,7 @@ import { Text } from '@/components/ui/Text';
 import type { MealChange, RestOfToday } from '@/domain/plans/planViews';
 import { useMealEdits } from '@/hooks/meals/mealEdits';
 import { useRestOfToday } from '@/hooks/plans/planChoices';
-import { t as translate } from '@/i18n';
+import { t as translate, useWording } from '@/i18n';
 import { formatCalories, formatServings } from '@/i18n/format';
 import { formatMisses, mealName } from '@/i18n/mealsFormat';
 
@@ -22,7 +21,7 @@ function outcomeOf(preview: RestOfToday): string {
 
 /** Shows the meals that would fit around what was really eaten. Nothing changes until the member agrees. */
 export function RestOfTodaySheet({ onClose }: { onClose: () => void }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const { fitRest } = useMealEdits();
   const preview = useRestOfToday();
   const changes = 'changes' in preview ? preview.changes : [];
@@ -45,7 +44,7 @@ export function RestOfTodaySheet({ onClose }: { onClose: () => void }): ReactNod
 }
 
 function ChangeCard({ change: { meal, from, to } }: { change: MealChange }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const before = from && (from.recipe.id === to?.recipe.id ? formatServings(from.servings) : from.recipe.title);
   return (
     <Card accessible style={{ gap: 0 }}>

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { LocalDate } from '@/domain/dates/localDate';
 import type { MealView } from '@/domain/plans/planViews';
 import { useCloserOptions, useSwaps } from '@/hooks/plans/planChoices';
+import { useWording } from '@/i18n';
 import { mealWord } from '@/i18n/mealsFormat';
 import { useLook } from '@/theme/look';
 
@@ -16,7 +16,7 @@ interface SheetProps {
 
 /** Every recipe that can take a meal's place and leave a day that fits. */
 export function SwapSheet({ meal, ...sheet }: SheetProps & { meal: MealView }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const { cramped } = useLook();
   const { options, obstacle = 'no_other_recipe' } = useSwaps(sheet.date, meal.meal);
   return (
@@ -37,7 +37,7 @@ export function SwapSheet({ meal, ...sheet }: SheetProps & { meal: MealView }): 
 
 /** Changes that narrow the miss of a day that doesn't fit. */
 export function CloserSheet(sheet: SheetProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const options = useCloserOptions(sheet.date);
   return (
     <ChoiceSheet

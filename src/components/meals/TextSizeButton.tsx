@@ -1,14 +1,14 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Pinned } from '@/components/ui/Layout';
 import { Sheet } from '@/components/ui/Sheet';
 import { TextSizeChoice } from '@/components/ui/TextSizeChoice';
+import { useWording } from '@/i18n';
 import { SPACE } from '@/theme/tokens';
 
 export function TextSizeButton(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const [open, setOpen] = useState(false);
   const title = t('common.textSize.title');
   return (

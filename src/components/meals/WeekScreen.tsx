@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Locked } from '@/components/paywall/Locked';
 import { Button } from '@/components/ui/Button';
@@ -19,6 +18,7 @@ import { useWeekPlan } from '@/hooks/plans/planViews';
 import { printPage } from '@/hooks/printing';
 import { useTargets } from '@/hooks/profile';
 import { useToday } from '@/hooks/today';
+import { useWording } from '@/i18n';
 import { formatDate, formatServings } from '@/i18n/format';
 import { formatDayTotals, formatStanding, formatWeekRange, mealName, mealSentence } from '@/i18n/mealsFormat';
 import { weekPage } from '@/i18n/mealsPrint';
@@ -30,7 +30,7 @@ import { RecipesUnavailable, UnplannedDay } from './PlanStates';
 import { WeekArrows } from './WeekArrows';
 
 export function WeekScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const { date, drawnDate, choose } = useChosenDate();
   const whole = usePastFirstFrame();
   const { status, reload, start, days } = useWeekPlan(drawnDate);
@@ -65,7 +65,7 @@ export function WeekScreen(): ReactNode {
 }
 
 function DayCard({ day, isToday }: { day: DayView; isToday: boolean }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const styles = useStyles();
   const { date } = day;
   const name = formatDate(date, 'long');
@@ -101,7 +101,7 @@ function DayCard({ day, isToday }: { day: DayView; isToday: boolean }): ReactNod
 /** Also the way to that day on Meals, where it can be changed. */
 function TotalsLine({ day }: { day: DayView }): ReactNode {
   const { date, totals, verdict } = day;
-  const { t } = useTranslation();
+  const t = useWording();
   const { cramped } = useLook();
   const styles = useStyles();
   const figures = formatDayTotals(totals, useTargets());
@@ -130,7 +130,7 @@ function TotalsLine({ day }: { day: DayView }): ReactNode {
 }
 
 function MealLine({ date, meal }: { date: LocalDate; meal: MealView }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const styles = useStyles();
   if (meal.kind === 'empty') {
     return (

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Box } from '@/components/ui/host';
 import { Column, Pinned } from '@/components/ui/Layout';
@@ -8,6 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { datesFrom, DAYS_IN_WEEK, type LocalDate } from '@/domain/dates/localDate';
 import { useWeekStart } from '@/hooks/plans/weekStart';
 import { useToday } from '@/hooks/today';
+import { useWording } from '@/i18n';
 import { formatDate } from '@/i18n/format';
 import { stylesFrom, type Look } from '@/theme/look';
 import { CORNER, LEAST_TARGET, READING_WIDTH, SPACE } from '@/theme/tokens';
@@ -20,7 +20,7 @@ interface WeekStripProps {
 }
 
 export function WeekStrip({ date, onChoose }: WeekStripProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const styles = useStyles();
   const today = useToday();
   const days = datesFrom(useWeekStart(date), DAYS_IN_WEEK);
@@ -44,7 +44,7 @@ function DayTile({
   isToday,
   onChoose,
 }: WeekStripProps & { chosen: boolean; isToday: boolean }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const styles = useStyles();
   const day = formatDate(date, 'long');
   return (

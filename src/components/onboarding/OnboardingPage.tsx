@@ -1,6 +1,5 @@
 import { router, useFocusEffect } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { BackHandler, Platform } from 'react-native';
 
 import { Bar } from '@/components/ui/Bar';
@@ -8,6 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { Column, Pinned, Row } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { useWording } from '@/i18n';
 import { announce } from '@/services/screenReader';
 
 interface OnboardingPageProps {
@@ -32,7 +32,7 @@ export function OnboardingPage({
   onNext,
   children,
 }: OnboardingPageProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const title = t(`onboarding.${name}.title`);
   useEffect(() => announce(title), [title]);
 

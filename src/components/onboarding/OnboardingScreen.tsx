@@ -2,7 +2,6 @@ import { getLocales } from 'expo-localization';
 import { Redirect } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { SignOutButton } from '@/components/auth/SignOutButton';
 import { ActivityField } from '@/components/profile/ActivityField';
@@ -16,6 +15,7 @@ import { bodyFiguresOf } from '@/domain/targets/targetsRow';
 import { readOnboardingDraft, saveOnboardingDraft } from '@/hooks/onboardingDraft';
 import { createProfile, useOptionalProfile } from '@/hooks/profile';
 import { useToday } from '@/hooks/today';
+import { useWording } from '@/i18n';
 
 import { FirstProblem } from './FirstProblem';
 import { OnboardingPage } from './OnboardingPage';
@@ -48,7 +48,7 @@ const STEPS = [
 ] as const satisfies { name: string; answers: AnswerName[]; fields: ReactNode }[];
 
 export function OnboardingScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const today = useToday();
   const profile = useOptionalProfile();
   const [draft] = useState(readOnboardingDraft);

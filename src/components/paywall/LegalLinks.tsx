@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Layout';
 import { useServerConfig } from '@/hooks/session';
+import { useWording } from '@/i18n';
 
 /** The operator's own pages, where the server names them. */
 export function LegalLinks(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const config = useServerConfig();
   const links = (['terms', 'privacy'] as const).flatMap((page) => {
     const url = config?.[`${page}_url`];

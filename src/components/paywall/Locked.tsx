@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
 import { EmptyState, Loading } from '@/components/ui/States';
 import type { Subscription } from '@/domain/subscriptions/entitlement';
 import { useEntitlementPending, useRenewalUnconfirmed, useSubscriptionEnd, useUnlocked } from '@/hooks/entitlement';
+import { useWording } from '@/i18n';
 
 import { PlanOffers } from './PlanOffers';
 
 /** Shows its children to a subscriber, and the paywall for that subscription to anyone else. */
 export function Locked({ needs, children }: { needs: Subscription; children: ReactNode }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const unlocked = useUnlocked(needs);
   const pending = useEntitlementPending();
   const unconfirmed = useRenewalUnconfirmed(needs);

@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { goBack } from '@/components/ui/BackButton';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { useWording } from '@/i18n';
 
 import { PlanOffers } from './PlanOffers';
 
 export function PaywallScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const header = (
     <Column gap="small">
       <Text variant="title" level={1}>

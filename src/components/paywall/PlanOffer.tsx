@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -10,10 +9,11 @@ import { useUnlocked } from '@/hooks/entitlement';
 import { buySubscription } from '@/hooks/purchases';
 import { useServerAction } from '@/hooks/serverAction';
 import { showNotice } from '@/hooks/undo';
+import { useWording } from '@/i18n';
 import type { Product } from '@/services/billing/billingService';
 
 export function PlanOffer({ product, onBought }: { product: Product; onBought?: () => void }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const held = useUnlocked(product.id);
   const { busy, failure, run } = useServerAction();
   const [refused, setRefused] = useState(false);

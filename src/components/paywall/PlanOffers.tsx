@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -10,6 +9,7 @@ import type { Subscription } from '@/domain/subscriptions/entitlement';
 import { restorePurchases, useProducts } from '@/hooks/purchases';
 import { useServerAction } from '@/hooks/serverAction';
 import { showNotice } from '@/hooks/undo';
+import { useWording } from '@/i18n';
 import { formatList } from '@/i18n/format';
 
 import { LegalLinks } from './LegalLinks';
@@ -22,7 +22,7 @@ interface PlanOffersProps {
 }
 
 export function PlanOffers({ only, onUnlocked }: PlanOffersProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const { products, reload } = useProducts();
   const { busy, failure, run } = useServerAction();
   const restore = async (): Promise<void> => {

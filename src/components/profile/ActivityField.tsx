@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { FieldError } from '@/components/ui/FieldError';
 import { Column } from '@/components/ui/Layout';
 import { OptionList } from '@/components/ui/OptionRow';
 import { Text } from '@/components/ui/Text';
 import { ACTIVITIES } from '@/domain/profile/profile';
+import { useWording } from '@/i18n';
 
 import { useAnswer } from './useAnswer';
 
 export function ActivityField(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const { value, change, error } = useAnswer('activity');
   const options = ACTIVITIES.map((activity) => ({
     value: activity,

@@ -1,5 +1,4 @@
 import { useDeferredValue, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
 import { Chip } from '@/components/ui/Chip';
@@ -13,13 +12,14 @@ import { TYPED_DISLIKES } from '@/domain/profile/profile';
 import { readTypedDislikes } from '@/domain/profile/profileAnswers';
 import { DIET_FLAGS, FOOD_TAGS, TAGS_RULED_OUT } from '@/domain/recipes/tags';
 import { useRecipes } from '@/hooks/catalogData';
+import { useWording } from '@/i18n';
 import { formatList } from '@/i18n/format';
 
 import { AnswerField } from './AnswerField';
 import { useAnswer } from './useAnswer';
 
 export function DietFields(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const { value, change } = useAnswer('diet_flags');
   return (
     <>
@@ -40,7 +40,7 @@ export function DietFields(): ReactNode {
 }
 
 function IdleDislikes(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const { items } = useRecipes();
   const typed = useDeferredValue(useAnswer('otherFoods').value);
   const idle = items.length > 0 ? idleDislikes(items, readTypedDislikes(typed).slice(0, TYPED_DISLIKES.most)) : [];
@@ -48,7 +48,7 @@ function IdleDislikes(): ReactNode {
 }
 
 export function DislikeFields(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const { value, change } = useAnswer('disliked_tags');
   const ruledOut = useAnswer('diet_flags').value.flatMap((flag) => TAGS_RULED_OUT[flag]);
   const chips = FOOD_TAGS.filter((tag) => !ruledOut.includes(tag))

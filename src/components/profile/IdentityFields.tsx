@@ -1,18 +1,18 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { FieldError } from '@/components/ui/FieldError';
 import { Column, Row } from '@/components/ui/Layout';
 import { OptionList } from '@/components/ui/OptionRow';
 import { Text } from '@/components/ui/Text';
 import { SEXES } from '@/domain/profile/profile';
+import { useWording } from '@/i18n';
 import { useLook } from '@/theme/look';
 
 import { AnswerField } from './AnswerField';
 import { useAnswer } from './useAnswer';
 
 export function IdentityFields(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const { textScale } = useLook();
   const sex = useAnswer('sex');
   const birthError = useAnswer('month').error;

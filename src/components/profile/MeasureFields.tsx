@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useFormContext } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { FieldError } from '@/components/ui/FieldError';
 import { Column, Row } from '@/components/ui/Layout';
@@ -15,6 +14,7 @@ import {
   readWeightKg,
   type ProfileAnswers,
 } from '@/domain/profile/profileAnswers';
+import { useWording } from '@/i18n';
 
 import { AnswerField } from './AnswerField';
 import { MeasureSlider } from './MeasureSlider';
@@ -24,7 +24,7 @@ const USUAL_HEIGHT = { metric: [135, 210], imperial: [53, 83] } as const;
 const USUAL_WEIGHT = { metric: [40, 160], imperial: [90, 350] } as const;
 
 export function UnitsChoice({ value, onChange }: { value: Units; onChange: (units: Units) => void }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const options = UNITS.map((units) => ({ value: units, label: t(`onboarding.units.${units}`) }));
   return <OptionList label={t('onboarding.units.label')} options={options} value={value} onChange={onChange} />;
 }
@@ -40,7 +40,7 @@ export function UnitsField(): ReactNode {
 }
 
 export function HeightField(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const units = useAnswer('units').value;
   const cm = useAnswer('cm');
   const feet = useAnswer('feet');
@@ -87,7 +87,7 @@ export function HeightField(): ReactNode {
 }
 
 export function WeightField({ name }: { name: 'weight' | 'goal' }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const units = useAnswer('units').value;
   const { value, change } = useAnswer(name);
   const kg = readWeightKg(value, units).value;

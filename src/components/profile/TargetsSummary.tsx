@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
@@ -9,6 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { shouldAskDoctor } from '@/domain/profile/goalWeight';
 import type { Units } from '@/domain/profile/profile';
 import { targetsFor, type BodyFigures } from '@/domain/targets/dailyTargets';
+import { useWording } from '@/i18n';
 import { formatNumber, formatNutrient, formatWater } from '@/i18n/format';
 import { explainCalorieTarget } from '@/i18n/targetsFormat';
 
@@ -21,7 +21,7 @@ const LINES = [
 ] as const;
 
 export function TargetsSummary({ body, units }: { body: BodyFigures; units: Units }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const targets = targetsFor(body);
   return (
     <>

@@ -1,11 +1,11 @@
 import { Suspense, useDeferredValue, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View, type LayoutChangeEvent } from 'react-native';
 
 import { Column, Pinned, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { barScale, lineScale } from '@/domain/progress/chartScale';
 import { knownFigures, type Period } from '@/domain/progress/period';
+import { useWording } from '@/i18n';
 import { formatDate, formatNumber } from '@/i18n/format';
 import { stylesFrom } from '@/theme/look';
 import { SPACE } from '@/theme/tokens';
@@ -23,7 +23,7 @@ const HEIGHT = 160;
 
 /** The picture is hidden from screen readers: put a sentence that says the same beside it. */
 export function Chart({ shape, figures, color, period, aim }: ChartProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const styles = useStyles();
   const [width, setWidth] = useState(0);
   const values = [...knownFigures(figures), ...(aim ? [aim.value] : [])];

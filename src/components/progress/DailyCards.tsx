@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { TargetBars } from '@/components/carbs/TargetBars';
 import { Button } from '@/components/ui/Button';
@@ -12,6 +11,7 @@ import { ML_PER_FLUID_OUNCE } from '@/domain/profile/bodyUnits';
 import { averageBeforeToday, dailyTotals, type DailyFigures, type Period } from '@/domain/progress/period';
 import { useTargets, useUnits } from '@/hooks/profile';
 import { useRowsBetween } from '@/hooks/rows';
+import { useWording } from '@/i18n';
 import { formatCalories, formatNumber, formatWater } from '@/i18n/format';
 import type { ColorName } from '@/theme/tokens';
 
@@ -30,7 +30,7 @@ interface DailyBarsProps {
 }
 
 function DailyBars({ period, figures, format, empty, target, axisUnit = 1, color }: DailyBarsProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const earlier = averageBeforeToday(figures);
   const today = figures[figures.length - 1];
   if (!earlier && today === null) return <Text color="quiet">{empty}</Text>;
@@ -53,7 +53,7 @@ function DailyBars({ period, figures, format, empty, target, axisUnit = 1, color
 }
 
 export function FoodCard({ period }: { period: Period }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const target = useTargets().kcal;
   const logs = useRowsBetween('food_log', period.first, period.last);
   const figures = dailyTotals(logs, period, ({ kcal }) => kcal);
@@ -78,7 +78,7 @@ export function FoodCard({ period }: { period: Period }): ReactNode {
 }
 
 export function WaterCard({ period }: { period: Period }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const units = useUnits();
   const target = useTargets().water_ml;
   const logs = useRowsBetween('water_log', period.first, period.last);
@@ -98,7 +98,7 @@ export function WaterCard({ period }: { period: Period }): ReactNode {
 }
 
 export function StepsCard({ period }: { period: Period }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const samples = useRowsBetween('health_sample', period.first, period.last).filter(({ kind }) => kind === 'steps');
   return (
     <Card title={t('progress.steps.title')}>

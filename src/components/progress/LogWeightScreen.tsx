@@ -1,5 +1,4 @@
 import { useRef, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 
 import { DayChoice } from '@/components/diary/DayChoice';
@@ -19,6 +18,7 @@ import { useCurrentWeightKg, useUnits } from '@/hooks/profile';
 import { setWeight } from '@/hooks/progress/weights';
 import { useRow } from '@/hooks/rows';
 import { todayNow, useToday } from '@/hooks/today';
+import { useWording } from '@/i18n';
 import { formatBodyWeight, formatDayFrom, formatNumberProblem } from '@/i18n/format';
 import { announce } from '@/services/screenReader';
 import { stylesFrom } from '@/theme/look';
@@ -26,7 +26,7 @@ import { stylesFrom } from '@/theme/look';
 import { WeightHistory } from './WeightHistory';
 
 export function LogWeightScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const styles = useStyles();
   const units = useUnits();
   const today = useToday();

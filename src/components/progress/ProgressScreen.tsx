@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Locked } from '@/components/paywall/Locked';
 import { TabScreen } from '@/components/shell/TabScreen';
@@ -9,13 +8,14 @@ import { Button } from '@/components/ui/Button';
 import { ChipChoice } from '@/components/ui/Chip';
 import { FREE_PERIOD_LENGTH, PERIOD_LENGTHS, periodUpTo, type PeriodLength } from '@/domain/progress/period';
 import { useToday } from '@/hooks/today';
+import { useWording } from '@/i18n';
 
 import { FoodCard, StepsCard, WaterCard } from './DailyCards';
 import { WeightCard } from './WeightCard';
 import { WorkoutsCard } from './WorkoutsCard';
 
 export function ProgressScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const [length, setLength] = useState<PeriodLength>(FREE_PERIOD_LENGTH);
   const period = periodUpTo(useToday(), length);
   const cards = (

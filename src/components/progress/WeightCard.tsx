@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
@@ -8,12 +7,13 @@ import { dailyTotals, type Period } from '@/domain/progress/period';
 import { weightTrend } from '@/domain/progress/weightTrend';
 import { useProfile } from '@/hooks/profile';
 import { useRowsBetween } from '@/hooks/rows';
+import { useWording } from '@/i18n';
 import { formatBodyWeight, formatDate, formatNumber } from '@/i18n/format';
 
 import { Chart } from './Chart';
 
 export function WeightCard({ period }: { period: Period }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const { units, goal_kg } = useProfile();
   const weights = useRowsBetween('weight_log', period.first, period.last);
   const trend = weightTrend(weights, units);

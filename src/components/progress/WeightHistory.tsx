@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Layout';
@@ -8,13 +7,14 @@ import { Text } from '@/components/ui/Text';
 import type { LocalDate } from '@/domain/dates/localDate';
 import { useUnits } from '@/hooks/profile';
 import { useRows } from '@/hooks/rows';
+import { useWording } from '@/i18n';
 import { formatBodyWeight, formatDate } from '@/i18n/format';
 
 const AT_FIRST = 5;
 const MORE = 30;
 
 export function WeightHistory({ onChoose }: { onChoose: (date: LocalDate) => void }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const units = useUnits();
   const weights = useRows('weight_log');
   const [shown, setShown] = useState(AT_FIRST);

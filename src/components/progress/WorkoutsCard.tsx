@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -11,11 +10,12 @@ import type { Saved } from '@/domain/sync/rowKinds';
 import { useRowsBetween } from '@/hooks/rows';
 import { offerUndo } from '@/hooks/undo';
 import { deleteWorkoutLog } from '@/hooks/workouts/logs';
+import { useWording } from '@/i18n';
 import { formatDate, formatTime } from '@/i18n/format';
 import { formatEffort } from '@/i18n/workoutsFormat';
 
 function SavedWorkout({ log }: { log: Saved<'workout_log'> }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const when = t('progress.workouts.when', { day: formatDate(log.date, 'dayOfMonth'), time: formatTime(log.at) });
   return (
     <Card nested>
@@ -38,7 +38,7 @@ function SavedWorkout({ log }: { log: Saved<'workout_log'> }): ReactNode {
 }
 
 export function WorkoutsCard({ period }: { period: Period }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const logs = [...useRowsBetween('workout_log', period.first, period.last)].sort((a, b) => b.at - a.at);
   const total = (field: 'minutes' | 'kcal'): number => logs.reduce((sum, log) => sum + log[field], 0);
   const effort = formatEffort({ minutes: total('minutes'), kcal: total('kcal') });

@@ -1,7 +1,6 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { useLocalSearchParams } from 'expo-router';
 import { useRef, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import { z } from 'zod';
 
@@ -16,6 +15,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import type { Recipe } from '@/domain/recipes/recipe';
 import { useIngredientWords } from '@/hooks/recipe/ingredientWords';
+import { useWording } from '@/i18n';
 import { formatServings } from '@/i18n/format';
 import { announce } from '@/services/screenReader';
 import { stylesFrom, useLook } from '@/theme/look';
@@ -44,7 +44,7 @@ export function CookScreen(): ReactNode {
 /** Page 0 lists the ingredients. Each page after it is one step. */
 function CookingView({ recipe, servings }: { recipe: Recipe; servings: number }): ReactNode {
   const { title, steps } = recipe;
-  const { t } = useTranslation();
+  const t = useWording();
   const styles = useStyles();
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const scroller = useRef<ScrollView>(null);

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/ui/Card';
 import { Disclosure } from '@/components/ui/Disclosure';
@@ -8,6 +7,7 @@ import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { netCarbs, type Nutrients } from '@/domain/nutrition/nutrients';
 import type { Recipe } from '@/domain/recipes/recipe';
+import { useWording } from '@/i18n';
 import { formatGrams, formatNumber, formatNutrient, formatServings } from '@/i18n/format';
 import { useLook } from '@/theme/look';
 import { SPACE } from '@/theme/tokens';
@@ -22,7 +22,7 @@ interface NutritionCardProps {
 const LISTED = ['kcal', 'carbs_g', 'fiber_g', 'sugar_g', 'protein_g', 'fat_g', 'cholesterol_mg'] as const;
 
 export function NutritionCard({ recipe, servings, nutrients }: NutritionCardProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const perServing = t('meals.recipe.perServing');
   return (
     <Card title={servings === 1 ? perServing : t('meals.recipe.nutritionFor', { servings: formatServings(servings) })}>
@@ -37,7 +37,7 @@ export function NutritionCard({ recipe, servings, nutrients }: NutritionCardProp
 }
 
 function Figures({ nutrients }: { nutrients: Nutrients }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   return (
     <Column gap="tiny">
       {LISTED.map((key) => (
@@ -52,7 +52,7 @@ function Figures({ nutrients }: { nutrients: Nutrients }): ReactNode {
 }
 
 export function HeadlineFigures({ nutrients }: { nutrients: Nutrients }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   return (
     <Row wrap>
       <Headline figure={formatNumber(nutrients.kcal)} name={t('meals.recipe.calories')} />

@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { MealButtons } from '@/components/meals/MealButtons';
 import { Button } from '@/components/ui/Button';
@@ -9,10 +8,11 @@ import { logRecipe } from '@/hooks/diary/plannedMeals';
 import { unlogMeal } from '@/hooks/meals/mealEdits';
 import type { PlanPlace } from '@/hooks/recipe/openedRecipe';
 import { offerUndo, useNotice } from '@/hooks/undo';
+import { useWording } from '@/i18n';
 import { formatServings } from '@/i18n/format';
 
 export function PlannedMealActions({ date, meal, onSwap }: PlanPlace & { onSwap: () => void }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const [correcting, setCorrecting] = useState(false);
   const unlog = (): void => {
     setCorrecting(false);
@@ -28,7 +28,7 @@ export function PlannedMealActions({ date, meal, onSwap }: PlanPlace & { onSwap:
 
 /** While its notice is in sight, a second tap logs nothing more. */
 export function LogRecipeButton({ recipe, servings }: { recipe: Recipe; servings: number }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const message = t('meals.recipe.logged', { title: recipe.title, servings: formatServings(servings) });
   const logged = useNotice()?.message === message;
   return (

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { RecipesUnavailable } from '@/components/meals/PlanStates';
 import { Locked } from '@/components/paywall/Locked';
@@ -10,10 +9,11 @@ import { EmptyState } from '@/components/ui/States';
 import type { Recipe } from '@/domain/recipes/recipe';
 import { useUnlocked } from '@/hooks/entitlement';
 import { useOpenedRecipe, type PlanPlace } from '@/hooks/recipe/openedRecipe';
+import { useWording } from '@/i18n';
 
 /** Draws a screen for the recipe in the address, or one that says why there is none to show. */
 export function RecipeGate({ draw }: { draw: (recipe: Recipe, place: PlanPlace | undefined) => ReactNode }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const { status, reload, recipe, place } = useOpenedRecipe();
   const unlocked = useUnlocked('general');
   if (unlocked && recipe) return draw(recipe, place);

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 
 import { MealNotes } from '@/components/meals/MealCard';
@@ -24,6 +23,7 @@ import { printPage } from '@/hooks/printing';
 import { useIngredientWords } from '@/hooks/recipe/ingredientWords';
 import type { PlanPlace } from '@/hooks/recipe/openedRecipe';
 import { useToday } from '@/hooks/today';
+import { useWording } from '@/i18n';
 import { formatDayFrom, formatServings } from '@/i18n/format';
 import { formatCredit, mealName } from '@/i18n/mealsFormat';
 import { recipePage } from '@/i18n/mealsPrint';
@@ -44,7 +44,7 @@ export function RecipeScreen(): ReactNode {
 }
 
 function RecipePage({ recipe, place }: RecipePageProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const page = useRef<ScrollView>(null);
   // A swap shows its new recipe from the top.
   useEffect(() => () => page.current?.scrollTo({ y: 0, animated: false }), [recipe.id]);
@@ -120,7 +120,7 @@ function RecipePage({ recipe, place }: RecipePageProps): ReactNode {
 }
 
 function RecipeHeading({ recipe, place }: RecipePageProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const today = useToday();
   const disliked = useRecipeMark(recipe.id) === 'disliked';
   const meal = mealName(place?.meal.meal ?? recipe.meal_type);
@@ -144,7 +144,7 @@ function RecipeHeading({ recipe, place }: RecipePageProps): ReactNode {
 
 /** For a recipe outside the plan, where no day's limits apply. */
 function FreeServings({ servings, onChange }: { servings: number; onChange: (servings: number) => void }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   return (
     <Stepper
       label={t('meals.recipe.servings')}

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Box } from '@/components/ui/host';
 import { Column } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
+import { useWording } from '@/i18n';
 import { stylesFrom } from '@/theme/look';
 import { CORNER, SPACE } from '@/theme/tokens';
 
 export function StepList({ steps }: { steps: readonly string[] }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const styles = useStyles();
   if (steps.length === 0) return null;
   return (

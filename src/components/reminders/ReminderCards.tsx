@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/ui/Card';
 import { ChipChoice } from '@/components/ui/Chip';
@@ -16,6 +15,7 @@ import {
   type ReminderKind,
 } from '@/domain/reminders/reminders';
 import { editReminder, useReminderSettings } from '@/hooks/reminders/reminders';
+import { useWording } from '@/i18n';
 import { formatList, formatWeekday } from '@/i18n/format';
 import { formatTimeOfDay } from '@/i18n/remindersFormat';
 
@@ -28,7 +28,7 @@ interface TimeStepperProps {
 }
 
 function TimeStepper({ label, time, onChange, earliest = 0, latest = LAST_TIME }: TimeStepperProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   return (
     <Stepper
       label={label}
@@ -42,7 +42,7 @@ function TimeStepper({ label, time, onChange, earliest = 0, latest = LAST_TIME }
 
 /** Its children, which set the times, show only while it is on. */
 function ReminderSwitch({ kind, children }: { kind: ReminderKind; children: ReactNode }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const { on } = useReminderSettings()[kind];
   return (
     <>
@@ -53,7 +53,7 @@ function ReminderSwitch({ kind, children }: { kind: ReminderKind; children: Reac
 }
 
 export function MealReminders(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const settings = useReminderSettings();
   return (
     <Card title={t('common.tab.meals')}>
@@ -71,7 +71,7 @@ export function MealReminders(): ReactNode {
 }
 
 export function WaterReminders(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const { water } = useReminderSettings();
   return (
     <Card>
@@ -108,7 +108,7 @@ export function WaterReminders(): ReactNode {
 const EVERY_DAY = -1;
 
 export function WeighInReminder(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const { weighIn } = useReminderSettings();
   const weekdays = Array.from({ length: DAYS_IN_WEEK }, (_, value) => ({ value, label: formatWeekday(value) }));
   return (

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
@@ -8,11 +7,12 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { alarmsFor } from '@/domain/reminders/reminders';
 import { allowReminders, useReminderDelivery, useReminderSettings } from '@/hooks/reminders/reminders';
+import { useWording } from '@/i18n';
 
 import { MealReminders, WaterReminders, WeighInReminder } from './ReminderCards';
 
 export function RemindersScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const { permission, failed } = useReminderDelivery();
   const wanted = alarmsFor(useReminderSettings()).length > 0;
 

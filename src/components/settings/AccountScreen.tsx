@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -10,9 +9,10 @@ import { Text } from '@/components/ui/Text';
 import { deleteMyAccount, exportMyData } from '@/hooks/accountCalls';
 import { useServerAction } from '@/hooks/serverAction';
 import { useSession } from '@/hooks/session';
+import { useWording } from '@/i18n';
 
 function ExportCard(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const { busy, failure, run } = useServerAction();
   return (
     <Card title={t('settings.account.exportTitle')}>
@@ -30,7 +30,7 @@ function ExportCard(): ReactNode {
 }
 
 function DeleteCard(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const { busy, failure, run } = useServerAction();
   const [asking, setAsking] = useState(false);
   return (
@@ -62,7 +62,7 @@ function DeleteCard(): ReactNode {
 }
 
 export function AccountScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const email = useSession().account?.email;
   return (
     <Screen title={t('settings.account.title')}>

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { DietFields, DislikeFields } from '@/components/profile/FoodChoiceFields';
 import type { ProfileFigures } from '@/components/profile/profileForm';
@@ -13,11 +12,12 @@ import { usePlanActions } from '@/hooks/plans/planActions';
 import { useMarkedRecipes } from '@/hooks/plans/planViews';
 import { editProfile } from '@/hooks/profile';
 import { offerUndo, showNotice } from '@/hooks/undo';
+import { useWording } from '@/i18n';
 
 import { ProfileEditor } from './ProfileEditor';
 
 function MarkedRecipes({ mark }: { mark: 'disliked' | 'favorite' }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const recipes = useMarkedRecipes(mark);
   const { markRecipe } = usePlanActions();
   if (recipes.length === 0) return null;
@@ -42,7 +42,7 @@ function MarkedRecipes({ mark }: { mark: 'disliked' | 'favorite' }): ReactNode {
 }
 
 export function DislikesScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const save = ({ diet_flags, disliked_tags, disliked_foods }: ProfileFigures): void => {
     editProfile({ diet_flags, disliked_tags, disliked_foods });
     showNotice(t('settings.dislikes.saved'));

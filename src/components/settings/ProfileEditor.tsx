@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { answersOf, profileResolver, type ProfileFigures } from '@/components/profile/profileForm';
 import { Button } from '@/components/ui/Button';
@@ -12,6 +11,7 @@ import { isSurprisingWeight } from '@/domain/progress/weightJump';
 import { useCurrentWeightKg, useProfile } from '@/hooks/profile';
 import { useToday } from '@/hooks/today';
 import { showNotice } from '@/hooks/undo';
+import { useWording } from '@/i18n';
 import { formatBodyWeight } from '@/i18n/format';
 
 interface ProfileEditorProps {
@@ -23,7 +23,7 @@ interface ProfileEditorProps {
 }
 
 export function ProfileEditor({ title, onSave, children }: ProfileEditorProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const [opened] = useState({ ...useProfile(), weight_kg: useCurrentWeightKg() });
   const form = useForm<ProfileAnswers, unknown, ProfileFigures>({
     defaultValues: answersOf(opened),

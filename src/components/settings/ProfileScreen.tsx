@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ActivityField } from '@/components/profile/ActivityField';
 import { IdentityFields } from '@/components/profile/IdentityFields';
@@ -8,12 +7,13 @@ import type { ProfileFigures } from '@/components/profile/profileForm';
 import { BelowFold } from '@/components/ui/BelowFold';
 import { editProfile, readTargets, useProfile, useTargets } from '@/hooks/profile';
 import { offerUndo } from '@/hooks/undo';
+import { useWording } from '@/i18n';
 import { formatCalories } from '@/i18n/format';
 
 import { ProfileEditor } from './ProfileEditor';
 
 export function ProfileScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const profile = useProfile();
   const kcalBefore = useTargets().kcal;
   const save = ({ sex, birth_date, height_cm, goal_kg, activity }: ProfileFigures, newWeightKg?: number): void => {

@@ -1,7 +1,6 @@
 import Constants from 'expo-constants';
 import { router, type Href } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { SignOutButton } from '@/components/auth/SignOutButton';
 import { LegalLinks } from '@/components/paywall/LegalLinks';
@@ -13,10 +12,11 @@ import { Text } from '@/components/ui/Text';
 import { useTargets, useUnits } from '@/hooks/profile';
 import { useSession } from '@/hooks/session';
 import { useTextSize } from '@/hooks/textSize';
+import { useWording } from '@/i18n';
 import { formatCalories } from '@/i18n/format';
 
 export function SettingsScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const target = formatCalories(useTargets().kcal);
   const units = useUnits();
   const textSize = useTextSize();

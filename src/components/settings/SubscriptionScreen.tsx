@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Linking, Platform } from 'react-native';
 
 import { PlanOffers } from '@/components/paywall/PlanOffers';
@@ -10,6 +9,7 @@ import { Screen } from '@/components/ui/Screen';
 import { localDateOf } from '@/domain/dates/localDate';
 import { SUBSCRIPTIONS, type Subscription } from '@/domain/subscriptions/entitlement';
 import { useSubscriptionEnd, useUnlocked } from '@/hooks/entitlement';
+import { useWording } from '@/i18n';
 import { formatDate } from '@/i18n/format';
 
 const STORE_SUBSCRIPTIONS = Platform.select({
@@ -18,7 +18,7 @@ const STORE_SUBSCRIPTIONS = Platform.select({
 });
 
 function Standing({ subscription }: { subscription: Subscription }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const end = useSubscriptionEnd(subscription);
   const unlocked = useUnlocked(subscription);
   const amount =
@@ -29,7 +29,7 @@ function Standing({ subscription }: { subscription: Subscription }): ReactNode {
 }
 
 export function SubscriptionScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   return (
     <Screen title={t('settings.subscription.title')}>
       <Card>

@@ -1,15 +1,15 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { TargetsSummary } from '@/components/profile/TargetsSummary';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useTargets, useUnits } from '@/hooks/profile';
+import { useWording } from '@/i18n';
 
 export function TargetsScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const targets = useTargets();
   const units = useUnits();
   return (

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/ui/Screen';
 import { TextSizeChoice } from '@/components/ui/TextSizeChoice';
+import { useWording } from '@/i18n';
 
 export function TextSizeScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   return (
     <Screen title={t('common.textSize.title')}>
       <TextSizeChoice />

@@ -1,11 +1,11 @@
 import { router, type ErrorBoundaryProps } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/States';
+import { useWording } from '@/i18n';
 import { crashReports } from '@/services/crashReports';
 import { READING_WIDTH, SPACE } from '@/theme/tokens';
 
@@ -13,7 +13,7 @@ import { LookProvider } from './LookProvider';
 
 /** It doesn't use Screen, which reads the stored rows and the navigator: either may be what failed. */
 function Apology({ error, retry, children }: ErrorBoundaryProps & { children?: ReactNode }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const { top, bottom } = useSafeAreaInsets();
   useEffect(() => crashReports.record(error), [error]);
   return (
@@ -32,7 +32,7 @@ function Apology({ error, retry, children }: ErrorBoundaryProps & { children?: R
 
 /** Takes the place of one screen. The rest of the app keeps running, and syncing. */
 export function ScreenError(props: ErrorBoundaryProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const goHome = (): void => {
     router.dismissTo('/');
     void props.retry();

@@ -1,6 +1,5 @@
 import { Redirect } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { SignOutButton } from '@/components/auth/SignOutButton';
 import { Button } from '@/components/ui/Button';
@@ -9,12 +8,13 @@ import { EmptyState, Loading } from '@/components/ui/States';
 import { useOptionalProfile } from '@/hooks/profile';
 import { useSession } from '@/hooks/session';
 import { syncNow, useSyncStatus } from '@/hooks/syncStatus';
+import { useWording } from '@/i18n';
 
 import { PlainStack } from './PlainStack';
 
 /** Until the first pull, a missing profile may only be one that this device hasn't fetched. */
 function FirstPull(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const { failure } = useSyncStatus();
   return (
     <Screen header={null}>

@@ -14,6 +14,7 @@ import { FONT_FILES } from '@/theme/fonts';
 import { LookProvider } from './LookProvider';
 import { MemberUpkeep } from './MemberUpkeep';
 import { PlainStack } from './PlainStack';
+import { WordingProvider } from './WordingProvider';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -55,10 +56,12 @@ export function RootLayout(): ReactNode {
   const { status, account } = useSession();
   const role = !account ? 'nobody' : account.role === 'member' ? 'member' : 'staff';
   return (
-    <LookProvider>
-      <AppUpkeep />
-      {role === 'member' && <MemberUpkeep />}
-      {(fontsLoaded || fontError) && status !== 'loading' && <RoutesFor role={role} />}
-    </LookProvider>
+    <WordingProvider>
+      <LookProvider>
+        <AppUpkeep />
+        {role === 'member' && <MemberUpkeep />}
+        {(fontsLoaded || fontError) && status !== 'loading' && <RoutesFor role={role} />}
+      </LookProvider>
+    </WordingProvider>
   );
 }

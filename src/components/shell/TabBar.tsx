@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Box } from '@/components/ui/host';
 import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
+import { useWording } from '@/i18n';
 import { stylesFrom } from '@/theme/look';
 import { CORNER, READING_WIDTH, SPACE } from '@/theme/tokens';
 
@@ -17,7 +17,7 @@ const TAB_NAMES = Object.keys(TAB_ICONS) as TabName[];
 const TAB_ROLE = process.env.EXPO_OS === 'ios' ? 'button' : 'tab';
 
 export function TabBar({ current, onChoose }: { current: string; onChoose: (name: TabName) => void }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (

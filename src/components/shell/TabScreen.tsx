@@ -1,6 +1,5 @@
 import { router, type Href } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Box } from '@/components/ui/host';
 import { Icon, type IconName } from '@/components/ui/Icon';
@@ -9,6 +8,7 @@ import { Screen, type ScreenProps } from '@/components/ui/Screen';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { useUnreadReplies } from '@/hooks/support';
+import { useWording } from '@/i18n';
 import { stylesFrom } from '@/theme/look';
 import { CORNER, SPACE } from '@/theme/tokens';
 
@@ -42,7 +42,7 @@ function HeaderLink({ icon, label, spokenLabel, count = 0, href }: HeaderLinkPro
 }
 
 function HelpLink(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const count = useUnreadReplies();
   return (
     <HeaderLink
@@ -60,7 +60,7 @@ export function TabScreen({
   title,
   ...rest
 }: Pick<ScreenProps, 'title' | 'children' | 'footer' | 'scrollRef'>): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const styles = useStyles();
   const header = (
     <Pinned>

@@ -1,18 +1,18 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Disclosure } from '@/components/ui/Disclosure';
 import { Text } from '@/components/ui/Text';
 import { declineStaples, setStaples, useStaplesToOffer } from '@/hooks/shopping/staples';
+import { useWording } from '@/i18n';
 import { formatList } from '@/i18n/format';
 
 import { LineRow, type LinesProps } from './LineRow';
 
 /** The folded group of foods that the member always has, or an offer to start it. */
 export function Cupboard({ list, onOpen }: LinesProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const offered = useStaplesToOffer(list);
   if (offered.length > 0) {
     return (

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ChipChoice } from '@/components/ui/Chip';
 import { setFromToday, useFromToday } from '@/hooks/shopping/listOfWeek';
+import { useWording } from '@/i18n';
 
 /** Which days of the current week the list is for. */
 export function DaysChoice(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const fromToday = useFromToday();
   return (
     <ChipChoice

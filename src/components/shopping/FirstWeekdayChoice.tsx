@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ChipChoice } from '@/components/ui/Chip';
 import { Column } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { DAYS_IN_WEEK } from '@/domain/dates/localDate';
 import { setFirstWeekday, useFirstWeekday } from '@/hooks/plans/weekStart';
+import { useWording } from '@/i18n';
 import { formatWeekday } from '@/i18n/format';
 
 export function FirstWeekdayChoice(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const firstWeekday = useFirstWeekday();
   const options = Array.from({ length: DAYS_IN_WEEK }, (_, value) => ({ value, label: formatWeekday(value) }));
   return (

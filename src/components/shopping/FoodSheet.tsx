@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -10,6 +9,7 @@ import { Text } from '@/components/ui/Text';
 import type { Units } from '@/domain/profile/profile';
 import type { FoodLine } from '@/domain/shopping/shoppingList';
 import { setStaples } from '@/hooks/shopping/staples';
+import { useWording } from '@/i18n';
 import { formatDate } from '@/i18n/format';
 import { formatAmounts, formatExactAmount, formatExactTotal } from '@/i18n/shoppingFormat';
 
@@ -21,7 +21,7 @@ interface FoodSheetProps {
 
 /** How much of a line the meals use, and which meals. */
 export function FoodSheet({ line, units, onClose }: FoodSheetProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const { name, buy, need, uses, staple } = line;
   const meals = [...new Set(uses.map(({ meal }) => meal))];
   const toggleStaple = (): void => {

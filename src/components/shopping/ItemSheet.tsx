@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { ChipChoice } from '@/components/ui/Chip';
@@ -12,6 +11,7 @@ import type { ItemLine, ShoppingWeek } from '@/domain/shopping/shoppingList';
 import { LONGEST_ITEM } from '@/domain/shopping/shoppingRows';
 import { problemOfTyped, splitTypedItems } from '@/domain/shopping/typedItem';
 import { removeItem, saveItem, useAddItems, useCategoryOfText } from '@/hooks/shopping/ownItems';
+import { useWording } from '@/i18n';
 
 interface ItemSheetProps {
   week: ShoppingWeek;
@@ -21,7 +21,7 @@ interface ItemSheetProps {
 }
 
 export function ItemSheet({ week, line, onClose }: ItemSheetProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const item = line?.item;
   const savedText = item?.text ?? '';
   const { control, handleSubmit, setError } = useForm({ defaultValues: { text: savedText } });

@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Box } from '@/components/ui/host';
@@ -10,6 +9,7 @@ import { Text } from '@/components/ui/Text';
 import type { FoodLine, Line, ShoppingList } from '@/domain/shopping/shoppingList';
 import { tickShortfall, toggleTick } from '@/hooks/shopping/listActions';
 import { useLineTicked, useShortfall } from '@/hooks/shopping/tickState';
+import { useWording } from '@/i18n';
 import { formatLine } from '@/i18n/shoppingFormat';
 import { stylesFrom, useLook } from '@/theme/look';
 import { CORNER, LEAST_TARGET, SPACE } from '@/theme/tokens';
@@ -21,7 +21,7 @@ export interface LinesProps {
 }
 
 function Shortfall({ list, line }: { list: ShoppingList; line: FoodLine }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const styles = useStyles();
   const amount = useShortfall(list, line);
   // Once answered, the strip keeps its room, so that the next row doesn't move under the finger.
@@ -54,7 +54,7 @@ function Shortfall({ list, line }: { list: ShoppingList; line: FoodLine }): Reac
 
 /** It watches its own tick, so ticking redraws no other row. */
 export function LineRow({ list, line, onOpen }: LinesProps & { line: Line }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const styles = useStyles();
   const { cramped } = useLook();
   const ticked = useLineTicked(list, line);

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { BelowFold } from '@/components/ui/BelowFold';
 import { Button } from '@/components/ui/Button';
@@ -8,13 +7,14 @@ import { Text } from '@/components/ui/Text';
 import { byCategory } from '@/domain/shopping/shoppingList';
 import { useFirstRows } from '@/hooks/firstFrame';
 import { showTicked, useHiddenIds } from '@/hooks/shopping/hiddenLines';
+import { useWording } from '@/i18n';
 
 import { LineRow, type LinesProps } from './LineRow';
 
 const FIRST_LINES = 5;
 
 export function LinesByCategory({ list, onOpen }: LinesProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const hiddenIds = useHiddenIds(list);
   const groups = byCategory(list.lines.filter(({ id }) => !hiddenIds.includes(id)));
   const drawn = useFirstRows(groups, ({ lines }) => lines, FIRST_LINES);

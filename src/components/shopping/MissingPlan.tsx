@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { RecipesUnavailable } from '@/components/meals/PlanStates';
 import { Banner } from '@/components/ui/Banner';
@@ -9,6 +8,7 @@ import { EmptyState } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { useMealEdits } from '@/hooks/meals/mealEdits';
 import type { WeekShopping } from '@/hooks/shopping/listOfWeek';
+import { useWording } from '@/i18n';
 
 interface MissingPlanProps extends WeekShopping {
   /** Keeps a gap in the plan to one line. */
@@ -23,7 +23,7 @@ export function MissingPlan({
   reload,
   folded,
 }: MissingPlanProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const { planWeek } = useMealEdits();
   if (status !== 'ready') return <RecipesUnavailable status={status} reload={reload} />;
 

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { TextSizeChoice } from '@/components/ui/TextSizeChoice';
+import { useWording } from '@/i18n';
 
 import { FirstWeekdayChoice } from './FirstWeekdayChoice';
 
 export function OptionsSheet({ onClose }: { onClose: () => void }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   return (
     <Sheet title={t('shopping.options.title')} onClose={onClose}>
       <FirstWeekdayChoice />

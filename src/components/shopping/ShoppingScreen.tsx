@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
 import { Locked } from '@/components/paywall/Locked';
@@ -13,6 +12,7 @@ import { useUnlocked } from '@/hooks/entitlement';
 import { useChosenDate } from '@/hooks/meals/chosenDate';
 import { printList, shareList } from '@/hooks/shopping/listActions';
 import { useFromToday, useShoppingList } from '@/hooks/shopping/listOfWeek';
+import { useWording } from '@/i18n';
 import { useLook } from '@/theme/look';
 
 import { Cupboard } from './Cupboard';
@@ -28,7 +28,7 @@ import { WeekChoice } from './WeekChoice';
 const FOLD_UNDER = 650;
 
 export function ShoppingScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const unlocked = useUnlocked('general');
   const { date, choose: chooseDate } = useChosenDate();
   const shopping = useShoppingList(date, useFromToday());

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Bar } from '@/components/ui/Bar';
@@ -9,10 +8,11 @@ import { Text } from '@/components/ui/Text';
 import type { ShoppingList } from '@/domain/shopping/shoppingList';
 import { hideTicked, showTicked, useHiddenIds } from '@/hooks/shopping/hiddenLines';
 import { useTickCount } from '@/hooks/shopping/tickState';
+import { useWording } from '@/i18n';
 import { useLook } from '@/theme/look';
 
 export function TickCountBar({ list }: { list: ShoppingList }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const { cramped } = useLook();
   const { total, ticked, short } = useTickCount(list);
   const hidden = useHiddenIds(list).length;

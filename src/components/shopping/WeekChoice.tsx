@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { WeekArrows } from '@/components/meals/WeekArrows';
 import { Button } from '@/components/ui/Button';
 import { Column, Pinned } from '@/components/ui/Layout';
 import type { LocalDate } from '@/domain/dates/localDate';
 import { holdsDate, type ShoppingList } from '@/domain/shopping/shoppingList';
+import { useWording } from '@/i18n';
 import { formatDays } from '@/i18n/shoppingFormat';
 
 import { DaysChoice } from './DaysChoice';
@@ -20,7 +20,7 @@ interface WeekChoiceProps {
 
 /** Which week the list is for and, in the current one, which of its days. */
 export function WeekChoice({ date, list: { week, from }, folded, onChoose }: WeekChoiceProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   return (
     <Column>
       <Pinned>

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AutomaticAnswer } from '@/components/help/AutomaticAnswer';
 import { Button } from '@/components/ui/Button';
@@ -11,6 +10,7 @@ import { Text } from '@/components/ui/Text';
 import type { ChatLine, Delivery } from '@/domain/support/conversation';
 import type { Side } from '@/domain/support/thread';
 import { usePhotoUpload } from '@/hooks/photoUpload';
+import { useWording } from '@/i18n';
 import { senderName } from '@/i18n/supportFormat';
 import { takeBack } from '@/stores/support/drafts';
 import { useSupportStore } from '@/stores/support/state';
@@ -27,7 +27,7 @@ const DELIVERY_ICONS: Record<Delivery, IconName> = {
 };
 
 function DeliveryNote({ delivery, unsent }: Pick<ChatLine, 'unsent'> & { delivery: Delivery }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const stalled = useSupportStore((state) => state.stalled);
   // Until its photo is up, a message has surely not reached the server, and holds back those after it.
   const stuckOnPhoto = usePhotoUpload(unsent?.photo_id ?? null)?.url === null && stalled;
@@ -49,7 +49,7 @@ function DeliveryNote({ delivery, unsent }: Pick<ChatLine, 'unsent'> & { deliver
 
 /** An agent knows the articles, and needs the room for what the member wrote. */
 function FoldedAnswer({ topic, text }: ChatLine): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const styles = useStyles();
   return (
     <Column style={styles.message}>
@@ -64,7 +64,7 @@ function FoldedAnswer({ topic, text }: ChatLine): ReactNode {
 
 /** One message. `side` is the reader's, whose own messages stand at the right. */
 export function Bubble({ line, side }: { line: ChatLine; side: Side }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const { cramped } = useLook();
   const styles = useStyles();
   const { sender, text, topic, nearest, delivery, unsent } = line;

@@ -1,19 +1,19 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { BelowFold } from '@/components/ui/BelowFold';
 import { LinkCard } from '@/components/ui/LinkCard';
 import { Text } from '@/components/ui/Text';
 import { useMemberThreads } from '@/hooks/support/memberThreads';
+import { useWording } from '@/i18n';
 import { SPACE } from '@/theme/tokens';
 
 import { TeamStatus } from './TeamStatus';
 
 /** Stands where the messages will be. */
 export function ChatIntro({ onShowEarlier }: { onShowEarlier: () => void }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const hasEarlier = useMemberThreads().length > 0;
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>

@@ -1,6 +1,5 @@
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform, type TextStyle } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
@@ -9,6 +8,7 @@ import { Column, Row } from '@/components/ui/Layout';
 import { usePhotoUpload } from '@/hooks/photoUpload';
 import { useDraft } from '@/hooks/support/draft';
 import { useShortOfRoom } from '@/hooks/support/keyboard';
+import { useWording } from '@/i18n';
 import { stylesFrom } from '@/theme/look';
 import { LEAST_TARGET, SPACE } from '@/theme/tokens';
 
@@ -21,7 +21,7 @@ interface ComposerProps {
 
 /** The draft of a thread's next message. Put it inside `Pinned`. */
 export function Composer({ threadId, label, children }: ComposerProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const styles = useStyles();
   const draft = useDraft(threadId);
   const photoUri = usePhotoUpload(draft.photo_id)?.localUri;

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -8,6 +7,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { useServerAction } from '@/hooks/serverAction';
 import { useMemberThreads } from '@/hooks/support/memberThreads';
 import { useToday } from '@/hooks/today';
+import { useWording } from '@/i18n';
 import { formatDayOf } from '@/i18n/supportFormat';
 import { useSupportStore } from '@/stores/support/state';
 import { fetchOlderThreads } from '@/stores/support/threads';
@@ -18,7 +18,7 @@ interface EarlierThreadsProps {
 }
 
 export function EarlierThreads({ onChoose, onClose }: EarlierThreadsProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const today = useToday();
   const threads = useMemberThreads();
   const hasOlder = useSupportStore((state) => Boolean(state.olderThreads));

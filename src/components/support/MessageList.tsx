@@ -1,6 +1,5 @@
 import { Chat, defaultTheme, type MessageType } from '@flyerhq/react-native-chat-ui';
 import { createContext, use, useEffect, useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   ScrollView,
   StyleSheet,
@@ -16,6 +15,7 @@ import type { ChatLine } from '@/domain/support/conversation';
 import type { Side } from '@/domain/support/thread';
 import { usePastFirstFrame } from '@/hooks/firstFrame';
 import { useToday } from '@/hooks/today';
+import { useWording } from '@/i18n';
 import { formatMoment, senderName } from '@/i18n/supportFormat';
 import { announce } from '@/services/screenReader';
 import { useLook } from '@/theme/look';
@@ -71,7 +71,7 @@ function SharedScrollView({ ref, ...props }: ScrollViewProps & { ref?: Ref<Scrol
 }
 
 function useAnnounceArrivals(newest: ChatLine, side: Side): void {
-  const { t } = useTranslation();
+  const t = useWording();
   const words =
     newest.sender === side
       ? undefined
@@ -92,7 +92,7 @@ interface MessageListProps {
 }
 
 function ScrollingMessages({ lines, side, children }: MessageListProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const { colors } = useLook();
   const today = useToday();
   const reveal = useRevealNewest(lines[lines.length - 1].id);

@@ -1,6 +1,5 @@
 import { Image } from 'expo-image';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
@@ -8,13 +7,14 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Tappable } from '@/components/ui/Tappable';
 import type { ChatLine } from '@/domain/support/conversation';
 import { usePhotoSource } from '@/hooks/support/sentPhoto';
+import { useWording } from '@/i18n';
 import { stylesFrom } from '@/theme/look';
 import { CORNER } from '@/theme/tokens';
 
 const ENLARGED_SHARE = 0.65;
 
 export function MessagePhoto({ line, from }: { line: ChatLine; from: string }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const styles = useStyles();
   const { height } = useWindowDimensions();
   const source = usePhotoSource(line);

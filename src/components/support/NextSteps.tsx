@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -9,6 +8,7 @@ import { lacksEmergencyAdvice } from '@/domain/support/conversation';
 import { useUnreadReplies } from '@/hooks/support';
 import type { Conversation } from '@/hooks/support/conversation';
 import { useAskToNotify } from '@/hooks/support/memberThreads';
+import { useWording } from '@/i18n';
 import { announce } from '@/services/screenReader';
 import { enqueue } from '@/stores/support/outbox';
 import { useLook } from '@/theme/look';
@@ -23,7 +23,7 @@ interface NextStepsProps {
 }
 
 function Standing({ status, stalled, incomplete, failure }: Conversation): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   if (stalled) return <Banner tone="attention" icon="cloud-offline-outline" message={t('support.stalled')} />;
   if (incomplete && failure)
     return <Banner tone="attention" icon="cloud-offline-outline" message={t('support.notLoaded')} />;
@@ -33,7 +33,7 @@ function Standing({ status, stalled, incomplete, failure }: Conversation): React
 
 /** Under the last message: who is waited for, and what the member can do. */
 export function NextSteps({ threadId, conversation, onNewQuestion, onShowEarlier }: NextStepsProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const { cramped } = useLook();
   const unreadElsewhere = useUnreadReplies(threadId);
   const askToNotify = useAskToNotify();

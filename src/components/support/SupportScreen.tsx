@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
 import { BackButton } from '@/components/ui/BackButton';
@@ -12,6 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { useConversation } from '@/hooks/support/conversation';
 import { useShortOfRoom } from '@/hooks/support/keyboard';
 import { useShownThread } from '@/hooks/support/memberThreads';
+import { useWording } from '@/i18n';
 import { stylesFrom, useLook } from '@/theme/look';
 import { CORNER, SPACE } from '@/theme/tokens';
 
@@ -22,7 +22,7 @@ import { MessageList } from './MessageList';
 import { NextSteps } from './NextSteps';
 
 function ChatHeader(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const { cramped } = useLook();
   const styles = useStyles();
   const shortOfRoom = useShortOfRoom();
@@ -48,7 +48,7 @@ function ChatHeader(): ReactNode {
 }
 
 export function SupportScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const [threadId, showThread] = useShownThread();
   const conversation = useConversation(threadId, 'member');
   const [choosing, setChoosing] = useState(false);

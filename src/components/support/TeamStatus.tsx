@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
+import { useWording } from '@/i18n';
 import { formatUsualWait } from '@/i18n/supportFormat';
 import { useSupportStore } from '@/stores/support/state';
 
 /** When to expect a person. Without a connection it claims nothing. */
 export function TeamStatus({ waiting = false }: { waiting?: boolean }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const availability = useSupportStore((state) => state.availability);
   const failed = useSupportStore((state) => state.failure !== undefined);
   if (!availability)

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -7,6 +6,7 @@ import { Column } from '@/components/ui/Layout';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { discardChange, resendRejected, useRejectedChanges, type RejectedChange } from '@/hooks/syncNotices';
+import { useWording } from '@/i18n';
 import { formatDate } from '@/i18n/format';
 
 const MOST_SHOWN = 20;
@@ -28,7 +28,7 @@ const SUBJECTS = [
 ] as const;
 
 function RejectedCard({ change }: { change: RejectedChange }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const subject = t(`sync.subject.${SUBJECTS.find((word) => change.kind.startsWith(word)) ?? 'other'}`);
   const what = change.name ?? subject;
   const title = change.removal ? t('sync.rejected.removal', { what }) : what;
@@ -53,7 +53,7 @@ function RejectedCard({ change }: { change: RejectedChange }): ReactNode {
 }
 
 export function RejectedSheet({ onClose }: { onClose: () => void }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const changes = useRejectedChanges();
   const resend = (): void => {
     onClose();

@@ -1,6 +1,5 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
@@ -8,6 +7,7 @@ import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { dismissTrouble, retrySave, useChangesHeldUp, useStorageTrouble } from '@/hooks/syncNotices';
 import { useSyncStatus } from '@/hooks/syncStatus';
+import { useWording } from '@/i18n';
 import { announce } from '@/services/screenReader';
 import { stylesFrom } from '@/theme/look';
 import { SPACE } from '@/theme/tokens';
@@ -35,7 +35,7 @@ function ProblemBar({ message, action, onPress }: ProblemBarProps): ReactNode {
 
 /** It holds no count, so that further taps change nothing on the screen. */
 function WaitingLine(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const styles = useStyles();
   return (
     <Row testID="sync-waiting" style={styles.waiting}>
@@ -48,7 +48,7 @@ function WaitingLine(): ReactNode {
 }
 
 function MostUrgentNotice({ onReview }: { onReview: () => void }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const trouble = useStorageTrouble();
   const { rejected } = useSyncStatus();
   const heldUp = useChangesHeldUp();

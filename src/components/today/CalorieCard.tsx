@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { FoodPicture } from '@/components/ui/FoodPicture';
 import { Icon } from '@/components/ui/Icon';
@@ -13,6 +12,7 @@ import { useUnlocked } from '@/hooks/entitlement';
 import { useNextMeal } from '@/hooks/plans/planViews';
 import { useTargets } from '@/hooks/profile';
 import { useHour, useToday } from '@/hooks/today';
+import { useWording } from '@/i18n';
 import { formatCalories, formatNumber } from '@/i18n/format';
 import { stylesFrom, useLook } from '@/theme/look';
 import { CORNER, SPACE } from '@/theme/tokens';
@@ -20,7 +20,7 @@ import { CORNER, SPACE } from '@/theme/tokens';
 import { CalorieRing } from './CalorieRing';
 
 function NextMeal(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const { cramped } = useLook();
   const styles = useStyles();
   const date = useToday();
@@ -50,7 +50,7 @@ function NextMeal(): ReactNode {
 }
 
 export function CalorieCard({ eaten }: { eaten: number }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const { cramped } = useLook();
   const targets = useTargets();
   const target = targets.kcal;

@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
 import { Text } from '@/components/ui/Text';
+import { useWording } from '@/i18n';
 import { useLook } from '@/theme/look';
 
 const STROKE = 10;
 
 /** Repeats the figures beside it, so screen readers skip it. */
 export function CalorieRing({ share }: { share: number }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const { colors, textScale } = useLook();
   const size = 96 * textScale;
   const middle = size / 2;

@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Bar } from '@/components/ui/Bar';
 import { Button, ButtonFace } from '@/components/ui/Button';
@@ -12,6 +11,7 @@ import { GLASS_ML } from '@/domain/diary/logRows';
 import { logWater, takeBackWater, useWaterToday } from '@/hooks/diary/water';
 import { useTargets, useUnits } from '@/hooks/profile';
 import { dismissNotice, offerUndo } from '@/hooks/undo';
+import { useWording } from '@/i18n';
 import { formatWater } from '@/i18n/format';
 import { announce } from '@/services/screenReader';
 import { SPACE } from '@/theme/tokens';
@@ -19,7 +19,7 @@ import { SPACE } from '@/theme/tokens';
 import { WaterSheet } from './WaterSheet';
 
 export function DrinksCard(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const units = useUnits();
   const target = useTargets().water_ml;
   const ml = useWaterToday();

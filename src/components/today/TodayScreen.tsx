@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { NetCarbs } from '@/components/carbs/NetCarbs';
 import { TargetBars } from '@/components/carbs/TargetBars';
@@ -15,13 +14,14 @@ import { useCurrentWeightKg, useUnits } from '@/hooks/profile';
 import { useRowsOn } from '@/hooks/rows';
 import { useItemsLeftToBuy } from '@/hooks/shopping/itemsLeft';
 import { useToday } from '@/hooks/today';
+import { useWording } from '@/i18n';
 import { formatBodyWeight } from '@/i18n/format';
 
 import { CalorieCard } from './CalorieCard';
 import { DrinksCard } from './DrinksCard';
 
 function ShoppingLink(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const count = useItemsLeftToBuy();
   const detail =
     count === undefined ? undefined : count === 0 ? t('today.shopping.done') : t('today.shopping.left', { count });
@@ -36,7 +36,7 @@ function ShoppingLink(): ReactNode {
 }
 
 function WeightLink(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const weight = formatBodyWeight(useCurrentWeightKg(), useUnits());
   return (
     <LinkCard
@@ -49,7 +49,7 @@ function WeightLink(): ReactNode {
 }
 
 export function TodayScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const logs = useRowsOn('food_log', useToday());
   const eaten = totalNutrients(logs);
   return (

@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
@@ -8,10 +7,11 @@ import { readWaterMl, typedWaterRange } from '@/domain/diary/typedWater';
 import { logWater } from '@/hooks/diary/water';
 import { useUnits } from '@/hooks/profile';
 import { offerUndo } from '@/hooks/undo';
+import { useWording } from '@/i18n';
 import { formatNumberProblem, formatWater } from '@/i18n/format';
 
 export function WaterSheet({ onClose }: { onClose: () => void }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const units = useUnits();
   const [typed, setTyped] = useState('');
   const [error, setError] = useState<string>();

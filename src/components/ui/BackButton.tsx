@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+
+import { useWording } from '@/i18n';
 
 import { Button } from './Button';
 
@@ -11,6 +12,6 @@ export function goBack(): void {
 }
 
 export function BackButton(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   return <Button pill kind="secondary" icon="chevron-back" label={t('common.back')} onPress={goBack} />;
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+
+import { useWording } from '@/i18n';
 
 import { Button } from './Button';
 import { Overlay } from './Overlay';
@@ -29,7 +30,7 @@ export function Dialog({
   onCancel,
   children,
 }: DialogProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const buttons = (
     <>
       <Button kind={destructive ? 'danger' : 'primary'} busy={busy} label={confirmLabel} onPress={onConfirm} />

@@ -1,7 +1,8 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+
+import { useWording } from '@/i18n';
 
 import { Dialog } from './Dialog';
 
@@ -25,7 +26,7 @@ export function useBackAfterSave(): () => void {
 
 /** Asks before the screen is left with unsaved text. */
 export function DiscardGuard({ unsaved, onDiscard }: DiscardGuardProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const navigation = useNavigation();
   const [leave, setLeave] = useState<Parameters<typeof navigation.dispatch>[0] | null>(null);
   usePreventRemove(unsaved, ({ data: { action } }) =>

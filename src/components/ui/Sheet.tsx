@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+
+import { useWording } from '@/i18n';
 
 import { Button } from './Button';
 import { Row } from './Layout';
@@ -7,7 +8,7 @@ import { Overlay, type OverlayProps } from './Overlay';
 
 /** A panel from the bottom, open while it is mounted. `footer` is a button to stand beside Close. */
 export function Sheet({ footer, ...rest }: Omit<OverlayProps, 'position'>): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const buttons = (
     <Row wrap>
       <Button grow kind="secondary" label={t('common.close')} onPress={rest.onClose} />

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
+import { useWording } from '@/i18n';
 import { useLook } from '@/theme/look';
 import { SPACE } from '@/theme/tokens';
 
@@ -12,7 +12,7 @@ import { Column } from './Layout';
 import { Text } from './Text';
 
 export function Loading({ message }: { message?: string }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const { colors } = useLook();
   return (
     <Column role="status" style={{ alignItems: 'center', padding: SPACE.huge }}>

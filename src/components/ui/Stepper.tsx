@@ -1,6 +1,6 @@
 import { useEffect, useRef, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useWording } from '@/i18n';
 import { announce } from '@/services/screenReader';
 import { useLook } from '@/theme/look';
 
@@ -22,7 +22,7 @@ interface StepperProps {
 const NOTHING = (): void => {};
 
 export function Stepper({ label, value, onLess, onMore, words }: StepperProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const { windowWidth, textScale } = useLook();
   const spoken = useRef(value);
   useEffect(() => {

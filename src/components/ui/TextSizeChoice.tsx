@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { setTextSize, useTextSize } from '@/hooks/textSize';
+import { useWording } from '@/i18n';
 import { TEXT_SIZES } from '@/theme/textSize';
 
 import { OptionList } from './OptionRow';
 import { Text } from './Text';
 
 export function TextSizeChoice(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const size = useTextSize();
   const options = TEXT_SIZES.map((value) => ({ value, label: t(`common.textSize.${value}`) }));
   return (

@@ -1,8 +1,8 @@
 import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { dismissNotice, takeUndo, useNotice } from '@/hooks/undo';
+import { useWording } from '@/i18n';
 import { stylesFrom } from '@/theme/look';
 import { SPACE } from '@/theme/tokens';
 
@@ -12,7 +12,7 @@ import { Text } from './Text';
 
 /** Says what just changed. It takes its own room under the page, so it covers nothing, and it has no timer. */
 export function UndoBar(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const styles = useStyles();
   const notice = useNotice();
   const focused = useIsFocused();

@@ -1,6 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
 import { Bar } from '@/components/ui/Bar';
@@ -22,6 +21,7 @@ import {
   type ActiveChallenge,
   type ChallengeView,
 } from '@/hooks/workouts/challenges';
+import { useWording } from '@/i18n';
 import { formatDate } from '@/i18n/format';
 import { formatOutline, formatStanding } from '@/i18n/workoutsFormat';
 
@@ -30,7 +30,7 @@ import { StartChallengeDay } from './StartButton';
 import { NothingHere, WorkoutsGate } from './WorkoutsGate';
 
 function DayWorkout({ day: { day, sets }, children }: { day: ChallengeDay; children?: ReactNode }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   return (
     <Column>
       <Column gap="none">
@@ -46,7 +46,7 @@ function DayWorkout({ day: { day, sets }, children }: { day: ChallengeDay; child
 }
 
 function EveryDay({ days }: { days: readonly ChallengeDay[] }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   return (
     <Card>
       {days.map(({ day, sets, done }) => (
@@ -69,7 +69,7 @@ function EveryDay({ days }: { days: readonly ChallengeDay[] }): ReactNode {
 }
 
 function UnderWay({ challenge, standing }: ActiveChallenge): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const today = useToday();
   const { next, dueOn, lastDoneOn, workouts, workoutsDone } = standing;
   const early = dueOn > today;
@@ -94,7 +94,7 @@ function UnderWay({ challenge, standing }: ActiveChallenge): ReactNode {
 }
 
 function ChallengeDetail({ challenge, standing }: ChallengeView): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const { id, title } = challenge;
   const firstDay = standing.days.find(({ sets }) => sets.length > 0);
   const join =
@@ -142,7 +142,7 @@ function ChallengeDetail({ challenge, standing }: ChallengeView): ReactNode {
 }
 
 export function ChallengeScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const { id } = useLocalSearchParams<{ id: string }>();
   const view = useChallengeViews().find(({ challenge }) => challenge.id === id);
   return (

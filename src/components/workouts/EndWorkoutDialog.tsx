@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
+import { useWording } from '@/i18n';
 
 interface EndWorkoutDialogProps {
   setsDone: number;
@@ -12,7 +12,7 @@ interface EndWorkoutDialogProps {
 }
 
 export function EndWorkoutDialog({ setsDone, onSave, onDiscard, onCancel }: EndWorkoutDialogProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const anyDone = setsDone > 0;
   return (
     <Dialog

@@ -1,6 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
@@ -10,6 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { isOffered } from '@/domain/workouts/effort';
 import type { Exercise } from '@/domain/workouts/exercise';
 import { useExercises } from '@/hooks/catalogData';
+import { useWording } from '@/i18n';
 import { formatExerciseAmount, withGentle } from '@/i18n/workoutsFormat';
 
 import { ExercisePicture } from './ExercisePicture';
@@ -17,7 +17,7 @@ import { StartButton } from './StartButton';
 import { NothingHere, WorkoutsGate } from './WorkoutsGate';
 
 function ExerciseDetail({ exercise }: { exercise: Exercise }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const { name, focus, unit, default_amount, description } = exercise;
   return (
     <>
@@ -44,7 +44,7 @@ function ExerciseDetail({ exercise }: { exercise: Exercise }): ReactNode {
 }
 
 export function ExerciseScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const { id } = useLocalSearchParams<{ id: string }>();
   const exercise = useExercises().byId.get(id);
   return (

@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Column } from '@/components/ui/Layout';
 import { OptionRow } from '@/components/ui/OptionRow';
@@ -10,6 +9,7 @@ import { isOffered } from '@/domain/workouts/effort';
 import { FOCUS_AREAS } from '@/domain/workouts/exercise';
 import { useExercises } from '@/hooks/catalogData';
 import { useFirstRows } from '@/hooks/firstFrame';
+import { useWording } from '@/i18n';
 import { formatExerciseAmount, withGentle } from '@/i18n/workoutsFormat';
 
 import { ExerciseLink } from './SetList';
@@ -18,7 +18,7 @@ import { WorkoutsGate } from './WorkoutsGate';
 const FIRST_EXERCISES = 5;
 
 export function ExercisesScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const [gentleOnly, setGentleOnly] = useState(false);
   const listed = useExercises()
     .items.filter((exercise) => isOffered(exercise) && (exercise.gentle || !gentleOnly))

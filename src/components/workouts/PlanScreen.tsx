@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -15,6 +14,7 @@ import type { ExerciseSet } from '@/domain/workouts/effort';
 import { weekdaysFrom } from '@/domain/workouts/schedule';
 import { useToday } from '@/hooks/today';
 import { useIsPlanDoneToday, useWorkoutPlan } from '@/hooks/workouts/plan';
+import { useWording } from '@/i18n';
 import { formatWeekday } from '@/i18n/format';
 import { formatOutline, formatPlanDayTitle, formatPlanSummary } from '@/i18n/workoutsFormat';
 
@@ -24,7 +24,7 @@ import { PlanInvitation } from './TodaysWorkout';
 import { WorkoutsGate } from './WorkoutsGate';
 
 function PlanDay({ weekday, sets, isToday }: { weekday: Weekday; sets?: ExerciseSet[]; isToday: boolean }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const isDone = useIsPlanDoneToday() && isToday;
   const name = formatWeekday(weekday);
   const heading = isToday ? t('workouts.plan.today', { weekday: name }) : name;
@@ -50,7 +50,7 @@ function PlanDay({ weekday, sets, isToday }: { weekday: Weekday; sets?: Exercise
 }
 
 function PlanWeek(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const today = weekdayOf(useToday());
   const saved = useWorkoutPlan();
   if (!saved) return <PlanInvitation />;
@@ -82,7 +82,7 @@ function PlanWeek(): ReactNode {
 }
 
 export function PlanScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   return (
     <Screen title={t('workouts.plan.title')}>
       <WorkoutsGate>

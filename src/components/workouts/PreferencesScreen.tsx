@@ -2,7 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -21,6 +20,7 @@ import { useProfile } from '@/hooks/profile';
 import { useToday } from '@/hooks/today';
 import { offerUndo } from '@/hooks/undo';
 import { saveWorkoutPlan, useWorkoutPlan } from '@/hooks/workouts/plan';
+import { useWording } from '@/i18n';
 
 import { WorkoutsGate } from './WorkoutsGate';
 
@@ -30,7 +30,7 @@ const NUMBER_QUESTIONS = [
 ] as const;
 
 function PreferencesForm(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const { birth_date, activity } = useProfile();
   const suggested = firstPreferences(ageOn(birth_date, useToday()), activity);
   const { control, handleSubmit, setError } = useForm<WorkoutPreferences>({
@@ -107,7 +107,7 @@ function PreferencesForm(): ReactNode {
 }
 
 export function PreferencesScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   return (
     <Screen title={t(useWorkoutPlan() ? 'workouts.plan.change' : 'workouts.home.makePlan')}>
       <WorkoutsGate>

@@ -1,6 +1,5 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Vibration, type ScrollView } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
@@ -12,6 +11,7 @@ import { Text } from '@/components/ui/Text';
 import type { ExerciseSet } from '@/domain/workouts/effort';
 import { setsDone, type WorkoutSession } from '@/domain/workouts/session';
 import { takeWorkoutStep, useWorkoutTimer } from '@/hooks/workouts/session';
+import { useWording } from '@/i18n';
 import { formatClock, formatExerciseAmount } from '@/i18n/workoutsFormat';
 import { announce } from '@/services/screenReader';
 
@@ -29,7 +29,7 @@ interface RunningSessionProps {
 const STEADY_DIGITS = { fontVariant: ['tabular-nums' as const] };
 
 export function RunningSession({ session, set, onFinish, onDiscard }: RunningSessionProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const scroller = useRef<ScrollView>(null);
   const [ending, setEnding] = useState(false);

@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Locked } from '@/components/paywall/Locked';
 import { goBack } from '@/components/ui/BackButton';
@@ -13,6 +12,7 @@ import { useUnlocked } from '@/hooks/entitlement';
 import { useCurrentWeightKg } from '@/hooks/profile';
 import { showNotice } from '@/hooks/undo';
 import { discardWorkout, finishWorkout, useOpenWorkout } from '@/hooks/workouts/session';
+import { useWording } from '@/i18n';
 import { formatEffort } from '@/i18n/workoutsFormat';
 import { announce } from '@/services/screenReader';
 
@@ -20,7 +20,7 @@ import { RunningSession } from './RunningSession';
 import { NothingHere } from './WorkoutsGate';
 
 export function SessionScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const session = useOpenWorkout();
   const unlocked = useUnlocked('workouts');
   const weightKg = useCurrentWeightKg();

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Column } from '@/components/ui/Layout';
 import { LinkCard } from '@/components/ui/LinkCard';
 import { inRounds, type ExerciseSet } from '@/domain/workouts/effort';
 import type { Exercise } from '@/domain/workouts/exercise';
+import { useWording } from '@/i18n';
 import { formatExerciseAmount } from '@/i18n/workoutsFormat';
 
 import { ExercisePicture } from './ExercisePicture';
@@ -22,7 +22,7 @@ export function ExerciseLink({ exercise, detail }: { exercise: Exercise; detail:
 }
 
 export function SetList({ sets }: { sets: readonly ExerciseSet[] }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   return (
     <Column gap="small">
       {inRounds(sets).map(({ exercise, amount, rounds }) => {

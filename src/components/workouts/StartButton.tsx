@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, type ButtonKind } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
@@ -8,6 +7,7 @@ import type { WorkoutToStart } from '@/domain/workouts/session';
 import { useToday } from '@/hooks/today';
 import type { ActiveChallenge } from '@/hooks/workouts/challenges';
 import { startWorkout, useOpenWorkout } from '@/hooks/workouts/session';
+import { useWording } from '@/i18n';
 
 export function showSession(): void {
   router.navigate('/workout/session');
@@ -21,7 +21,7 @@ interface StartButtonProps {
 
 /** Never replaces a workout that is under way: it leads back to that one. */
 export function StartButton({ workout, label, kind }: StartButtonProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const open = useOpenWorkout();
   const [asking, setAsking] = useState(false);
   const underWay = open?.title === workout.title;
@@ -55,7 +55,7 @@ export function StartButton({ workout, label, kind }: StartButtonProps): ReactNo
 }
 
 export function StartChallengeDay({ challenge, standing, kind }: ActiveChallenge & { kind: ButtonKind }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const { day, sets } = standing.next;
   const early = standing.dueOn > useToday();
   return (

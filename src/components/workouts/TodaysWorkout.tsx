@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Layout';
@@ -11,6 +10,7 @@ import { useToday } from '@/hooks/today';
 import { useNextChallenge } from '@/hooks/workouts/challenges';
 import { useIsPlanDoneToday, useWorkoutPlan } from '@/hooks/workouts/plan';
 import { useOpenWorkout } from '@/hooks/workouts/session';
+import { useWording } from '@/i18n';
 import { formatDate } from '@/i18n/format';
 import { formatOutline, formatPlanDayTitle } from '@/i18n/workoutsFormat';
 
@@ -31,7 +31,7 @@ function Summary({ title, message, children }: { title: string; message: string;
 }
 
 export function PlanInvitation(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   return (
     <Summary title={t('workouts.home.noPlanTitle')} message={t('workouts.home.noPlanMessage')}>
       <Button
@@ -45,7 +45,7 @@ export function PlanInvitation(): ReactNode {
 
 /** The one thing to do next: go on with a workout, start today's from the plan or a challenge, or make a plan. */
 export function TodaysWorkout(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const today = useToday();
   const open = useOpenWorkout();
   const week = useWorkoutPlan()?.week;

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Locked } from '@/components/paywall/Locked';
 import { Button } from '@/components/ui/Button';
 import { EmptyState, Loading } from '@/components/ui/States';
 import { reloadCatalogs, useChallenges, useExercises } from '@/hooks/catalogData';
+import { useWording } from '@/i18n';
 
 const ICONS = {
   offline: 'cloud-offline-outline',
@@ -15,7 +15,7 @@ const ICONS = {
 } as const;
 
 function Loaded({ children }: { children: ReactNode }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const exercises = useExercises();
   const challenges = useChallenges();
   const loaded = exercises.status === 'ready' ? challenges.status : exercises.status;
@@ -44,7 +44,7 @@ export function WorkoutsGate({ children }: { children: ReactNode }): ReactNode {
 
 /** Stands in for what a link leads to, when that doesn't exist. */
 export function NothingHere({ title, message }: { title?: string; message?: string }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   return (
     <EmptyState
       icon="walk-outline"

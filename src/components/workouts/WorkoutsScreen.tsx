@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { TabScreen } from '@/components/shell/TabScreen';
 import { Banner } from '@/components/ui/Banner';
@@ -11,6 +10,7 @@ import { isOffered } from '@/domain/workouts/effort';
 import { useExercises } from '@/hooks/catalogData';
 import { useChallengeViews, useNextChallenge } from '@/hooks/workouts/challenges';
 import { useWorkoutPlan } from '@/hooks/workouts/plan';
+import { useWording } from '@/i18n';
 import { formatPlanSummary, formatStanding } from '@/i18n/workoutsFormat';
 
 import { TodaysWorkout } from './TodaysWorkout';
@@ -20,7 +20,7 @@ const STATUS_ORDER = ['active', 'open', 'done'];
 const STATUS_ICONS = { active: 'flag', open: 'flag-outline', done: 'trophy' } as const;
 
 function Challenges(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const listed = useChallengeViews()
     .filter(({ challenge, standing }) => standing.status === 'active' || (isOffered(challenge) && standing.workouts))
     .sort(
@@ -48,7 +48,7 @@ function Challenges(): ReactNode {
 }
 
 export function WorkoutsScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWording();
   const plan = useWorkoutPlan()?.plan;
   // A challenge takes the top card, which otherwise offers to make a plan.
   const offersPlan = useNextChallenge() !== undefined && !plan;
