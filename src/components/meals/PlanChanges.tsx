@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { startTransition, useOptimistic, useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -35,7 +35,12 @@ export function PlanChanges(props: PlanChangesProps): ReactNode {
 function PlanButtons({ day: { date, past }, showDay }: PlanChangesProps): ReactNode {
   const t = useWording();
   const edits = useMealEdits();
-  const cookLess = useCookLess();
+  const [cookLess, showCookLess] = useOptimistic(useCookLess());
+  const toggleCookLess = (): void =>
+    startTransition(() => {
+      showCookLess(!cookLess);
+      return edits.cookLess(!cookLess);
+    });
   const nextWeek = shiftDate(useWeekStart(useToday()), DAYS_IN_WEEK);
   const [copying, setCopying] = useState(false);
   const editAndShow = (edit: (date: LocalDate) => void, edited: LocalDate) => (): void => {
@@ -65,7 +70,7 @@ function PlanButtons({ day: { date, past }, showDay }: PlanChangesProps): ReactN
         label={t('meals.plan.cookLess')}
         detail={t('meals.plan.cookLessDetail')}
         checked={cookLess}
-        onPress={() => edits.cookLess(!cookLess)}
+        onPress={toggleCookLess}
       />
       {copying && <CopyDaySheet date={date} onClose={() => setCopying(false)} />}
     </>

@@ -8,14 +8,21 @@ import { useWording } from '@/i18n';
 
 import { PlanOffers } from './PlanOffers';
 
+interface LockedProps {
+  needs: Subscription;
+  /** Opens it to everyone, and keeps the children mounted when that changes. */
+  free?: boolean;
+  children: ReactNode;
+}
+
 /** Shows its children to a subscriber, and the paywall for that subscription to anyone else. */
-export function Locked({ needs, children }: { needs: Subscription; children: ReactNode }): ReactNode {
+export function Locked({ needs, free, children }: LockedProps): ReactNode {
   const t = useWording();
   const unlocked = useUnlocked(needs);
   const pending = useEntitlementPending();
   const unconfirmed = useRenewalUnconfirmed(needs);
   const lapsed = useSubscriptionEnd(needs) !== null;
-  if (unlocked) return children;
+  if (unlocked || free) return children;
   if (pending) return <Loading />;
   if (unconfirmed) {
     return (

@@ -18,6 +18,8 @@ export interface PlotProps {
 }
 
 const BAR_SHARE = 0.66;
+// More bars than this are too thin to tell apart, and take a slow phone a second to draw.
+const MOST_BARS = 31;
 
 /** The marks of a chart. Its labels are `Chart`'s, since the library's own cut large text off. */
 export function Plot({ shape, figures, scale, aim, color, width, height }: PlotProps): ReactNode {
@@ -42,6 +44,24 @@ export function Plot({ shape, figures, scale, aim, color, width, height }: PlotP
     referenceLine1Position: (aim ?? 0) - scale.low,
     referenceLine1Config: { type: 'dashed', color: colors.text, thickness: 2, dashWidth: 6, dashGap: 5, width },
   };
+  if (shape === 'bars' && figures.length > MOST_BARS) {
+    // A step runs from its point to the next, so the last day needs one after it.
+    const steps = [...figures, null].map((figure) => ({ value: figure ?? 0 }));
+    const fill = { startFillColor: colors[color], endFillColor: colors[color], startOpacity: 0.7, endOpacity: 0.7 };
+    return (
+      <LineChart
+        {...frame}
+        {...fill}
+        stepChart
+        areaChart
+        hideDataPoints
+        data={steps}
+        initialSpacing={0}
+        spacing={slot}
+        color="transparent"
+      />
+    );
+  }
   if (shape === 'bars') {
     const [barWidth, spacing] = [slot * BAR_SHARE, slot * (1 - BAR_SHARE)];
     return (

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 
 import { Locked } from '@/components/paywall/Locked';
 import { TabScreen } from '@/components/shell/TabScreen';
@@ -17,18 +17,9 @@ import { WorkoutsCard } from './WorkoutsCard';
 export function ProgressScreen(): ReactNode {
   const t = useWording();
   const [length, setLength] = useState<PeriodLength>(FREE_PERIOD_LENGTH);
-  const period = periodUpTo(useToday(), length);
-  const cards = (
-    <>
-      <WeightCard period={period} />
-      <BelowFold>
-        <FoodCard period={period} />
-        <WaterCard period={period} />
-        <StepsCard period={period} />
-        <WorkoutsCard period={period} />
-      </BelowFold>
-    </>
-  );
+  const today = useToday();
+  const period = periodUpTo(today, length);
+  const periodBelow = useDeferredValue(period);
   return (
     <TabScreen title={t('common.tab.progress')}>
       <Button icon="scale-outline" label={t('progress.log.title')} onPress={() => router.push('/log-weight')} />
@@ -38,7 +29,15 @@ export function ProgressScreen(): ReactNode {
         value={length}
         onChange={setLength}
       />
-      {length === FREE_PERIOD_LENGTH ? cards : <Locked needs="general">{cards}</Locked>}
+      <Locked needs="general" free={length === FREE_PERIOD_LENGTH}>
+        <WeightCard period={period} />
+        <BelowFold>
+          <FoodCard period={periodBelow} />
+          <WaterCard period={periodBelow} />
+          <StepsCard period={periodBelow} />
+          <WorkoutsCard period={periodBelow} />
+        </BelowFold>
+      </Locked>
     </TabScreen>
   );
 }

@@ -43,7 +43,7 @@ export function RecipeScreen(): ReactNode {
   return <RecipeGate draw={(recipe, place) => <RecipePage recipe={recipe} place={place} />} />;
 }
 
-function RecipePage({ recipe, place }: RecipePageProps): ReactNode {
+export function RecipePage({ recipe, place }: RecipePageProps): ReactNode {
   const t = useWording();
   const page = useRef<ScrollView>(null);
   // A swap shows its new recipe from the top.

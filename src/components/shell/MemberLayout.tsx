@@ -10,7 +10,9 @@ import { useSession } from '@/hooks/session';
 import { syncNow, useSyncStatus } from '@/hooks/syncStatus';
 import { useWording } from '@/i18n';
 
+import { DAILY_SCREENS } from './dailyScreens';
 import { PlainStack } from './PlainStack';
+import { Rehearsal } from './Rehearsal';
 
 /** Until the first pull, a missing profile may only be one that this device hasn't fetched. */
 function FirstPull(): ReactNode {
@@ -40,5 +42,10 @@ export function MemberLayout(): ReactNode {
   if (status !== 'signedIn') return null;
   if (!rowsReady) return <FirstPull />;
   if (!profile) return <Redirect href="/onboarding" />;
-  return <PlainStack />;
+  return (
+    <>
+      <PlainStack />
+      <Rehearsal screens={DAILY_SCREENS} />
+    </>
+  );
 }

@@ -1,6 +1,7 @@
 .pages {
   position: relative;
   flex: 1;
+  isolation: isolate;
 }
 
 .page {
@@ -11,10 +12,10 @@
   contain: strict;
 }
 
-/* Unlike display: none, this keeps the page's layout for its return. */
+/* Unlike display: none or an inherited property, these keep the page's styles and layout for its return. */
 .page[aria-hidden='true'] {
   content-visibility: hidden;
-  pointer-events: none;
+  z-index: -1;
 }
 
 @supports not (content-visibility: hidden) {

@@ -101,6 +101,7 @@ export function LineRow({ list, line, onOpen }: LinesProps & { line: Line }): Re
 
 const useStyles = stylesFrom(({ colors, cramped }) => ({
   card: {
+    position: 'relative',
     borderRadius: CORNER.control,
     borderWidth: 1,
     borderColor: colors.cardOutline,

@@ -30,6 +30,8 @@ export function Card({ title, nested, style, children, ...rest }: CardProps): Re
 /** Also for a Tappable that looks like a card. */
 export const useCardStyles = stylesFrom(({ colors, cramped }) => ({
   card: {
+    // A browser reuses the painting of a positioned box that has not changed.
+    position: 'relative',
     gap: SPACE.medium,
     padding: cramped ? SPACE.medium : SPACE.large,
     borderRadius: CORNER.card,

@@ -7,6 +7,7 @@ import { offerUndo, showNotice } from '@/hooks/undo';
 import { t } from '@/i18n';
 import { formatDate } from '@/i18n/format';
 import { formatMealChange, joinSentences, mealName, mealWord } from '@/i18n/mealsFormat';
+import { nextPaint } from '@/services/paint';
 
 export function logMeal(date: LocalDate, meal: PlannedMeal): void {
   offerUndo(t('meals.done.logged', { meal: mealName(meal.meal) }), logPlannedMeal(date, meal));
@@ -25,11 +26,11 @@ interface MealEdits {
   resize: (date: LocalDate, meal: MealType, servings: number) => void;
   keep: (date: LocalDate, meal: MealType, kept: boolean) => void;
   planDayAgain: (date: LocalDate) => void;
-  planRestOfWeek: (date: LocalDate) => void;
-  planWeek: (date: LocalDate) => void;
+  planRestOfWeek: (date: LocalDate) => Promise<void>;
+  planWeek: (date: LocalDate) => Promise<void>;
   copyDay: (from: LocalDate, to: LocalDate) => void;
   mark: (recipe: Recipe, mark: 'favorite' | 'disliked' | null) => void;
-  cookLess: (on: boolean) => void;
+  cookLess: (on: boolean) => Promise<void>;
   fitRest: (preview: RestOfToday) => void;
 }
 
@@ -43,6 +44,13 @@ function countOf({ changes }: PlanEdit): string | undefined {
 }
 
 const reportCount = (edit: PlanEdit): void => report(edit, countOf(edit) ?? t('meals.done.nothing'));
+
+/** Many days take a slow phone a moment to plan, so it says first that it has begun. */
+async function sayingPlanning(plan: () => void): Promise<void> {
+  showNotice(t('meals.done.planning'));
+  await nextPaint();
+  plan();
+}
 
 /** The meal that was asked for comes first, then those that moved with it on the same day. */
 function reportMeals(edit: PlanEdit, date: LocalDate, asked: MealType): void {
@@ -66,8 +74,9 @@ export function useMealEdits(): MealEdits {
         t(kept ? 'meals.done.pinned' : 'meals.done.unpinned', { meal: mealName(meal) }),
       ),
     planDayAgain: (date) => reportCount(actions.planDayAgain(date)),
-    planRestOfWeek: (date) => reportCount(actions.planRestOfWeek(date)),
-    planWeek: (date) => report(actions.planWeek(date), t('meals.done.weekPlanned'), t('meals.done.alreadyPlanned')),
+    planRestOfWeek: (date) => sayingPlanning(() => reportCount(actions.planRestOfWeek(date))),
+    planWeek: (date) =>
+      sayingPlanning(() => report(actions.planWeek(date), t('meals.done.weekPlanned'), t('meals.done.alreadyPlanned'))),
     copyDay: (from, to) => {
       const edit = actions.copyDay(from, to);
       const day = formatDate(to, 'long');
@@ -78,10 +87,11 @@ export function useMealEdits(): MealEdits {
       const edit = actions.markRecipe(id, mark);
       report(edit, joinSentences([t(`meals.done.${mark ?? 'unmarked'}`, { title }), countOf(edit)]));
     },
-    cookLess: (on) => {
-      const edit = actions.setCookLess(on);
-      report(edit, joinSentences([t(on ? 'meals.done.cookLessOn' : 'meals.done.cookLessOff'), countOf(edit)]));
-    },
+    cookLess: (on) =>
+      sayingPlanning(() => {
+        const edit = actions.setCookLess(on);
+        report(edit, joinSentences([t(on ? 'meals.done.cookLessOn' : 'meals.done.cookLessOff'), countOf(edit)]));
+      }),
     fitRest: (preview) => reportCount(actions.applyRestOfToday(preview)),
   };
 }
