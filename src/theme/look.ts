@@ -11,22 +11,39 @@ export interface Look {
   /** 1 at the default text size. */
   textScale: number;
   windowWidth: number;
+  /** A small phone, or larger text: pictures shrink and the week's tiles take two rows. */
+  narrow: boolean;
   /** Too little room, at this text size, for a picture or a figure beside a line of text. */
   cramped: boolean;
   reducedMotion: boolean;
 }
 
+const NARROW_UNDER = 360;
 const CRAMPED_UNDER = 300;
 
 const sharedLook = remembering(
   (dark: boolean, textScale: number, windowWidth: number, reducedMotion: boolean): Look => {
-    const cramped = Math.min(windowWidth, READING_WIDTH) / textScale < CRAMPED_UNDER;
-    return { colors: dark ? DARK_PALETTE : LIGHT_PALETTE, dark, textScale, windowWidth, cramped, reducedMotion };
+    const room = Math.min(windowWidth, READING_WIDTH) / textScale;
+    const [narrow, cramped] = [room < NARROW_UNDER, room < CRAMPED_UNDER];
+    return {
+      colors: dark ? DARK_PALETTE : LIGHT_PALETTE,
+      dark,
+      textScale,
+      windowWidth,
+      narrow,
+      cramped,
+      reducedMotion,
+    };
   },
 );
 
 /** The same settings give the same object, since a new one redraws every page and rebuilds every style. */
-export function lookFor({ dark, textScale, windowWidth, reducedMotion }: Omit<Look, 'colors' | 'cramped'>): Look {
+export function lookFor({
+  dark,
+  textScale,
+  windowWidth,
+  reducedMotion,
+}: Omit<Look, 'colors' | 'narrow' | 'cramped'>): Look {
   return sharedLook(dark, textScale, windowWidth, reducedMotion);
 }
 

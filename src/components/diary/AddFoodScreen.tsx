@@ -5,7 +5,7 @@ import type { ScrollView } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
 import { BelowFold } from '@/components/ui/BelowFold';
 import { Button } from '@/components/ui/Button';
-import { DiscardGuard, useBackAfterSave } from '@/components/ui/DiscardGuard';
+import { DiscardGuard, useSaveAndLeave } from '@/components/ui/DiscardGuard';
 import { Column } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
@@ -42,8 +42,7 @@ export function AddFoodScreen(): ReactNode {
   const askedMeal = mealTypeSchema.safeParse(useLocalSearchParams().meal).data;
   const { draft, change, restored } = useFoodDraft(date, askedMeal ?? mealAtHour(hour));
   const { meal, text, list, label } = draft;
-  const saved = useRef(false);
-  const goBack = useBackAfterSave();
+  const saveAndLeave = useSaveAndLeave();
 
   const setList = (next: PendingFood[]): void => change(() => ({ list: next }));
   const openLabel = (): void => change((before) => ({ label: before.label ?? blankLabel(before.text) }));
@@ -61,19 +60,17 @@ export function AddFoodScreen(): ReactNode {
     onFailed: openLabel,
   });
 
-  const save = (foods: EatenFood[], leftOut: string): void => {
-    if (saved.current) return;
-    const undo = logFoods(foods, date, meal);
-    if (undo.length === 0) return;
-    const logged =
-      foods.length > 1
-        ? t('diary.add.loggedMany', { count: foods.length })
-        : t('diary.add.logged', { foods: foods[0].name });
-    offerUndo(leftOut ? `${logged} ${t('diary.add.leftOut', { text: leftOut.slice(0, 60) })}` : logged, undo);
-    saved.current = true;
-    dropFoodDraft();
-    goBack();
-  };
+  const save = (foods: EatenFood[], leftOut: string): void =>
+    saveAndLeave(() => {
+      const undo = logFoods(foods, date, meal);
+      if (undo.length === 0) return 'failed';
+      const logged =
+        foods.length > 1
+          ? t('diary.add.loggedMany', { count: foods.length })
+          : t('diary.add.logged', { foods: foods[0].name });
+      offerUndo(leftOut ? `${logged} ${t('diary.add.leftOut', { text: leftOut.slice(0, 60) })}` : logged, undo);
+      dropFoodDraft();
+    });
   const saveList = (): void => {
     const unchecked = list.find(needsChecking);
     if (unchecked) showNotice(t('diary.add.checkFirst', { food: unchecked.food.name }));

@@ -33,7 +33,7 @@ interface ChoiceSheetProps {
   onClose: () => void;
 }
 
-/** A line of the sheet. `act` runs once the sheet has closed. */
+/** A line of the sheet. `act` runs as the sheet closes. */
 interface Entry {
   draw: (choose: () => void) => ReactNode;
   act?: () => void;

@@ -4,13 +4,9 @@ import { FoodPicture } from '@/components/ui/FoodPicture';
 import type { Recipe } from '@/domain/recipes/recipe';
 import { useLook } from '@/theme/look';
 
-const NARROW = 360;
-
 /** The picture beside a dish's name. It shrinks, and then goes, as the name needs the room. */
 export function DishPicture({ recipe }: { recipe: Recipe }): ReactNode {
-  const { cramped, windowWidth, textScale } = useLook();
+  const { cramped, narrow } = useLook();
   if (cramped) return null;
-  return (
-    <FoodPicture name={recipe.title} imageUrl={recipe.image_url} size={windowWidth / textScale < NARROW ? 52 : 72} />
-  );
+  return <FoodPicture name={recipe.title} imageUrl={recipe.image_url} size={narrow ? 52 : 72} />;
 }

@@ -28,7 +28,7 @@ export interface LibrarySheetProps {
   scrim: StyleProp<ViewStyle>;
   styles: Record<'overlay' | 'wrapper' | 'body' | 'titleBox', StyleProp<ViewStyle>>;
   onShow: () => void;
-  /** Called once the sheet has closed. */
+  /** Called at once for a choice, and for Close once the sheet has slid away. */
   onPress: (index: number) => void;
 }
 
@@ -66,8 +66,6 @@ function takingTapsWhileTyping(children: ReactNode): ReactNode {
  * reduced motion. This subclass lifts those limits. It is open while it is mounted.
  */
 export class LibrarySheet extends Sheet {
-  private chosen = false;
-
   constructor(props: LibrarySheetProps) {
     super(props);
     this.scrollEnabled = true;
@@ -87,17 +85,14 @@ export class LibrarySheet extends Sheet {
 
   _showSheet = (): void => this.slideTo(0);
 
-  /** The library reports a choice only once the sheet has gone, so only closing waits for the slide. */
   _hideSheet(done: () => void): void {
-    if (this.chosen) done();
-    else this.slideTo(this.props.travel, done);
+    this.slideTo(this.props.travel, done);
   }
 
+  /** The library would report a choice only once the sheet had gone. */
   _createButton(draw: LibrarySheetProps['options'][number], index: number): ReactNode {
-    return draw(() => {
-      this.chosen = index !== this.props.cancelButtonIndex;
-      this.hide(index);
-    });
+    const { cancelButtonIndex, onPress } = this.props;
+    return draw(() => (index === cancelButtonIndex ? this.hide(index) : onPress(index)));
   }
 
   _renderOptions(): ReactNode {

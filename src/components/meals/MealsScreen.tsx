@@ -35,11 +35,8 @@ export function MealsScreen(): ReactNode {
   );
 }
 
-// Under this width the week's tiles take two rows.
-const ROOMY_FROM = 360;
-
 function ChosenDay({ scrollToTop }: { scrollToTop: () => void }): ReactNode {
-  const { windowWidth, textScale } = useLook();
+  const { narrow } = useLook();
   const { date, drawnDate, choose } = useChosenDate();
   const { status, reload, day } = useDayPlan(date);
   const plannedDay = status === 'ready' && day.planned ? day : undefined;
@@ -48,7 +45,7 @@ function ChosenDay({ scrollToTop }: { scrollToTop: () => void }): ReactNode {
     scrollToTop();
   };
   // Where room is short, good news waits until after the meals.
-  const fitComesLast = windowWidth / textScale < ROOMY_FROM && day.verdict.fits && !day.canFitRest;
+  const fitComesLast = narrow && day.verdict.fits && !day.canFitRest;
   const fit = plannedDay && <DayFit day={plannedDay} />;
   return (
     <Column>

@@ -23,7 +23,8 @@ export function WeekStrip({ date, onChoose }: WeekStripProps): ReactNode {
   const t = useWording();
   const styles = useStyles();
   const today = useToday();
-  const days = datesFrom(useWeekStart(date), DAYS_IN_WEEK);
+  const start = useWeekStart(date);
+  const days = datesFrom(start, DAYS_IN_WEEK);
   return (
     <Column gap="small">
       <Pinned>

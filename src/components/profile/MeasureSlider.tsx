@@ -1,7 +1,8 @@
 import Slider from '@react-native-community/slider';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
+import { BelowFold } from '@/components/ui/BelowFold';
+import { Box } from '@/components/ui/host';
 import { useLook } from '@/theme/look';
 import { LEAST_TARGET } from '@/theme/tokens';
 
@@ -16,20 +17,22 @@ interface MeasureSliderProps {
 export function MeasureSlider({ range: [least, most], value, onChange }: MeasureSliderProps): ReactNode {
   const { colors } = useLook();
   return (
-    <View aria-hidden>
-      <Slider
-        tapToSeek
-        step={1}
-        minimumValue={least}
-        maximumValue={most}
-        value={Math.min(most, Math.max(least, value ?? least))}
-        onValueChange={onChange}
-        thumbSize={32}
-        thumbTintColor={colors.olive}
-        minimumTrackTintColor={colors.olive}
-        maximumTrackTintColor={colors.controlOutline}
-        style={{ height: LEAST_TARGET }}
-      />
-    </View>
+    <Box aria-hidden style={{ height: LEAST_TARGET }}>
+      <BelowFold>
+        <Slider
+          tapToSeek
+          step={1}
+          minimumValue={least}
+          maximumValue={most}
+          value={Math.min(most, Math.max(least, value ?? least))}
+          onValueChange={onChange}
+          thumbSize={32}
+          thumbTintColor={colors.olive}
+          minimumTrackTintColor={colors.olive}
+          maximumTrackTintColor={colors.controlOutline}
+          style={{ height: LEAST_TARGET }}
+        />
+      </BelowFold>
+    </Box>
   );
 }

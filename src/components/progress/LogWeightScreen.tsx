@@ -6,7 +6,7 @@ import { Banner } from '@/components/ui/Banner';
 import { BelowFold } from '@/components/ui/BelowFold';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { DiscardGuard, useBackAfterSave } from '@/components/ui/DiscardGuard';
+import { DiscardGuard, useSaveAndLeave } from '@/components/ui/DiscardGuard';
 import { Field } from '@/components/ui/Field';
 import { Screen } from '@/components/ui/Screen';
 import { typeStyle } from '@/components/ui/Text';
@@ -37,7 +37,7 @@ export function LogWeightScreen(): ReactNode {
   const [typed, setTyped] = useState<string>();
   const [error, setError] = useState<string>();
   const [doubt, setDoubt] = useState<string>();
-  const goBack = useBackAfterSave();
+  const saveAndLeave = useSaveAndLeave();
   const date = chosenDate ?? today;
   const logged = useRow('weight_log', date);
   const text = typed ?? (logged ? String(weightIn(units, logged.kg)) : '');
@@ -63,8 +63,7 @@ export function LogWeightScreen(): ReactNode {
         }),
       );
     }
-    setWeight(chosenDate ?? todayNow(), value);
-    goBack();
+    saveAndLeave(() => setWeight(chosenDate ?? todayNow(), value));
   };
   const remove = (): void => {
     setWeight(date, null);

@@ -4,7 +4,7 @@ import { FormProvider, useForm } from 'react-hook-form';
 import { answersOf, profileResolver, type ProfileFigures } from '@/components/profile/profileForm';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
-import { DiscardGuard, useBackAfterSave } from '@/components/ui/DiscardGuard';
+import { DiscardGuard, useSaveAndLeave } from '@/components/ui/DiscardGuard';
 import { Screen } from '@/components/ui/Screen';
 import type { ProfileAnswers } from '@/domain/profile/profileAnswers';
 import { isSurprisingWeight } from '@/domain/progress/weightJump';
@@ -30,12 +30,11 @@ export function ProfileEditor({ title, onSave, children }: ProfileEditorProps): 
     resolver: profileResolver(useToday(), opened),
     reValidateMode: 'onSubmit',
   });
-  const goBack = useBackAfterSave();
+  const saveAndLeave = useSaveAndLeave();
   const [doubted, setDoubted] = useState<ProfileFigures>();
   const store = (figures: ProfileFigures): void => {
     setDoubted(undefined);
-    onSave(figures, figures.weight_kg === opened.weight_kg ? undefined : figures.weight_kg);
-    goBack();
+    saveAndLeave(() => onSave(figures, figures.weight_kg === opened.weight_kg ? undefined : figures.weight_kg));
   };
   const save = form.handleSubmit(
     (figures) => (isSurprisingWeight(figures.weight_kg, opened.weight_kg) ? setDoubted(figures) : store(figures)),

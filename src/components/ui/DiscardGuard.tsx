@@ -14,13 +14,14 @@ interface DiscardGuardProps {
 
 const BACK_AFTER_SAVE = { type: 'GO_BACK', payload: { saved: true } };
 
-/** Gives a function that goes back at once, and only once, with no question from the screen's guard. */
-export function useBackAfterSave(): () => void {
+/** Gives a function that saves once, however often it is called, and goes back with no question from the screen's guard. */
+export function useSaveAndLeave(): (save: () => 'failed' | void) => void {
   const navigation = useNavigation();
-  const left = useRef(false);
-  return () => {
-    if (!left.current) navigation.dispatch(BACK_AFTER_SAVE);
-    left.current = true;
+  const saved = useRef(false);
+  return (save) => {
+    if (saved.current || save() === 'failed') return;
+    saved.current = true;
+    navigation.dispatch(BACK_AFTER_SAVE);
   };
 }
 

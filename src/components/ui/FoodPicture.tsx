@@ -1,15 +1,14 @@
-import { Image } from 'expo-image';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { remembering } from '@/domain/remembering';
-import { serverUrl } from '@/services/api';
 import { foodDrawingFor } from '@/theme/foodDrawings';
 import { useLook } from '@/theme/look';
 import { CORNER } from '@/theme/tokens';
 
 import { Drawing } from './Drawing';
 import { Box } from './host';
+import { Photo } from './Photo';
 
 const drawingOf = remembering(foodDrawingFor);
 
@@ -26,10 +25,9 @@ interface FoodPictureProps {
   banner?: boolean;
 }
 
-/** A recipe's photo. The drawing shows while there is none, or none can be loaded. */
+/** A recipe's photo, or else its drawing. */
 export function FoodPicture({ name, imageUrl, size = 72, banner }: FoodPictureProps): ReactNode {
   const { colors } = useLook();
-  const [loadedUrl, setLoadedUrl] = useState<string | null>(null);
   const frame = {
     height: size,
     width: banner ? '100%' : size,
@@ -37,15 +35,9 @@ export function FoodPicture({ name, imageUrl, size = 72, banner }: FoodPicturePr
   } as const;
   return (
     <Box aria-hidden style={[styles.frame, frame, { backgroundColor: colors.soft }]}>
-      {(!imageUrl || loadedUrl !== imageUrl) && <FoodDrawing name={name} size={Math.round(size * 0.7)} />}
-      {imageUrl ? (
-        <Image
-          alt=""
-          source={serverUrl(imageUrl)}
-          style={StyleSheet.absoluteFill}
-          onLoad={() => setLoadedUrl(imageUrl)}
-        />
-      ) : null}
+      <Photo url={imageUrl}>
+        <FoodDrawing name={name} size={Math.round(size * 0.7)} />
+      </Photo>
     </Box>
   );
 }

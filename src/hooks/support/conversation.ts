@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { useEffect } from 'react';
+import { useEffect, useMemo } from 'react';
 
 import { type ChatLine, chatLines, expectedStatus, unseenMessages } from '@/domain/support/conversation';
 import type { Side, Thread, ThreadStatus } from '@/domain/support/thread';
@@ -32,9 +32,10 @@ export function useConversation(threadId: string, side: Side): Conversation {
   const thread = useSupportStore(({ threads }): Thread | undefined => threads[threadId]);
   const failure = useSupportStore((state) => state.failure);
   const stalled = useSupportStore((state) => state.stalled);
-  const queued = useUserValue(outbox).filter((entry) => entry.thread_id === threadId);
+  const waiting = useUserValue(outbox);
   const focused = useIsFocused();
   const inFront = useAppInFront();
+  const queued = useMemo(() => waiting.filter((entry) => entry.thread_id === threadId), [waiting, threadId]);
 
   useEffect(() => {
     if (!focused) return;
@@ -49,7 +50,8 @@ export function useConversation(threadId: string, side: Side): Conversation {
   }, [focused, inFront, threadId, unseenUpTo]);
 
   const unsent = queued.flatMap((entry) => (side === 'member' && entry.kind === 'message' ? [entry.text] : []));
-  const lines = chatLines(thread, queued, side, useUrgentAmong(unsent));
+  const urgent = useUrgentAmong(unsent);
+  const lines = chatLines(thread, queued, side, urgent);
   return {
     thread,
     lines,

@@ -4,7 +4,7 @@ import { renderRouter } from 'expo-router/testing-library';
 
 import { BackButton } from '@/components/ui/BackButton';
 import { Button } from '@/components/ui/Button';
-import { DiscardGuard, useBackAfterSave } from '@/components/ui/DiscardGuard';
+import { DiscardGuard, useSaveAndLeave } from '@/components/ui/DiscardGuard';
 import { Text } from '@/components/ui/Text';
 
 import { PlainStack } from '../PlainStack';
@@ -13,11 +13,14 @@ import { TabsLayout } from '../TabsLayout';
 jest.unmock('expo-router');
 jest.unmock('expo-router/react-navigation');
 
+const save = jest.fn();
+
 function Form() {
+  const saveAndLeave = useSaveAndLeave();
   return (
     <>
       <BackButton />
-      <Button label="Save" onPress={useBackAfterSave()} />
+      <Button label="Save" onPress={() => [saveAndLeave(save), saveAndLeave(save)]} />
       <DiscardGuard unsaved />
     </>
   );
@@ -25,7 +28,7 @@ function Form() {
 
 const press = (name: string) => fireEvent.press(screen.getByLabelText(name));
 
-test("in the phone's own navigators, tabs switch, Back asks about unsaved text, and Save leaves at once", async () => {
+test("in the phone's own navigators, tabs switch, Back asks about unsaved text, and Save saves once and leaves", async () => {
   await renderRouter({
     _layout: () => <PlainStack />,
     '(tabs)/_layout': TabsLayout,
@@ -41,6 +44,7 @@ test("in the phone's own navigators, tabs switch, Back asks about unsaved text, 
   await press('Back');
   await press('Keep editing');
   await press('Save');
+  expect(save).toHaveBeenCalledTimes(1);
   expect(screen.queryByText('Save')).toBeNull();
   expect(screen.getByText('Open the form')).toBeOnTheScreen();
 });
