@@ -97,3 +97,14 @@ test('the cooking view announces each step, and takes the whole recipe when its 
   expect(screen.getByRole('heading', { name: 'Step 1 of 2' })).toBeOnTheScreen();
   expect(announced()).toEqual(['Step 1 of 2. Slice the leeks.']);
 });
+
+test('Cook less is checked at once, and says that it is planning before what it did', async () => {
+  await render(<MealsScreen />);
+  await press('Change the plan');
+  await fireEvent.press(screen.getByRole('checkbox', { name: /^Cook less/ }));
+  expect(screen.getByRole('checkbox', { name: /^Cook less/ })).toBeChecked();
+  await screen.findByText(/^Cook less is on/);
+  expect(announced()).toEqual(['Planning your meals…', expect.stringMatching(/^Cook less is on/)]);
+  await press('Undo');
+  expect(screen.getByRole('checkbox', { name: /^Cook less/ })).not.toBeChecked();
+});

@@ -51,6 +51,16 @@ test('each chart has its sentence, in the units of the member, and is drawn once
   }
 });
 
+test('90 days of bars are drawn as one shape', async () => {
+  signIn(Array.from({ length: 90 }, (_, ago) => water(`w${ago}`, daysAgo(ago), 500 + ago)));
+  await render(<ProgressScreen />);
+  await fireEvent.press(screen.getByRole('radio', { name: '90 days' }));
+  const plot = screen.getByTestId('plot', { includeHiddenElements: true });
+  await fireEvent(plot, 'layout', { nativeEvent: { layout: { width: 270 } } });
+  const outlines = plot.queryAll(({ type }) => type === 'RNSVGPath').map(({ props }) => props.d as string);
+  expect(outlines.some((outline) => outline.split('L').length > 2 * 90)).toBe(true);
+});
+
 test('a saved workout can be deleted and brought back', async () => {
   const data = { date: daysAgo(1), at: 0, minutes: 20, kcal: 70, items: [{ exercise_id: 'withdrawn', amount: 5 }] };
   signIn([{ kind: 'workout_log', id: 'w', data }]);
