@@ -25,8 +25,9 @@ export function DayMeals({ day: { date, meals } }: { day: DayView }): ReactNode 
   const swapped = meals.find(({ meal }) => meal === swapping);
   return (
     <>
-      {[...meals.slice(start), ...meals.slice(0, start)].slice(0, drawnCount).map((meal) => (
-        <Fragment key={meal.meal}>
+      {[...meals.slice(start), ...meals.slice(0, start)].slice(0, drawnCount).map((meal, place) => (
+        // Another day refills the cards where they stand, which is quicker than moving them.
+        <Fragment key={place}>
           {start > 0 && meal === meals[0] && (
             <Text variant="heading" level={2} style={{ marginTop: SPACE.small }}>
               {t('meals.card.earlier')}

@@ -32,9 +32,10 @@ interface MealCardProps {
 export function MealCard({ date, meal, isNext, onSwap }: MealCardProps): ReactNode {
   const t = useWording();
   const styles = useStyles();
-  const [unfoldedOn, setUnfoldedOn] = useState<LocalDate>();
-  const unfolded = unfoldedOn === date;
-  const toggle = (): void => setUnfoldedOn(unfolded ? undefined : date);
+  const slot = `${date} ${meal.meal}`;
+  const [unfoldedSlot, setUnfoldedSlot] = useState<string>();
+  const unfolded = unfoldedSlot === slot;
+  const toggle = (): void => setUnfoldedSlot(unfolded ? undefined : slot);
   const word = { meal: mealWord(meal.meal) };
   return (
     <Card testID={`meal-${meal.meal}`} style={styles.card}>
