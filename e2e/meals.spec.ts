@@ -227,6 +227,7 @@ test('a list of thousands is drawn a few rows at a time, and can be searched', a
   await button(page, 'Swap lunch').click();
   const search = page.getByLabel('Search 2,003 choices');
   await expect(search).toBeVisible();
+  await expect(search).not.toBeFocused();
   expect(await choices(page).count()).toBeLessThan(20);
   await search.fill('pizza');
   await expect(page.getByText('No choice has those words.')).toBeVisible();

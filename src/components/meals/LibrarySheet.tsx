@@ -51,13 +51,16 @@ export const BARE_FRAME = StyleSheet.create({
   wrapper: { justifyContent: 'center', pointerEvents: 'box-none' },
 });
 
-/** The library's ScrollView would spend the first tap after a search on closing the keyboard. */
-function takingTapsWhileTyping(children: ReactNode): ReactNode {
+// The first tap after a search must choose, and not only close the keyboard. In a browser the list takes the focus, since
+// the search field would open the keyboard unasked.
+const LIST_PROPS: ScrollViewProps = { keyboardShouldPersistTaps: 'handled', tabIndex: 0, style: { outlineWidth: 0 } };
+
+function withListProps(children: ReactNode): ReactNode {
   return Children.map(children, (child) => {
     if (!isValidElement<ScrollViewProps>(child)) return child;
-    if (child.type === ScrollView) return cloneElement(child, { keyboardShouldPersistTaps: 'handled' });
+    if (child.type === ScrollView) return cloneElement(child, LIST_PROPS);
     const frame = child.type === View || child.type === Animated.View;
-    return frame ? cloneElement(child, {}, takingTapsWhileTyping(child.props.children)) : child;
+    return frame ? cloneElement(child, {}, withListProps(child.props.children)) : child;
   });
 }
 
@@ -124,7 +127,7 @@ export class LibrarySheet extends Sheet {
         style={[StyleSheet.absoluteFill, scrim]}
         onAccessibilityEscape={close}
       >
-        {takingTapsWhileTyping(modal.props.children)}
+        {withListProps(modal.props.children)}
       </KeyboardAvoidingView>,
     );
   }
