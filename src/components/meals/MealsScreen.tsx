@@ -37,7 +37,7 @@ export function MealsScreen(): ReactNode {
 
 function ChosenDay({ scrollToTop }: { scrollToTop: () => void }): ReactNode {
   const { narrow } = useLook();
-  const { date, drawnDate, choose } = useChosenDate();
+  const { date, choose } = useChosenDate();
   const { status, reload, day } = useDayPlan(date);
   const plannedDay = status === 'ready' && day.planned ? day : undefined;
   const showDay = (shown: LocalDate): void => {
@@ -63,22 +63,12 @@ function ChosenDay({ scrollToTop }: { scrollToTop: () => void }): ReactNode {
       ) : (
         <RecipesUnavailable status={status} reload={reload} />
       )}
-      <BelowFold>
+      <BelowFold subject={date}>
         {fitComesLast && fit}
-        <UnderTheMeals date={drawnDate} showDay={showDay} />
+        <DayLinks date={date} />
+        {plannedDay && <DayTotals day={plannedDay} />}
+        {plannedDay && <PlanChanges day={plannedDay} showDay={showDay} />}
       </BelowFold>
     </Column>
-  );
-}
-
-function UnderTheMeals({ date, showDay }: { date: LocalDate; showDay: (date: LocalDate) => void }): ReactNode {
-  const { status, day } = useDayPlan(date);
-  const planned = status === 'ready' && day.planned;
-  return (
-    <>
-      <DayLinks date={date} />
-      {planned && <DayTotals day={day} />}
-      {planned && <PlanChanges day={day} showDay={showDay} />}
-    </>
   );
 }

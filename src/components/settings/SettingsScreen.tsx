@@ -4,16 +4,20 @@ import type { ReactNode } from 'react';
 
 import { SignOutButton } from '@/components/auth/SignOutButton';
 import { LegalLinks } from '@/components/paywall/LegalLinks';
+import { BelowFold } from '@/components/ui/BelowFold';
 import type { IconName } from '@/components/ui/Icon';
 import { Column } from '@/components/ui/Layout';
 import { LinkCard } from '@/components/ui/LinkCard';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { usePastFirstFrame } from '@/hooks/firstFrame';
 import { useTargets, useUnits } from '@/hooks/profile';
 import { useSession } from '@/hooks/session';
 import { useTextSize } from '@/hooks/textSize';
 import { useWording } from '@/i18n';
 import { formatCalories } from '@/i18n/format';
+
+const PAGES_IN_SIGHT = 7;
 
 export function SettingsScreen(): ReactNode {
   const t = useWording();
@@ -32,18 +36,21 @@ export function SettingsScreen(): ReactNode {
     ['/settings/subscription', 'card-outline', t('settings.subscription.title'), t('settings.subscription.line')],
     ['/settings/account', 'key-outline', t('settings.account.title'), email],
   ];
+  const drawn = usePastFirstFrame() ? pages : pages.slice(0, PAGES_IN_SIGHT);
   return (
     <Screen title={t('common.settings')}>
       <Column gap="small">
-        {pages.map(([href, icon, title, detail]) => (
+        {drawn.map(([href, icon, title, detail]) => (
           <LinkCard key={title} icon={icon} title={title} detail={detail} onPress={() => router.push(href)} />
         ))}
       </Column>
-      <SignOutButton />
-      <LegalLinks />
-      <Text variant="small" color="quiet" centered>
-        {t('settings.version', { version: Constants.expoConfig?.version })}
-      </Text>
+      <BelowFold>
+        <SignOutButton />
+        <LegalLinks />
+        <Text variant="small" color="quiet" centered>
+          {t('settings.version', { version: Constants.expoConfig?.version })}
+        </Text>
+      </BelowFold>
     </Screen>
   );
 }

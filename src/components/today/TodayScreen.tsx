@@ -5,6 +5,7 @@ import { NetCarbs } from '@/components/carbs/NetCarbs';
 import { TargetBars } from '@/components/carbs/TargetBars';
 import { ActivityCard } from '@/components/health/ActivityCard';
 import { TabScreen } from '@/components/shell/TabScreen';
+import { BelowFold } from '@/components/ui/BelowFold';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Layout';
@@ -67,15 +68,17 @@ export function TodayScreen(): ReactNode {
           />
         </Column>
       </Card>
-      <Card title={t('today.nutrients')}>
-        <TargetBars eaten={eaten} nutrients={['carbs_g', 'protein_g', 'fat_g', 'sugar_g']} />
-      </Card>
-      <DrinksCard />
-      <ActivityCard />
-      <Column gap="small">
-        <ShoppingLink />
-        <WeightLink />
-      </Column>
+      <BelowFold subject={logs}>
+        <Card title={t('today.nutrients')}>
+          <TargetBars eaten={eaten} nutrients={['carbs_g', 'protein_g', 'fat_g', 'sugar_g']} />
+        </Card>
+        <DrinksCard />
+        <ActivityCard />
+        <Column gap="small">
+          <ShoppingLink />
+          <WeightLink />
+        </Column>
+      </BelowFold>
     </TabScreen>
   );
 }

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useDeferredValue, useEffect } from 'react';
 
 import { writeRows } from '@/db/rows';
 import { userValue } from '@/db/userValues';
@@ -43,7 +43,8 @@ export function usePlanUpkeep(): void {
   const targets = useTargets();
   const tastes = useTastes();
   const { items } = useRecipes();
-  const days = useRowsBetween('plan_day', today, LAST_DATE);
+  // A swap shows before the whole plan is checked again.
+  const days = useDeferredValue(useRowsBetween('plan_day', today, LAST_DATE));
   useEffect(() => {
     if (userId) keepPlanUp(userId);
   }, [userId, today, firstWeekday, targets, tastes, items, days]);

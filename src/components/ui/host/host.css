@@ -27,6 +27,11 @@
   unicode-bidi: plaintext;
 }
 
+/* A slow press must not select the words. */
+.control {
+  user-select: none;
+}
+
 .control:enabled {
   cursor: pointer;
   touch-action: manipulation;
