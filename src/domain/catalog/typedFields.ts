@@ -2,13 +2,11 @@
 import { z } from 'zod';
 
 import { roundToPlaces } from '@/domain/numbers/rounding';
-import { type NumberProblem, type NumberRange, readTypedNumber } from '@/domain/numbers/typedNumber';
+import { type NumberProblem, type NumberRange, readTypedNumber, type TypedNumber } from '@/domain/numbers/typedNumber';
 
 import { plainWords } from './dietWords';
 
 const MISSING = 'Fill this in.';
-const FRACTION = /^(?:(\d+) )?(\d+) ?[/\u2044] ?([1-9]\d*)$/;
-const FRACTION_SIGN = /[\u00bc-\u00be\u2150-\u215e]/;
 const RANGE = /\d\s*(?:[-–]|to|or)\s*\d/;
 const FRACTION_PLACES = 4;
 const COOKS_DENOMINATORS = [2, 3, 4, 8];
@@ -43,12 +41,11 @@ export function typedChoice<const Option extends string>(options: readonly Optio
   return z.string(choose).overwrite(asKeyword).pipe(z.enum(options, choose)).describe(choose);
 }
 
-function readFraction(text: string): number | undefined {
-  const [, whole = 0, numerator, denominator] =
-    FRACTION.exec(tidy(text.replace(FRACTION_SIGN, ' $&').normalize('NFKC'))) ?? [];
-  return numerator
-    ? roundToPlaces(Number(whole) + Number(numerator) / Number(denominator), FRACTION_PLACES)
-    : undefined;
+/** A third is stored as 0.3333. A decimal keeps all its places. */
+function readStaffNumber(typed: string | number, range: NumberRange): TypedNumber {
+  if (typeof typed === 'number') return { value: typed };
+  const read = readTypedNumber(tidy(typed), range);
+  return read.problem || /[.,]/.test(typed) ? read : { value: roundToPlaces(read.value, FRACTION_PLACES) };
 }
 
 function numberMessage(problem: NumberProblem, typed: string | number, { min, max, whole }: NumberRange): string {
@@ -63,9 +60,7 @@ function numberMessage(problem: NumberProblem, typed: string | number, { min, ma
 export function typedNumber(stored: z.ZodNumber, blank?: number): z.ZodType<number, string | number> {
   const range = { min: stored.minValue ?? 0, max: stored.maxValue ?? Infinity, whole: stored.isInt };
   return z.union([z.number(), z.string()], expecting('a number')).transform((typed, context) => {
-    const exact = typeof typed === 'number' ? typed : readFraction(typed);
-    const { value, problem = 'outOfRange' } =
-      exact === undefined ? readTypedNumber(String(typed), range) : { value: exact, problem: undefined };
+    const { value, problem = 'outOfRange' } = readStaffNumber(typed, range);
     if (problem === 'empty' && blank !== undefined) return blank;
     if (value !== undefined && value >= range.min && value <= range.max && (!range.whole || Number.isInteger(value)))
       return value;
@@ -87,7 +82,10 @@ export function amountAsTyped(value: number): string {
   const fractions = COOKS_DENOMINATORS.map((denominator) =>
     `${whole || ''} ${Math.round((value - whole) * denominator)}/${denominator}`.trim(),
   );
-  return fractions.find((fraction) => readFraction(fraction) === value) ?? numberAsTyped(value);
+  return (
+    fractions.find((fraction) => readStaffNumber(fraction, { min: 0, max: Infinity }).value === value) ??
+    numberAsTyped(value)
+  );
 }
 
 export function typedList<Item extends z.ZodType>(item: Item, stored: z.ZodArray): z.ZodArray<Item> {

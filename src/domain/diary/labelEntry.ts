@@ -31,7 +31,7 @@ export function labelRange(nutrient: NutrientKey): NumberRange {
   return whole ? { min: 0, max: ENTRY_LIMIT.kcal, whole } : { min: 0, max: 1000 };
 }
 
-const UNIT_AFTER = /(kcal|cal(orie)?s?|mg|g(rams?)?)\s*$/i;
+const LABEL_UNITS = /kcal|cal(orie)?s?|mg|g(rams?)?/;
 
 export function readLabel(
   typed: TypedLabel,
@@ -40,7 +40,7 @@ export function readLabel(
   const unknown = NUTRIENT_KEYS.filter((key) => key !== 'kcal' && typed[key].trim() === '');
   const amounts = nutrientsFrom((key) => {
     if ((unknown as NutrientKey[]).includes(key)) return 0;
-    const { value = 0, problem } = readTypedNumber(typed[key].replace(UNIT_AFTER, ''), labelRange(key));
+    const { value = 0, problem } = readTypedNumber(typed[key], labelRange(key), LABEL_UNITS);
     if (problem) problems[key] = problem;
     return value;
   });

@@ -14,8 +14,9 @@ export function typedWaterRange(units: Units): NumberRange {
 
 export function readWaterMl(typed: string, units: Units): TypedNumber {
   const read = readTypedNumber(
-    typed.replace(units === 'metric' ? /ml\s*$/i : /(fl\.?\s*)?oz\.?\s*$/i, ''),
+    typed,
     typedWaterRange(units),
+    units === 'metric' ? /mls?/ : /(fl(uid)?\.? ?)?(oz|ounces?)/,
   );
   return read.problem ? read : { value: Math.round(read.value * (units === 'metric' ? 1 : ML_PER_FLUID_OUNCE)) };
 }

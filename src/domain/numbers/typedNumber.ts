@@ -11,7 +11,7 @@ export type TypedNumber = { value: number; problem?: undefined } | { value?: und
 const DECIMAL = /^-?(\d+[.,]?\d*|[.,]\d+)$/;
 const GROUPED = /^([1-9]\d{0,2}(?:([., '])\d{3})(?:\2\d{3})*)(?:(?!\2)[.,](\d+))?$/;
 
-const FRACTION = /^(?:(\d+)[ -]+)?(\d+)[/⁄]([1-9]\d*)$/;
+const FRACTION = /^(?:(\d+)[ -]+)?(\d+) ?[/⁄] ?([1-9]\d*)$/;
 
 function readings(text: string): number[] {
   const fraction = FRACTION.exec(text);
@@ -23,11 +23,15 @@ function readings(text: string): number[] {
   ];
 }
 
-/** Reads a number as people type it in any locale. The range settles "1,200" where only one reading is possible. */
-export function readTypedNumber(typed: string, { min, max, whole }: NumberRange): TypedNumber {
+/**
+ * Reads a number as people type it in any locale. The range settles "1,200" where only one reading is possible. `unit`
+ * matches the spellings of the field's own unit, which may follow the number.
+ */
+export function readTypedNumber(typed: string, { min, max, whole }: NumberRange, unit?: RegExp): TypedNumber {
   // The space keeps "4½" from turning into "41⁄2".
   const text = typed
-    .replace(/[¼-¾⅓-⅞]/, ' $&')
+    .replace(unit ? new RegExp(`(?:${unit.source})\\.?\\s*$`, 'i') : '', '')
+    .replace(/[¼-¾⅐-⅞]/, ' $&')
     .normalize('NFKC')
     .trim();
   if (text === '') return { problem: 'empty' };

@@ -61,10 +61,8 @@ export function readWeightKg(
   units: Units,
   knownKg: readonly number[] = [],
 ): Reading<number, NumberProblem> {
-  const { value, problem } = readTypedNumber(
-    typed.replace(units === 'metric' ? /kgs?\s*$/i : /lbs?\s*$/i, ''),
-    typedWeightRange(units),
-  );
+  const unit = units === 'metric' ? /kgs?|kilo(gram(me)?)?s?/ : /lbs?|pounds?/;
+  const { value, problem } = readTypedNumber(typed, typedWeightRange(units), unit);
   if (problem) return { problem };
   return { value: knownKg.find((kg) => weightIn(units, kg) === value) ?? weightAsKg(units, value) };
 }
@@ -78,8 +76,8 @@ export function heightAsTyped(cm: number): TypedHeight {
 
 function readFeetAndInches({ feet, inches }: TypedHeight): Reading<number, NumberProblem> {
   const [whole, part] = [
-    readTypedNumber(feet, { min: 0, max: 9 }),
-    readTypedNumber(inches.trim() || '0', { min: 0, max: 11.99 }),
+    readTypedNumber(feet, { min: 0, max: 9 }, /ft|f(ee|oo)t|['’′]/),
+    readTypedNumber(inches.trim() || '0', { min: 0, max: 11.99 }, /ins?|inch(es)?|["”″]|['’]{2}/),
   ];
   if (whole.problem) return whole;
   if (part.problem) return part;
@@ -93,7 +91,7 @@ export function readHeightCm(typed: TypedHeight, units: Units, knownCm?: number)
   const shown = knownCm === undefined ? undefined : heightAsTyped(knownCm);
   const fields = units === 'metric' ? (['cm'] as const) : (['feet', 'inches'] as const);
   if (knownCm !== undefined && fields.every((field) => shown?.[field] === typed[field])) return { value: knownCm };
-  return units === 'metric' ? readTypedNumber(typed.cm.replace(/cm\s*$/i, ''), HEIGHT_CM) : readFeetAndInches(typed);
+  return units === 'metric' ? readTypedNumber(typed.cm, HEIGHT_CM, /cms?/) : readFeetAndInches(typed);
 }
 
 /** The same measures in other units. What can't be read is emptied, since it would now mean something else. */

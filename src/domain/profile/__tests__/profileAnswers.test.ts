@@ -50,6 +50,22 @@ test('feet take whole numbers, and inches may be left out', () => {
   expect(readHeightCm({ cm: '', feet: '5.6', inches: '' }, 'imperial')).toEqual({ problem: 'outOfRange' });
 });
 
+test.each([
+  ["5'", '3"'],
+  ['5’', '3”'],
+  ['5 ft.', '3 in.'],
+  ['5 Feet', '3 inches '],
+])('a height may be typed with its units: %s %s', (feet, inches) => {
+  expect(readHeightCm({ cm: '', feet, inches }, 'imperial').value).toBeCloseTo(160.02);
+});
+
+test("a weight may be typed with the field's unit, and with no other", () => {
+  for (const typed of ['171 lb', '171lbs.', '171 Pounds'])
+    expect(readWeightKg(typed, 'imperial').value).toBeCloseTo(77.56);
+  for (const typed of ['68,4 KG', '68.4 kilos']) expect(readWeightKg(typed, 'metric').value).toBe(68.4);
+  expect(readWeightKg('171 pounds', 'metric')).toEqual({ problem: 'notANumber' });
+});
+
 test('the lowest goal is at a BMI of 18.5, and is itself accepted when typed', () => {
   expect(lowestGoalKg(165, 80, 'metric')).toBe(50.4);
   expect(lowestGoalKg(165, 48, 'metric')).toBe(48);
