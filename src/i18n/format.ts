@@ -7,6 +7,7 @@ import type { NutrientKey } from '@/domain/nutrition/nutrients';
 import { feetAndInches, ML_PER_FLUID_OUNCE, weightIn } from '@/domain/profile/bodyUnits';
 import type { Units } from '@/domain/profile/profile';
 import { remembering } from '@/domain/remembering';
+import { monthOf } from '@/domain/sync/retention';
 
 import { i18n, t } from '.';
 
@@ -92,6 +93,16 @@ export function formatTime(instant: number): string {
 }
 
 /** "a, b and c". Hermes has no Intl.ListFormat. */
+/** "January 4 to 10". A line may break between the two dates, and not inside one. */
+export function formatDays(first: LocalDate, last: LocalDate): string {
+  const oneMonth = monthOf(first) === monthOf(last);
+  const [from, to] = [
+    formatDate(first, oneMonth ? 'dayOfMonth' : 'short'),
+    formatDate(last, oneMonth ? 'dayNumber' : 'short'),
+  ].map((day) => day.replaceAll(' ', '\u00a0'));
+  return first === last ? from : t('common.days', { first: from, last: to });
+}
+
 export function formatList(items: readonly string[]): string {
   if (items.length < 2) return items.join('');
   return t('common.list', { most: items.slice(0, -1).join(', '), last: items[items.length - 1] });

@@ -1,13 +1,21 @@
 import { DAYS_IN_WEEK, shiftDate, type LocalDate } from '@/domain/dates/localDate';
 import { netCarbs, type NutrientKey, type Nutrients } from '@/domain/nutrition/nutrients';
-import { HAIR, LIMITED_NUTRIENT, type Miss, type Verdict } from '@/domain/plans/dayLimits';
+import { boundsFor, HAIR, LIMITED_NUTRIENT, type Miss, type Verdict } from '@/domain/plans/dayLimits';
 import type { DayView, MealChange, PlannedMeal, SwapOption } from '@/domain/plans/planViews';
 import { leavesOutOtherFood } from '@/domain/plans/readDay';
 import type { MealType, Recipe } from '@/domain/recipes/recipe';
 import type { Targets } from '@/domain/targets/dailyTargets';
 
 import { t } from '.';
-import { formatCalories, formatDate, formatList, formatNumber, formatNutrient, formatServings } from './format';
+import {
+  formatCalories,
+  formatDate,
+  formatDays,
+  formatList,
+  formatNumber,
+  formatNutrient,
+  formatServings,
+} from './format';
 
 /** "Lunch". */
 export const mealName = (meal: MealType): string => t(`common.meal.${meal}`);
@@ -18,13 +26,7 @@ export const mealWord = (meal: MealType): string => t(`meals.mealWord.${meal}`);
 export const joinSentences = (sentences: readonly (string | false | undefined)[]): string =>
   sentences.filter(Boolean).join(' ');
 
-/** A line may break between the two dates, and not inside one. */
-export function formatWeekRange(start: LocalDate): string {
-  const [first, last] = [start, shiftDate(start, DAYS_IN_WEEK - 1)].map((date) =>
-    formatDate(date, 'dayOfMonth').replaceAll(' ', '\u00a0'),
-  );
-  return t('meals.week.range', { first, last });
-}
+export const formatWeekRange = (start: LocalDate): string => formatDays(start, shiftDate(start, DAYS_IN_WEEK - 1));
 
 /** "12 g over your carb limit of 182 g". A miss is rounded up, so that it never reads as 0. */
 export function formatMiss({ limit, bound, by }: Miss): string {
@@ -47,8 +49,15 @@ export function formatShortfall({ misses, emptyMeals }: Verdict): string {
 
 /** "1,790 of 1,818 calories" and "170 of 182 g carbs". */
 export function formatDayTotals(totals: Nutrients, targets: Targets): string[] {
+  // "1,695 of 1,606" would read as a miss, beside "Fits your targets".
+  const justOver = Math.round(totals.kcal) > targets.kcal && totals.kcal <= boundsFor(targets).kcal_high + HAIR;
   return (['kcal', 'carbs_g'] as const).map((key) =>
-    t(`meals.week.total.${key}`, { amounts: formatOfTarget(key, totals[key], targets[key]) }),
+    key === 'kcal' && justOver
+      ? t('meals.week.total.kcalJustOver', {
+          calories: formatCalories(totals.kcal),
+          target: formatNumber(targets.kcal),
+        })
+      : t(`meals.week.total.${key}`, { amounts: formatOfTarget(key, totals[key], targets[key]) }),
   );
 }
 

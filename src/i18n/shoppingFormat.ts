@@ -1,4 +1,3 @@
-import type { LocalDate } from '@/domain/dates/localDate';
 import { nameForCount, nameInUnit } from '@/domain/ingredients/foodNames';
 import { SPOONS_AND_CUPS, type Measure } from '@/domain/ingredients/units';
 import { roundToPlaces, roundToStep } from '@/domain/numbers/rounding';
@@ -8,10 +7,9 @@ import { inMembersUnit, pooled } from '@/domain/shopping/buyAmounts';
 import { exactAmount, type FoodNeed, type FoodUse } from '@/domain/shopping/foodNeeds';
 import { byCategory, type FoodLine, type Line, type ShoppingList } from '@/domain/shopping/shoppingList';
 import { shortfallOf, statusOf, type Ticks } from '@/domain/shopping/ticks';
-import { monthOf } from '@/domain/sync/retention';
 
 import { t } from '.';
-import { formatDate } from './format';
+import { formatDays } from './format';
 import { formatMeasure } from './ingredientFormat';
 
 /** "400 g", or "300 g plus 2 whole" where the amounts can't be added up. */
@@ -74,15 +72,6 @@ export function formatLine({ kind, name, buy }: Line): LineWords {
   if (buy.length === 0) return { title: name, amount, text: t('shopping.ingredient.unmeasured', { name, amount }) };
   const title = buy.length === 1 ? nameInUnit(name, buy[0].unit) : name;
   return { title, amount, text: t('shopping.line.measured', { name: title, amount }) };
-}
-
-export function formatDays(first: LocalDate, last: LocalDate): string {
-  const oneMonth = monthOf(first) === monthOf(last);
-  const [from, to] = [
-    formatDate(first, oneMonth ? 'dayOfMonth' : 'short'),
-    formatDate(last, oneMonth ? 'dayNumber' : 'short'),
-  ].map((day) => day.replaceAll(' ', '\u00a0'));
-  return first === last ? from : t('shopping.days.span', { first: from, last: to });
 }
 
 /** What is still to buy, to print or share. */

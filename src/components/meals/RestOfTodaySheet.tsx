@@ -8,8 +8,8 @@ import type { MealChange, RestOfToday } from '@/domain/plans/planViews';
 import { useMealEdits } from '@/hooks/meals/mealEdits';
 import { useRestOfToday } from '@/hooks/plans/planChoices';
 import { t as translate, useWording } from '@/i18n';
-import { formatCalories, formatServings } from '@/i18n/format';
-import { formatMisses, mealName } from '@/i18n/mealsFormat';
+import { formatCalories, formatList, formatServings } from '@/i18n/format';
+import { formatMisses, mealName, mealWord } from '@/i18n/mealsFormat';
 
 function outcomeOf(preview: RestOfToday): string {
   if (!('changes' in preview)) return translate(`meals.rest.${preview.outcome}`);
@@ -24,7 +24,7 @@ export function RestOfTodaySheet({ onClose }: { onClose: () => void }): ReactNod
   const t = useWording();
   const { fitRest } = useMealEdits();
   const preview = useRestOfToday();
-  const changes = 'changes' in preview ? preview.changes : [];
+  const { changes, takenAsEaten } = 'changes' in preview ? preview : { changes: [], takenAsEaten: [] };
   const apply = (): void => {
     fitRest(preview);
     onClose();
@@ -39,6 +39,9 @@ export function RestOfTodaySheet({ onClose }: { onClose: () => void }): ReactNod
       {changes.map((change) => (
         <ChangeCard key={change.meal} change={change} />
       ))}
+      {takenAsEaten.length > 0 && (
+        <Text color="quiet">{t('meals.rest.takenAsEaten', { meals: formatList(takenAsEaten.map(mealWord)) })}</Text>
+      )}
     </Sheet>
   );
 }

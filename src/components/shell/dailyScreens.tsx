@@ -21,7 +21,7 @@ import { useToday } from '@/hooks/today';
 
 function PlannedRecipe(): ReactNode {
   const date = useToday();
-  const meal = useNextMeal(0);
+  const meal = useNextMeal();
   return meal && <RecipePage recipe={meal.recipe} place={{ date, meal }} />;
 }
 

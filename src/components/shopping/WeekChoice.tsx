@@ -6,7 +6,7 @@ import { Column, Pinned } from '@/components/ui/Layout';
 import type { LocalDate } from '@/domain/dates/localDate';
 import { holdsDate, type ShoppingList } from '@/domain/shopping/shoppingList';
 import { useWording } from '@/i18n';
-import { formatDays } from '@/i18n/shoppingFormat';
+import { formatDays } from '@/i18n/format';
 
 import { DaysChoice } from './DaysChoice';
 

@@ -11,7 +11,7 @@ import { boundsFor } from '@/domain/plans/dayLimits';
 import { useUnlocked } from '@/hooks/entitlement';
 import { useNextMeal } from '@/hooks/plans/planViews';
 import { useTargets } from '@/hooks/profile';
-import { useHour, useToday } from '@/hooks/today';
+import { useToday } from '@/hooks/today';
 import { useWording } from '@/i18n';
 import { formatCalories, formatNumber } from '@/i18n/format';
 import { stylesFrom, useLook } from '@/theme/look';
@@ -25,7 +25,7 @@ function NextMeal(): ReactNode {
   const styles = useStyles();
   const date = useToday();
   const unlocked = useUnlocked('general');
-  const planned = useNextMeal(useHour());
+  const planned = useNextMeal();
   const next = unlocked ? planned : undefined;
   const lead = next ? t('today.next', { meal: t(`common.meal.${next.meal}`) }) : t('today.noNext');
   const title = next?.recipe.title ?? t(unlocked ? 'today.seeMeals' : 'today.getPlan');

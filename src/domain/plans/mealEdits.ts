@@ -71,7 +71,7 @@ export function copiedDay(state: PlanState, from: LocalDate, to: LocalDate): Pla
   return fits(resized) ? resized : 'does_not_fit';
 }
 
-/** Plans today's uneaten meals around all that was eaten, changing as few as it can. */
+/** Plans the meals to come around all that was eaten, changing as few as it can. */
 export function restOfToday(state: PlanState): RestOfToday {
   const { today } = state;
   if (!planOn(state, today)) return { outcome: 'nothing_left' };
@@ -79,12 +79,15 @@ export function restOfToday(state: PlanState): RestOfToday {
   const asEaten = withDays(state, [unchanged]);
   const before = readDay(asEaten, today);
   if (before.verdict.fits) return { outcome: 'already_fits' };
-  const open = openMealsOf(asEaten, before, 'keep');
+  const open = openMealsOf(asEaten, before, 'keep').filter(({ meal }) => before.mealsToCome.includes(meal));
   if (open.length === 0) return { outcome: 'nothing_left' };
 
   const day =
     settleWeek(asEaten, new Map([[today, open]]), today).find((found) => bringsCloser(asEaten, found)) ?? unchanged;
   const { totals, verdict } = readDay(withDays(state, [day]), today);
   const outcome = verdict.misses.length === 0 ? 'fits' : 'closest';
-  return { outcome, changes: changesTo(state, [day]), totals, misses: verdict.misses, day };
+  const takenAsEaten = before.meals
+    .filter((view) => isPlanned(view) && view.changeable && !before.mealsToCome.includes(view.meal))
+    .map(({ meal }) => meal);
+  return { outcome, changes: changesTo(state, [day]), totals, misses: verdict.misses, day, takenAsEaten };
 }

@@ -10,6 +10,8 @@ import type { PlanDay } from './planRows';
 /** All that the planner knows of one member. `days` and `logs` must cover the weeks asked about, and a day each side. */
 export interface PlanState {
   today: LocalDate;
+  /** From 0 to 23. */
+  hour: number;
   firstWeekday: Weekday;
   targets: Targets;
   /** The whole catalog by id, withdrawn recipes included. */

@@ -53,7 +53,7 @@ export interface DayView {
   countsOtherFood: boolean;
   /** The planned meals that were neither eaten nor replaced by other food. */
   stillToEat: Nutrients[];
-  /** Which of the meals may yet be eaten: none on a past day, and not one whose place other food took. */
+  /** The meals that lie ahead: not one that was logged, whose place other food took, or whose time is over. */
   mealsToCome: MealType[];
   /** Today, when other food or a part portion takes the day outside its limits and meals remain to be eaten. */
   canFitRest: boolean;
@@ -99,4 +99,12 @@ export interface MealChange {
 export type RestOfToday =
   | { outcome: 'already_fits' | 'nothing_left' }
   /** `closest`: no meals fit what was eaten, and these, none of them skimped, come nearest. */
-  | { outcome: 'fits' | 'closest'; changes: MealChange[]; totals: Nutrients; misses: Miss[]; day: PlanDay };
+  | {
+      outcome: 'fits' | 'closest';
+      changes: MealChange[];
+      totals: Nutrients;
+      misses: Miss[];
+      day: PlanDay;
+      /** Unlogged meals whose time is over. They count as planned. */
+      takenAsEaten: MealType[];
+    };

@@ -12,6 +12,9 @@ import type { DayView, EmptyMeal, MealView, PlannedMeal } from './planViews';
 
 type Logs = PlanState['logs'];
 
+/** The hour from which an unlogged meal is no longer to come. The snack is there for any time. */
+const OVER_AT_HOUR: Record<MealType, number> = { breakfast: 11, lunch: 16, dinner: 22, snack: 24 };
+
 /** What the meals of one day are read from. */
 interface DayRows {
   date: LocalDate;
@@ -118,16 +121,19 @@ export function readDay(state: PlanState, date: LocalDate): DayView {
   const shown = judged(state, rows, countsOtherFood);
   const asEaten = hasOtherFood && !countsOtherFood ? judged(state, rows, true) : shown;
   const leftThePlan = date === state.today && !!rows.plan && (hasOtherFood || countsOtherFood || atePart);
+  const toCome = asEaten.meals.filter(
+    ({ meal, changeable }) => changeable && (date > state.today || state.hour < OVER_AT_HOUR[meal]),
+  );
   return {
     date,
     past: date < state.today,
     planned: !!rows.plan,
     ...shown,
     stillToEat: stillToEat(asEaten.meals),
-    mealsToCome: asEaten.meals.filter(({ changeable }) => changeable).map(({ meal }) => meal),
+    mealsToCome: toCome.map(({ meal }) => meal),
     otherFood: hasOtherFood ? totalNutrients(rows.otherLogs) : undefined,
     countsOtherFood,
-    canFitRest: leftThePlan && asEaten.verdict.misses.length > 0 && asEaten.meals.some(isMovable),
+    canFitRest: leftThePlan && asEaten.verdict.misses.length > 0 && toCome.some(isMovable),
   };
 }
 
@@ -150,11 +156,8 @@ export function totalsWithout(day: DayView, meals: readonly MealType[]): Nutrien
   return nutrientsFrom((key) => Math.max(0, roundToPlaces(day.totals[key] - left[key], 9)));
 }
 
-/** The hour from which an uneaten meal is no longer the next one. The snack is there for any time. */
-const OVER_AT_HOUR: Record<MealType, number> = { breakfast: 11, lunch: 16, dinner: 22, snack: 24 };
-
-export function nextMealOf(day: DayView, hour: number): PlannedMeal | undefined {
-  return day.meals.filter(isPlanned).find(({ meal }) => day.mealsToCome.includes(meal) && hour < OVER_AT_HOUR[meal]);
+export function nextMealOf(day: DayView): PlannedMeal | undefined {
+  return day.meals.filter(isPlanned).find(({ meal }) => day.mealsToCome.includes(meal));
 }
 
 /** Then the day's totals and verdict say nothing of how the day really went. */

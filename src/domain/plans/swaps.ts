@@ -51,7 +51,9 @@ function shifted(rest: Rest, { meal, recipe, servings }: PlannedMeal): Rest[] {
 
 /** The untouched rest comes first. */
 function restsOf(day: DayView, meal: MealType): Rest[] {
-  const others = day.meals.filter(isPlanned).filter((other) => other.meal !== meal && isMovable(other));
+  const others = day.meals
+    .filter(isPlanned)
+    .filter((other) => other.meal !== meal && isMovable(other) && day.mealsToCome.includes(other.meal));
   const untouched: Rest = { totals: totalsWithout(day, [meal]), moves: [], upset: 0 };
   return others
     .reduce((rests, other) => rests.flatMap((rest) => [rest, ...shifted(rest, other)]), [untouched])

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import type { LocalDate } from '@/domain/dates/localDate';
 import type { MealType } from '@/domain/recipes/recipe';
 import { useNextMeal } from '@/hooks/plans/planViews';
-import { useHour, useToday } from '@/hooks/today';
+import { useToday } from '@/hooks/today';
 
 /**
  * Today's cards start at the meal that was next when the member came to the day. Logging it moves `next` on but leaves
@@ -12,7 +12,7 @@ import { useHour, useToday } from '@/hooks/today';
  */
 export function useLeadingMeal(date: LocalDate): { next?: MealType; leading?: MealType } {
   const today = useToday();
-  const upcoming = useNextMeal(useHour())?.meal;
+  const upcoming = useNextMeal()?.meal;
   const next = date === today ? upcoming : undefined;
   const visit = `${date} ${useIsFocused()}`;
   const [held, setHeld] = useState({ visit, leading: next });

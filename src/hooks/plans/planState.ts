@@ -8,8 +8,9 @@ import type { RowData, Saved } from '@/domain/sync/rowKinds';
 import { useRecipes } from '@/hooks/catalogData';
 import { readTargets, useProfile, useTargets } from '@/hooks/profile';
 import { useRow, useRows, useRowsBetween } from '@/hooks/rows';
-import { todayNow, useToday } from '@/hooks/today';
+import { useHour, useToday } from '@/hooks/today';
 import { recipeCatalog } from '@/stores/catalog';
+import { readClock } from '@/stores/clock';
 
 import { readFirstWeekday, useFirstWeekday, useWeekStart } from './weekStart';
 
@@ -55,6 +56,7 @@ export function usePlanState(date: LocalDate): PlanState {
   const { items, byId } = useRecipes();
   return {
     today: useToday(),
+    hour: useHour(),
     firstWeekday: useFirstWeekday(),
     targets: useTargets(),
     recipes: byId,
@@ -75,10 +77,11 @@ export function readPlanState(since?: LocalDate): PlanState | undefined {
   const profile = readRow('profile', 'profile');
   const { items, byId } = recipeCatalog.getState();
   if (!profile || items.length === 0) return undefined;
-  const today = todayNow();
+  const { today, hour } = readClock();
   const first = shiftDate(since !== undefined && since < today ? since : today, -DAYS_IN_WEEK);
   return {
     today,
+    hour,
     firstWeekday: readFirstWeekday(),
     targets: readTargets(profile),
     recipes: byId,

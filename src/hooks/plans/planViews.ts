@@ -39,8 +39,8 @@ export function useWeekPlan(date: LocalDate): CatalogStanding & { start: LocalDa
   return { ...useCatalogStanding(), start, days };
 }
 
-export function useNextMeal(hour: number): PlannedMeal | undefined {
-  return nextMealOf(useDayPlan(useToday()).day, hour);
+export function useNextMeal(): PlannedMeal | undefined {
+  return nextMealOf(useDayPlan(useToday()).day);
 }
 
 export function useRecipeMark(recipeId: string): RecipeMark | undefined {

@@ -105,6 +105,17 @@ describe('fitting the rest of today', () => {
     expect(day).toMatchObject({ canFitRest: false, countsOtherFood: true, verdict: { fits: true } });
   });
 
+  it('changes no meal whose time is over, logged or not', () => {
+    const state = { ...afterOtherFood(PLANNED, 'snack', { kcal: 600, carbs_g: 70, sugar_g: 30 }), hour: 17 };
+    const { preview } = applied(state);
+    expect(preview.takenAsEaten).toEqual(['breakfast', 'lunch']);
+    expect(preview.changes.map(({ meal }) => meal)).toEqual(['dinner', 'snack']);
+
+    const late = { ...afterEating(state, MONDAY, 'snack'), hour: 22 };
+    expect(readDay(late, MONDAY).canFitRest).toBe(false);
+    expect(restOfToday(late)).toEqual({ outcome: 'nothing_left' });
+  });
+
   it('takes a meal eaten out as that meal', () => {
     const { day } = applied(afterOtherFood(breakfasted, 'lunch', { kcal: 900, carbs_g: 70, sugar_g: 8 }));
     expect(day.meals[1]).toMatchObject({ ateInstead: true, changeable: false });

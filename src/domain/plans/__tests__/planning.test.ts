@@ -271,7 +271,7 @@ describe('dates', () => {
   });
 
   it('moves on to the next meal when one is eaten or its time has passed', () => {
-    const next = (state: typeof PLANNED, hour: number) => nextMealOf(readDay(state, MONDAY), hour)?.meal;
+    const next = (state: typeof PLANNED, hour: number) => nextMealOf(readDay({ ...state, hour }, MONDAY))?.meal;
     expect([7, 12, 18, 23].map((hour) => next(PLANNED, hour))).toEqual(MEAL_TYPES);
     expect(next(afterEating(PLANNED, MONDAY, 'breakfast'), 7)).toBe('lunch');
     expect(next(afterOtherFood(PLANNED, 'breakfast', { kcal: 350 }), 7)).toBe('lunch');

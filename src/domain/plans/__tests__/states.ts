@@ -18,6 +18,7 @@ export const THURSDAY = '2027-01-07';
 export function freshState(recipes: readonly Recipe[], targets: Targets, tastes: Partial<Tastes> = {}): PlanState {
   return {
     today: MONDAY,
+    hour: 7,
     firstWeekday: 1,
     targets,
     recipes: new Map(recipes.map((recipe) => [recipe.id, recipe])),

@@ -22,6 +22,18 @@ const netCarbsOn = (state: PlanState) =>
     .reduce((sum, { nutrients }) => sum + netCarbs(nutrients), 0);
 
 describe('swaps', () => {
+  it('make no room by resizing a meal whose time is over', () => {
+    const states = generatedMembers(24, 'late').map(({ id, targets }) => withWeek(freshState(CATALOG, targets), id));
+    const movedAt = (hour: number) =>
+      new Set(
+        states
+          .flatMap((state) => swapsFor({ ...state, hour }, MONDAY, 'dinner').options)
+          .flatMap(({ moves }) => moves.map(({ meal }) => meal)),
+      );
+    expect([...movedAt(7)]).toEqual(expect.arrayContaining(['breakfast', 'lunch']));
+    expect([...movedAt(17)]).toEqual(['snack']);
+  });
+
   it('are exactly the recipes that fit with other meals moved by half a serving at most', () => {
     let offered = 0;
     for (const [at, { id, targets }] of generatedMembers(24, 'swappers').entries()) {
