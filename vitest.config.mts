@@ -11,5 +11,7 @@ export default defineConfig({
     hookTimeout: 120_000,
     // Each worker may hold a PGlite of about 0.8 GB.
     maxWorkers: 2,
+    // Optimizing PGlite's WebAssembly anew for each file costs more than it saves.
+    execArgv: ['--liftoff-only'],
   },
 });
