@@ -1,6 +1,8 @@
-import type { CookIngredient } from '@/domain/ingredients/cookAmounts';
+import { scaleIngredient, type CookIngredient } from '@/domain/ingredients/cookAmounts';
 import { nameForCount } from '@/domain/ingredients/foodNames';
 import { isVolumeUnit, isWeightUnit, type Measure, SIZES } from '@/domain/ingredients/units';
+import type { Units } from '@/domain/profile/profile';
+import type { Recipe } from '@/domain/recipes/recipe';
 
 import { t } from '.';
 import { formatFraction, formatNumber } from './format';
@@ -39,4 +41,9 @@ export function formatIngredient({ name: written, measure, equivalent }: CookIng
     equivalent: equivalent && t('shopping.ingredient.about', { amount: formatMeasure(equivalent) }),
     text: t(measure ? 'shopping.ingredient.measured' : 'shopping.ingredient.unmeasured', { amount, name }),
   };
+}
+
+export function formatIngredients(recipe: Recipe, servings: number, units: Units): IngredientWords[] {
+  const factor = servings / recipe.servings;
+  return recipe.ingredients.map((ingredient) => formatIngredient(scaleIngredient(ingredient, factor, units)));
 }

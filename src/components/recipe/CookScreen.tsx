@@ -14,9 +14,10 @@ import { Column, Pinned, Row } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import type { Recipe } from '@/domain/recipes/recipe';
-import { useIngredientWords } from '@/hooks/recipe/ingredientWords';
+import { useUnits } from '@/hooks/profile';
 import { useWording } from '@/i18n';
 import { formatServings } from '@/i18n/format';
+import { formatIngredients } from '@/i18n/ingredientFormat';
 import { announce } from '@/services/screenReader';
 import { stylesFrom, useLook } from '@/theme/look';
 import { fontSizeOf } from '@/theme/textSize';
@@ -50,14 +51,16 @@ function CookingView({ recipe, servings }: { recipe: Recipe; servings: number })
   const scroller = useRef<ScrollView>(null);
   const [turnedTo, setTurnedTo] = useState(0);
   const page = Math.min(turnedTo, steps.length);
-  const ingredients = useIngredientWords(recipe, servings);
+  const units = useUnits();
   const amounts = t('meals.recipe.amountsFor', { servings: formatServings(servings) });
 
   const headingOf = (number: number): string =>
     number === 0 ? t('meals.cook.ready') : t('meals.cook.stepOf', { number, total: steps.length });
   const linesOf = (number: number): string[] => [
     headingOf(number),
-    ...(number === 0 ? [amounts, ...ingredients.map(({ text }) => text)] : [steps[number - 1]]),
+    ...(number === 0
+      ? [amounts, ...formatIngredients(recipe, servings, units).map(({ text }) => text)]
+      : [steps[number - 1]]),
   ];
   const turnTo = (number: number): void => {
     setTurnedTo(number);
@@ -69,7 +72,7 @@ function CookingView({ recipe, servings }: { recipe: Recipe; servings: number })
   const list = (
     <>
       <Text color="quiet">{amounts}</Text>
-      <IngredientList ingredients={ingredients} />
+      <IngredientList recipe={recipe} servings={servings} />
     </>
   );
   // In very large text, a step needs the room that the dish's name would take.

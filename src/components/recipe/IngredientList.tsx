@@ -3,13 +3,16 @@ import type { ReactNode } from 'react';
 import { Box } from '@/components/ui/host';
 import { Column } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
-import type { IngredientWords } from '@/i18n/ingredientFormat';
+import type { Recipe } from '@/domain/recipes/recipe';
+import { useUnits } from '@/hooks/profile';
+import { formatIngredients } from '@/i18n/ingredientFormat';
 import { stylesFrom } from '@/theme/look';
 import { CORNER, SPACE } from '@/theme/tokens';
 
 const capitalized = (name: string): string => name.charAt(0).toUpperCase() + name.slice(1);
 
-export function IngredientList({ ingredients }: { ingredients: readonly IngredientWords[] }): ReactNode {
+export function IngredientList({ recipe, servings }: { recipe: Recipe; servings: number }): ReactNode {
+  const ingredients = formatIngredients(recipe, servings, useUnits());
   const styles = useStyles();
   return (
     <Column role="list" gap="small">

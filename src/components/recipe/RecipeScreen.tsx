@@ -20,11 +20,12 @@ import { SERVINGS } from '@/domain/plans/planRows';
 import type { Recipe } from '@/domain/recipes/recipe';
 import { useRecipeMark } from '@/hooks/plans/planViews';
 import { printPage } from '@/hooks/printing';
-import { useIngredientWords } from '@/hooks/recipe/ingredientWords';
+import { useUnits } from '@/hooks/profile';
 import type { PlanPlace } from '@/hooks/recipe/openedRecipe';
 import { useToday } from '@/hooks/today';
 import { useWording } from '@/i18n';
 import { formatDayFrom, formatServings } from '@/i18n/format';
+import { formatIngredients } from '@/i18n/ingredientFormat';
 import { formatCredit, mealName } from '@/i18n/mealsFormat';
 import { recipePage } from '@/i18n/mealsPrint';
 
@@ -56,13 +57,14 @@ export function RecipePage({ recipe, place }: RecipePageProps): ReactNode {
   const nutrients = place?.meal.nutrients ?? multiplyNutrients(recipe, portion);
   const forLater = place?.meal.cookAhead ?? 0;
   const cooked = batch === 'whole' ? recipe.servings : portion + forLater;
-  const ingredients = useIngredientWords(recipe, cooked);
+  const units = useUnits();
   const amounts = { servings: formatServings(cooked), now: formatServings(portion), later: formatServings(forLater) };
   const withLeftovers = batch === 'myPortion' && forLater > 0;
   const note = t(withLeftovers ? 'meals.recipe.amountsWithLeftovers' : 'meals.recipe.amountsFor', amounts);
   const credit = formatCredit(recipe);
 
-  const print = (): void => printPage(recipePage(recipe, { portion, note, ingredients }));
+  const print = (): void =>
+    printPage(recipePage(recipe, { portion, note, ingredients: formatIngredients(recipe, cooked, units) }));
   const cook = (): void => router.push({ pathname: '/cook/[id]', params: { id: recipe.id, servings: cooked } });
   return (
     <Screen
@@ -104,7 +106,7 @@ export function RecipePage({ recipe, place }: RecipePageProps): ReactNode {
             />
           )}
           <Text color="quiet">{note}</Text>
-          <IngredientList ingredients={ingredients} />
+          <IngredientList recipe={recipe} servings={cooked} />
         </Column>
         <StepList steps={recipe.steps} />
         <NutritionCard recipe={recipe} servings={portion} nutrients={nutrients} />
