@@ -31,7 +31,7 @@ export function typeStyle(
 }
 
 // On lines of two or three words, an amount would often be parted from its unit.
-const BEFORE_UNIT = /(\d) (?=(?:m?g|kg|ml|lb|cm|oz)\b)/g;
+const BEFORE_UNIT = /([\d¼-¾]) (?=(?:m?g|kg|ml|lb|cm|oz|servings?)\b)/g;
 
 /** The only way text is drawn. It applies the phone's text size itself, together with the app's own. */
 export function Text({

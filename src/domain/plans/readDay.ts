@@ -42,6 +42,11 @@ export function isMovable(meal: MealView): boolean {
   return meal.changeable && !(isPlanned(meal) && meal.pinned);
 }
 
+/** The meals that the planner may suggest changing. Advice about this morning's breakfast is of no use. */
+export function movableAhead(day: DayView): MealView[] {
+  return day.meals.filter((view) => isMovable(view) && day.mealsToCome.includes(view.meal));
+}
+
 function isLeftoverOf(slot: PlanSlot | undefined, cooked: PlanSlot | undefined): boolean {
   return !!slot?.leftover && cooked?.recipe_id === slot.recipe_id;
 }

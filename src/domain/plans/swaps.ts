@@ -7,7 +7,7 @@ import { boundsFor, distanceOf, GOOD_DAY, goodShareOf, HAIR, LIMITS, missedLimit
 import { SERVINGS } from './planRows';
 import { planOn, type PlanState } from './planState';
 import type { DayView, PlannedMeal, ServingsMove, SwapList, SwapOption } from './planViews';
-import { isMovable, isPlanned, mealOf, readDay, slotOf, totalsWithout, weekDatesOf } from './readDay';
+import { isPlanned, mealOf, movableAhead, readDay, slotOf, totalsWithout, weekDatesOf } from './readDay';
 import { leastKcalOf, MOST_USES_A_WEEK } from './settleWeek';
 import { dayWith, slotFor } from './writeDay';
 
@@ -51,9 +51,9 @@ function shifted(rest: Rest, { meal, recipe, servings }: PlannedMeal): Rest[] {
 
 /** The untouched rest comes first. */
 function restsOf(day: DayView, meal: MealType): Rest[] {
-  const others = day.meals
+  const others = movableAhead(day)
     .filter(isPlanned)
-    .filter((other) => other.meal !== meal && isMovable(other) && day.mealsToCome.includes(other.meal));
+    .filter((other) => other.meal !== meal);
   const untouched: Rest = { totals: totalsWithout(day, [meal]), moves: [], upset: 0 };
   return others
     .reduce((rests, other) => rests.flatMap((rest) => [rest, ...shifted(rest, other)]), [untouched])
@@ -213,8 +213,7 @@ export function closerOptionsFor(state: PlanState, date: LocalDate): SwapOption[
   if (!day.planned) return [];
   const bounds = boundsFor(state.targets);
   const distanceNow = distanceOf(day.verdict.misses);
-  return day.meals
-    .filter(isMovable)
+  return movableAhead(day)
     .flatMap((view) => {
       const rest: Rest = { totals: totalsWithout(day, [view.meal]), moves: [], upset: 0 };
       const leastKcal = leastKcalOf(state, day, view.meal);

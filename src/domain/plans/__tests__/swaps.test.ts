@@ -118,6 +118,12 @@ describe('on an "adjust" day', () => {
     }
   });
 
+  it('Get closer leaves out the meals whose time is over', () => {
+    const mealsAt = (hour: number) => closerOptionsFor({ ...state, hour }, MONDAY).map(({ meal }) => meal);
+    expect(mealsAt(7)).toContain('lunch');
+    expect(mealsAt(17)).toEqual(mealsAt(7).filter((meal) => meal === 'dinner' || meal === 'snack'));
+  });
+
   it('and only then does Get closer offer anything', () => {
     expect(closerOptionsFor(PLANNED, MONDAY)).toEqual([]);
   });
