@@ -201,6 +201,19 @@ test('after food off the plan, the rest of today is shown before it is fitted', 
   expect(await mealsShown(page)).toEqual(before);
 });
 
+test('in the evening, fitting changes only the meals ahead, and is not offered twice', async ({ page, request }) => {
+  const cake = cakeEatenOn(TUESDAY);
+  const feast = { ...cake, data: { ...cake.data, kcal: 700, carbs_g: 120, sugar_g: 80 } } as typeof cake;
+  await visitSmallKitchen(page, request, { at: `${TUESDAY}T18:00`, rows: [plannedDay(TUESDAY), feast] });
+  await button(page, 'Fit the rest of today').click();
+  const sheet = page.getByRole('dialog');
+  await expect(sheet).toContainText(/These come closest.*counts your planned breakfast and lunch as eaten/);
+  await expect(sheet.getByText(/^(Breakfast|Lunch)$/)).toHaveCount(0);
+  await button(page, 'Use these meals').click();
+  await expect(page.getByText(/already the best fit/)).toBeVisible();
+  await expect(button(page, 'Fit the rest of today')).toBeHidden();
+});
+
 test('a new weight is followed by a notice of when and why targets and meals changed', async ({ page, request }) => {
   const session = await visit(page, request);
   await mealsShown(page);

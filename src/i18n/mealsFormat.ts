@@ -28,11 +28,11 @@ export const joinSentences = (sentences: readonly (string | false | undefined)[]
 
 export const formatWeekRange = (start: LocalDate): string => formatDays(start, shiftDate(start, DAYS_IN_WEEK - 1));
 
-/** "12 g over your carb limit of 182 g". A miss is rounded up, so that it never reads as 0. */
+/** "12 g over your carb limit of 182 g". It is rounded as the totals are, but never reads as 0. */
 export function formatMiss({ limit, bound, by }: Miss): string {
   const nutrient = LIMITED_NUTRIENT[limit];
   return t(`meals.fit.miss.${limit}`, {
-    by: formatNutrient(nutrient, Math.ceil(by - HAIR)),
+    by: formatNutrient(nutrient, Math.max(1, by)),
     bound: formatNutrient(nutrient, bound),
   });
 }

@@ -4,6 +4,7 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import type { DayView } from '@/domain/plans/planViews';
 import { leavesOutOtherFood } from '@/domain/plans/readDay';
+import { useRestOfToday } from '@/hooks/plans/planChoices';
 import { useTargets } from '@/hooks/profile';
 import { useWording } from '@/i18n';
 import { formatDayTotals, formatShortfall, formatStanding, joinSentences } from '@/i18n/mealsFormat';
@@ -24,16 +25,24 @@ export function DayFit({ day }: { day: DayView }): ReactNode {
   );
 }
 
+/** Once the member has taken the closest meals, the offer returns only when it has something new. */
+function UnlessFitted({ children }: { children: ReactNode }): ReactNode {
+  const t = useWording();
+  const preview = useRestOfToday();
+  return 'changes' in preview && preview.changes.length > 0 ? children : <Banner message={t('meals.rest.unchanged')} />;
+}
+
 function Verdict({ day, open }: { day: DayView; open: (sheet: 'closer' | 'rest') => void }): ReactNode {
   const t = useWording();
   const targets = useTargets();
   const { verdict } = day;
   if (day.canFitRest) {
-    return (
+    const offer = (
       <Banner tone="attention" message={t('meals.rest.offer')}>
         <Button label={t('meals.rest.title')} onPress={() => open('rest')} />
       </Banner>
     );
+    return day.countsOtherFood ? <UnlessFitted>{offer}</UnlessFitted> : offer;
   }
   if (verdict.fits) {
     const [calories] = formatDayTotals(day.totals, targets);

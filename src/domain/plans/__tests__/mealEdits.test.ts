@@ -116,6 +116,14 @@ describe('fitting the rest of today', () => {
     expect(restOfToday(late)).toEqual({ outcome: 'nothing_left' });
   });
 
+  it('has nothing more to offer once its closest meals are taken', () => {
+    for (const kcal of [700, 900, 1200, 1600]) {
+      const state = afterOtherFood(breakfasted, 'snack', { kcal, carbs_g: kcal / 6, sugar_g: kcal / 10 });
+      const { preview } = applied(state);
+      expect(restOfToday(withDays(state, [preview.day]))).toMatchObject({ outcome: 'closest', changes: [] });
+    }
+  });
+
   it('takes a meal eaten out as that meal', () => {
     const { day } = applied(afterOtherFood(breakfasted, 'lunch', { kcal: 900, carbs_g: 70, sugar_g: 8 }));
     expect(day.meals[1]).toMatchObject({ ateInstead: true, changeable: false });
