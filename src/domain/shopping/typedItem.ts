@@ -104,11 +104,19 @@ export function categoryOfItem({ name, unit }: TypedItem, catalog: ReadonlyMap<s
   return known ?? 'other';
 }
 
-/** Only a list of known things is split, so that "eggs, 12" and "milk, the blue one" stay whole. */
+// What follows a comma and says more about the thing before it.
+const REMARK = /^(?:[x×]? ?[\d.,]+$|(?:the|not|no|any|if|for|from|with|without|but|or)\b)/i;
+
+/** Commas part a list only when it names two known things, so that "eggs, 12" and "milk, semi-skimmed" stay whole. */
 export function splitTypedItems(text: string): string[] {
-  const parts = text
-    .split(/[;\n]|,(?!\d)/)
-    .map((part) => part.trim())
-    .filter(Boolean);
-  return parts.every((part) => usualCategoryOf(foodWords(readTypedItem(part).name))) ? parts : [text];
+  const isKnown = (part: string): boolean => !!usualCategoryOf(foodWords(readTypedItem(part).name));
+  const partsOf = (whole: string, mark: RegExp): string[] => whole.split(mark).flatMap((part) => part.trim() || []);
+  const items: string[] = [];
+  for (const line of partsOf(text, /[;\n]/)) {
+    for (const [at, part] of partsOf(line, /(?<!\d),|,(?!\d)/).entries()) {
+      if (at > 0 && REMARK.test(part)) items[items.length - 1] += `, ${part}`;
+      else items.push(part);
+    }
+  }
+  return items.filter(isKnown).length > 1 ? items : partsOf(text, /[;\n]/);
 }
