@@ -92,7 +92,6 @@ export function formatTime(instant: number): string {
   return moment(instant).format('LT');
 }
 
-/** "a, b and c". Hermes has no Intl.ListFormat. */
 /** "January 4 to 10". A line may break between the two dates, and not inside one. */
 export function formatDays(first: LocalDate, last: LocalDate): string {
   const oneMonth = monthOf(first) === monthOf(last);
@@ -103,6 +102,7 @@ export function formatDays(first: LocalDate, last: LocalDate): string {
   return first === last ? from : t('common.days', { first: from, last: to });
 }
 
+/** "a, b and c". Hermes has no Intl.ListFormat. */
 export function formatList(items: readonly string[]): string {
   if (items.length < 2) return items.join('');
   return t('common.list', { most: items.slice(0, -1).join(', '), last: items[items.length - 1] });

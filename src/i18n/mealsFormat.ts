@@ -1,6 +1,6 @@
 import { DAYS_IN_WEEK, shiftDate, type LocalDate } from '@/domain/dates/localDate';
 import { netCarbs, type NutrientKey, type Nutrients } from '@/domain/nutrition/nutrients';
-import { boundsFor, HAIR, LIMITED_NUTRIENT, type Miss, type Verdict } from '@/domain/plans/dayLimits';
+import { LIMITED_NUTRIENT, missedLimits, type Miss, type Verdict } from '@/domain/plans/dayLimits';
 import type { DayView, MealChange, PlannedMeal, SwapOption } from '@/domain/plans/planViews';
 import { leavesOutOtherFood } from '@/domain/plans/readDay';
 import type { MealType, Recipe } from '@/domain/recipes/recipe';
@@ -47,18 +47,19 @@ export function formatShortfall({ misses, emptyMeals }: Verdict): string {
   ]);
 }
 
-/** "1,790 of 1,818 calories" and "170 of 182 g carbs". */
-export function formatDayTotals(totals: Nutrients, targets: Targets): string[] {
+function formatPlannedCalories(totals: Nutrients, targets: Targets): string {
+  const { kcal } = totals;
+  const tooMany = missedLimits(totals, targets).some(({ limit }) => limit === 'kcal_high');
   // "1,695 of 1,606" would read as a miss, beside "Fits your targets".
-  const justOver = Math.round(totals.kcal) > targets.kcal && totals.kcal <= boundsFor(targets).kcal_high + HAIR;
-  return (['kcal', 'carbs_g'] as const).map((key) =>
-    key === 'kcal' && justOver
-      ? t('meals.week.total.kcalJustOver', {
-          calories: formatCalories(totals.kcal),
-          target: formatNumber(targets.kcal),
-        })
-      : t(`meals.week.total.${key}`, { amounts: formatOfTarget(key, totals[key], targets[key]) }),
-  );
+  return Math.round(kcal) > targets.kcal && !tooMany
+    ? t('meals.week.total.kcalJustOver', { calories: formatCalories(kcal), target: formatNumber(targets.kcal) })
+    : t('meals.week.total.kcal', { amounts: formatOfTarget('kcal', kcal, targets.kcal) });
+}
+
+/** "1,790 of 1,818 calories planned" and "170 of 182 g carbs". */
+export function formatDayTotals(totals: Nutrients, targets: Targets): string[] {
+  const carbs = formatOfTarget('carbs_g', totals.carbs_g, targets.carbs_g);
+  return [formatPlannedCalories(totals, targets), t('meals.week.total.carbs_g', { amounts: carbs })];
 }
 
 export function formatCredit({ sample, author }: Recipe): string | undefined {

@@ -28,9 +28,9 @@ function readings(text: string): number[] {
  * matches the spellings of the field's own unit, which may follow the number.
  */
 export function readTypedNumber(typed: string, { min, max, whole }: NumberRange, unit?: RegExp): TypedNumber {
+  const figure = unit ? typed.replace(new RegExp(`(?:${unit.source})\\.?\\s*$`, 'i'), '') : typed;
   // The space keeps "4½" from turning into "41⁄2".
-  const text = typed
-    .replace(unit ? new RegExp(`(?:${unit.source})\\.?\\s*$`, 'i') : '', '')
+  const text = figure
     .replace(/[¼-¾⅐-⅞]/, ' $&')
     .normalize('NFKC')
     .trim();
